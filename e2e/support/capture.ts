@@ -1,0 +1,57 @@
+import { existsSync, readFileSync } from 'node:fs';
+import path from 'node:path';
+
+import AxeBuilder from '@axe-core/playwright';
+import { expect, type Page } from '@playwright/test';
+
+const OUTPUT_DIRECTORY = path.join(__dirname, '../../screenshots');
+const TARGET_DIRECTORY = path.join(__dirname, '../screenshots/targets');
+const SETTLE_MS = 400;
+const SHEET_HEIGHT = 844;
+
+// The last variant is the default, so that the page is left as it was found.
+const VARIANTS = [
+  { name: 'tablet', colorScheme: 'light', viewport: { width: 768, height: 1024 } },
+  { name: 'small', colorScheme: 'light', viewport: { width: 320, height: 568 } },
+  { name: 'dark', colorScheme: 'dark', viewport: { width: 390, height: 844 } },
+  { name: 'light', colorScheme: 'light', viewport: { width: 390, height: 844 } },
+] as const;
+
+function buildImageTag(filePath: string, height: number): string {
+  const source = `data:image/${path.extname(filePath).slice(1)};base64,${readFileSync(filePath, 'base64')}`;
+  return `<img src="${source}" height="${height}">`;
+}
+
+/** Writes one picture with every variant in a row, each after its design target where there is one. */
+async function writeSheet(page: Page, screenName: string): Promise<void> {
+  const imageTags = VARIANTS.toReversed().flatMap(({ name, viewport }) => {
+    const targetPath = path.join(TARGET_DIRECTORY, `${screenName}-${name}.webp`);
+    const imagePath = path.join(OUTPUT_DIRECTORY, name, `${screenName}.png`);
+    const filePaths = existsSync(targetPath) ? [targetPath, imagePath] : [imagePath];
+    return filePaths.map((filePath) => buildImageTag(filePath, Math.min(viewport.height, SHEET_HEIGHT)));
+  });
+  const sheet = await page.context().browser()!.newPage({ deviceScaleFactor: 1 });
+  const style = 'display:inline-flex;align-items:start;gap:12px;padding:12px;background:#888';
+  await sheet.setContent(`<main style="${style}">${imageTags.join('')}</main>`);
+  await sheet.locator('main').screenshot({ path: path.join(OUTPUT_DIRECTORY, `${screenName}.png`) });
+  await sheet.close();
+}
+
+async function listSeriousViolations(page: Page): Promise<string[]> {
+  const { violations } = await new AxeBuilder({ page }).setLegacyMode().analyze();
+  return violations
+    .filter(({ impact }) => impact === 'serious' || impact === 'critical')
+    .flatMap(({ id, nodes }) => nodes.map(({ html }) => `${id}: ${html.slice(0, 300)}`));
+}
+
+/** Saves the visible screen in each variant and checks its accessibility. */
+export async function captureScreen(page: Page, screenName: string): Promise<void> {
+  for (const { name, colorScheme, viewport } of VARIANTS) {
+    await page.setViewportSize(viewport);
+    await page.emulateMedia({ colorScheme });
+    await page.waitForTimeout(SETTLE_MS);
+    await page.screenshot({ path: path.join(OUTPUT_DIRECTORY, name, `${screenName}.png`) });
+  }
+  await writeSheet(page, screenName);
+  expect.soft(await listSeriousViolations(page), `accessibility violations on ${screenName}`).toEqual([]);
+}

@@ -1,0 +1,85 @@
+import { spawn } from 'node:child_process';
+import { randomUUID } from 'node:crypto';
+import { once } from 'node:events';
+import { mkdirSync, openSync } from 'node:fs';
+import path from 'node:path';
+
+import { expect } from '@playwright/test';
+import getPort from 'get-port';
+import { Client } from 'pg';
+
+const SERVER_BINARY = path.join(__dirname, '../.build/dev');
+
+export interface Mail {
+  to: string;
+  subject: string;
+  text: string;
+}
+
+export interface Push {
+  token: string;
+  title: string;
+  body: string;
+  data: Record<string, string>;
+}
+
+/** The dev server on a database and a port of its own. */
+export interface Server {
+  port: number;
+  url: string;
+  setClock(instant: string): Promise<void>;
+  listMails(): Promise<Mail[]>;
+  listPushes(): Promise<Push[]>;
+  stop(): Promise<void>;
+}
+
+function buildDatabaseUrl(databaseName: string): string {
+  const url = new URL(String(process.env.DATABASE_URL));
+  url.pathname = databaseName;
+  return url.toString();
+}
+
+async function dropDatabase(databaseName: string): Promise<void> {
+  const client = new Client(buildDatabaseUrl('postgres'));
+  await client.connect();
+  await client.query(`DROP DATABASE IF EXISTS ${databaseName} WITH (FORCE)`);
+  await client.end();
+}
+
+async function fetchOk(url: string, init?: RequestInit): Promise<Response> {
+  const response = await fetch(url, init);
+  if (!response.ok) throw new Error(`${url} answered ${response.status}: ${await response.text()}`);
+  return response;
+}
+
+export async function startServer(outputDirectory: string): Promise<Server> {
+  const databaseName = `tidystar_e2e_${randomUUID().replaceAll('-', '')}`;
+  const port = await getPort({ host: '127.0.0.1' });
+  const url = `http://127.0.0.1:${port}`;
+
+  mkdirSync(outputDirectory, { recursive: true });
+  const logFile = openSync(path.join(outputDirectory, 'server.log'), 'w');
+  const serverProcess = spawn(SERVER_BINARY, {
+    cwd: outputDirectory,
+    env: { ...process.env, DATABASE_URL: buildDatabaseUrl(databaseName), HOST: '127.0.0.1', PORT: String(port) },
+    stdio: ['ignore', logFile, logFile],
+  });
+  const exited = once(serverProcess, 'exit');
+  await expect(() => fetchOk(`${url}/readyz`)).toPass({ intervals: [100], timeout: 60_000 });
+
+  return {
+    port,
+    url,
+    async setClock(instant) {
+      const headers = { 'Content-Type': 'application/json' };
+      await fetchOk(`${url}/dev/clock`, { method: 'PUT', headers, body: JSON.stringify({ now: instant }) });
+    },
+    listMails: async () => (await (await fetchOk(`${url}/dev/mails`)).json()).items,
+    listPushes: async () => (await (await fetchOk(`${url}/dev/pushes`)).json()).items,
+    async stop() {
+      serverProcess.kill('SIGKILL');
+      await exited;
+      await dropDatabase(databaseName);
+    },
+  };
+}
