@@ -1,4 +1,6 @@
 // Starts the dev server, Metro for phones and the browser preview, and stops all three when one exits.
+import './load-env';
+
 import concurrently from 'concurrently';
 import { lanNetwork } from 'lan-network';
 import which from 'which';
