@@ -1,0 +1,50 @@
+import { cn } from '@gluestack-ui/utils/nativewind-utils';
+import { useState, type ReactElement } from 'react';
+import { View } from 'react-native';
+import { KeyboardAwareScrollView, KeyboardStickyView } from 'react-native-keyboard-controller';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { contentColumnClasses, type ScreenProps } from './Screen';
+
+// Leaves room for the error message below the focused field.
+const FOCUSED_FIELD_MARGIN = 48;
+
+type FormScreenProps = Pick<ScreenProps, 'header' | 'footer' | 'contentClassName' | 'children'>;
+
+/** A stack screen that keeps the focused field and the `footer` above the keyboard. */
+export function FormScreen({ header, footer, contentClassName, children }: FormScreenProps): ReactElement {
+  const insets = useSafeAreaInsets();
+  const [footerHeight, setFooterHeight] = useState(0);
+
+  return (
+    <View
+      className="flex-1 bg-background"
+      style={{
+        paddingTop: insets.top,
+        paddingBottom: insets.bottom,
+        paddingLeft: insets.left,
+        paddingRight: insets.right,
+      }}
+    >
+      {header && <View className={contentColumnClasses}>{header}</View>}
+      <KeyboardAwareScrollView
+        bottomOffset={footerHeight + FOCUSED_FIELD_MARGIN}
+        keyboardShouldPersistTaps="handled"
+        keyboardDismissMode="interactive"
+        contentContainerStyle={{ flexGrow: 1 }}
+      >
+        <View className={cn(contentColumnClasses, 'grow gap-3 pb-4', contentClassName)}>{children}</View>
+      </KeyboardAwareScrollView>
+      {footer && (
+        <KeyboardStickyView offset={{ opened: insets.bottom }}>
+          <View
+            onLayout={({ nativeEvent }) => setFooterHeight(nativeEvent.layout.height)}
+            className={cn(contentColumnClasses, 'gap-2 bg-background pb-3 pt-2')}
+          >
+            {footer}
+          </View>
+        </KeyboardStickyView>
+      )}
+    </View>
+  );
+}

@@ -1,0 +1,4 @@
+export * from './FormScreen';
+export * from './Screen';
+export * from './ScreenHeader';
+export * from './TabBar';

@@ -1,0 +1,42 @@
+import { cn } from '@gluestack-ui/utils/nativewind-utils';
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+
+import { Icon, type IconName } from './Icon';
+import { Text } from './Text';
+
+const tones = {
+  neutral: { background: 'bg-input', text: 'text-muted', icon: 'muted' },
+  success: { background: 'bg-success-soft', text: 'text-success', icon: 'success' },
+  error: { background: 'bg-error-soft', text: 'text-error', icon: 'error' },
+  pending: { background: 'bg-pending-soft', text: 'text-pending', icon: 'pending' },
+  accent: { background: 'bg-primary-soft', text: 'text-accent', icon: 'accent' },
+} as const;
+
+export type BadgeTone = keyof typeof tones;
+
+interface BadgeProps {
+  label: string;
+  tone?: BadgeTone;
+  icon?: IconName;
+  className?: string;
+}
+
+export function Badge({ label, tone = 'neutral', icon, className }: BadgeProps): ReactElement {
+  const appearance = tones[tone];
+
+  return (
+    <View
+      className={cn(
+        'max-w-full flex-row items-center gap-1 self-start rounded-full px-2 py-[3px]',
+        appearance.background,
+        className,
+      )}
+    >
+      {icon && <Icon name={icon} size={14} color={appearance.icon} />}
+      <Text variant="small" className={cn('shrink', appearance.text)}>
+        {label}
+      </Text>
+    </View>
+  );
+}

@@ -1,0 +1,60 @@
+import { cn } from '@gluestack-ui/utils/nativewind-utils';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import type { ArtKey } from '../../theme';
+import { ArtTile } from './Art';
+import { Button, type ButtonProps } from './Button';
+import { Text } from './Text';
+
+interface EmptyStateProps {
+  art: ArtKey;
+  title: string;
+  message?: string;
+  action?: ButtonProps;
+  /** "compact" is for an empty section of a screen that has other content. */
+  size?: 'regular' | 'compact';
+  className?: string;
+}
+
+export function EmptyState({
+  art,
+  title,
+  message,
+  action,
+  size = 'regular',
+  className,
+}: EmptyStateProps): ReactElement {
+  const isCompact = size === 'compact';
+
+  return (
+    <View className={cn('items-center justify-center gap-1 px-4', isCompact ? 'py-5' : 'grow py-10', className)}>
+      <ArtTile name={art} size={isCompact ? 84 : 132} shape="circle" />
+      <Text role="heading" variant={isCompact ? 'rowTitle' : 'heading'} className="mt-2.5 text-center">
+        {title}
+      </Text>
+      {message ? <Text className="max-w-80 text-center text-muted">{message}</Text> : null}
+      {action && <Button className="mt-4 min-w-52" {...action} />}
+    </View>
+  );
+}
+
+interface ErrorStateProps extends Partial<Pick<EmptyStateProps, 'title' | 'message' | 'size' | 'className'>> {
+  onRetry: () => void;
+  isRetrying?: boolean;
+}
+
+export function ErrorState({ title, message, onRetry, isRetrying, ...props }: ErrorStateProps): ReactElement {
+  const { t } = useTranslation();
+
+  return (
+    <EmptyState
+      art="rain"
+      title={title ?? t('ui.errorTitle')}
+      message={message ?? t('ui.errorMessage')}
+      action={{ label: t('common.retry'), icon: 'refresh', onPress: onRetry, busy: isRetrying }}
+      {...props}
+    />
+  );
+}

@@ -1,0 +1,80 @@
+import { cn } from '@gluestack-ui/utils/nativewind-utils';
+import { Children, type ReactElement, type ReactNode } from 'react';
+import { View } from 'react-native';
+
+import { Card } from './Card';
+import { Icon, type IconName } from './Icon';
+import { Pressable } from './Pressable';
+import { Text } from './Text';
+
+/** A card with a divider between its direct children. */
+export function ListGroup({ children, className }: { children: ReactNode; className?: string }): ReactElement {
+  return (
+    <Card className={cn('px-3.5 py-0', className)}>
+      {Children.toArray(children).map((child, index) => (
+        <View key={(child as ReactElement).key} className={cn(index > 0 && 'border-t border-border')}>
+          {child}
+        </View>
+      ))}
+    </Card>
+  );
+}
+
+interface ListRowProps {
+  label: string;
+  description?: string;
+  value?: string;
+  icon?: IconName;
+  /** Shown before the label, such as an Avatar. */
+  leading?: ReactNode;
+  /** Replaces the chevron. A row whose `trailing` is a control takes no `onPress`. */
+  trailing?: ReactNode;
+  onPress?: () => void;
+  destructive?: boolean;
+  disabled?: boolean;
+}
+
+export function ListRow({
+  label,
+  description,
+  value,
+  icon,
+  leading,
+  trailing,
+  onPress,
+  destructive = false,
+  disabled = false,
+}: ListRowProps): ReactElement {
+  const classes = cn('min-h-[52px] flex-row items-center gap-3 py-1', disabled && 'opacity-40');
+  const content = (
+    <>
+      {icon && <Icon name={icon} color={destructive ? 'error' : 'muted'} />}
+      {leading && <View className="py-1.5">{leading}</View>}
+      <View className="flex-1 py-1.5">
+        <Text variant="label" className={cn(destructive && 'text-error')}>
+          {label}
+        </Text>
+        {description ? <Text variant="caption">{description}</Text> : null}
+      </View>
+      {value ? <Text className="max-w-[50%] text-right text-muted">{value}</Text> : null}
+      {trailing}
+      {onPress && !trailing && (
+        <View className="-ml-2">
+          <Icon name="chevron-forward" size={16} color="muted" />
+        </View>
+      )}
+    </>
+  );
+
+  if (!onPress) return <View className={classes}>{content}</View>;
+  return (
+    <Pressable
+      aria-label={[label, description, value].filter(Boolean).join(', ')}
+      disabled={disabled}
+      onPress={() => onPress()}
+      className={classes}
+    >
+      {content}
+    </Pressable>
+  );
+}

@@ -1,0 +1,52 @@
+import { cn } from '@gluestack-ui/utils/nativewind-utils';
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+
+import { Pressable } from './Pressable';
+import { Text } from './Text';
+
+interface SegmentedControlProps<Value> {
+  /** Names the group for screen readers. */
+  label: string;
+  options: readonly { value: Value; label: string }[];
+  value: Value;
+  onChange: (value: Value) => void;
+  className?: string;
+}
+
+export function SegmentedControl<Value extends string | number>({
+  label,
+  options,
+  value,
+  onChange,
+  className,
+}: SegmentedControlProps<Value>): ReactElement {
+  return (
+    <View role="radiogroup" aria-label={label} className={cn('flex-row flex-wrap rounded-tile bg-input', className)}>
+      {options.map((option) => {
+        const isSelected = option.value === value;
+        return (
+          <Pressable
+            key={option.value}
+            role="radio"
+            aria-label={option.label}
+            aria-checked={isSelected}
+            onPress={() => onChange(option.value)}
+            className="min-h-11 grow p-[3px]"
+          >
+            <View
+              className={cn(
+                'grow items-center justify-center rounded-[13px] border px-2 py-1',
+                isSelected ? 'border-border bg-raised' : 'border-transparent',
+              )}
+            >
+              <Text variant="label" className={cn('text-[14px] leading-[20px]', !isSelected && 'text-muted')}>
+                {option.label}
+              </Text>
+            </View>
+          </Pressable>
+        );
+      })}
+    </View>
+  );
+}

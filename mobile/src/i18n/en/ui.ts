@@ -1,0 +1,15 @@
+export const ui = {
+  characterCount: '{{current}}/{{limit}}',
+  choosePicture: 'Choose a picture',
+  changePicture: 'Change picture: {{name}}',
+  decrease: 'Decrease {{label}}',
+  increase: 'Increase {{label}}',
+  deleteDigit: 'Delete digit',
+  errorTitle: "That didn't load",
+  errorMessage: 'Check your connection and try again.',
+  hidePassword: 'Hide password',
+  showPassword: 'Show password',
+  offline: "You're offline. We'll catch up later.",
+  pinProgress: '{{entered}} of {{total}} digits entered',
+  tabWithBadge: '{{label}}, {{badge}} waiting',
+} as const;

@@ -1,0 +1,4 @@
+export * from './art';
+export * from './colors';
+export * from './fonts';
+export * from './navigationTheme';
