@@ -131,7 +131,7 @@ func (s *socket) readUntilDisconnected() {
 	s.connection.SetPongHandler(extendDeadline)
 	err := extendDeadline("")
 	for err == nil {
-		_, _, err = s.connection.NextReader()
+		_, _, err = s.connection.ReadMessage()
 	}
 }
 
