@@ -38,16 +38,7 @@ function Tab({ label, options, isActive, onPress }: TabProps): ReactElement {
       onPress={onPress}
       className="flex-1 items-center pt-2"
     >
-      <View>
-        {options.tabBarIcon?.({ focused: isActive, color, size: ICON_SIZE })}
-        {badge ? (
-          <View className="absolute -top-1 left-3.5 h-[18px] min-w-[18px] items-center justify-center rounded-full bg-error-fill px-1">
-            <Text variant="small" allowFontScaling={false} className="text-[11px] leading-[15px] text-on-fill">
-              {badge}
-            </Text>
-          </View>
-        ) : null}
-      </View>
+      {options.tabBarIcon?.({ focused: isActive, color, size: ICON_SIZE })}
       <Text
         numberOfLines={1}
         maxFontSizeMultiplier={1.1}
@@ -59,6 +50,13 @@ function Tab({ label, options, isActive, onPress }: TabProps): ReactElement {
         {label}
       </Text>
       <View className={cn('mt-0.5 h-1 w-1 rounded-full', isActive && 'bg-accent')} />
+      {badge ? (
+        <View className="absolute left-1/2 top-1 ml-0.5 h-[18px] min-w-[18px] items-center justify-center rounded-full bg-error-fill px-1">
+          <Text variant="small" allowFontScaling={false} className="text-[11px] leading-[15px] text-on-fill">
+            {badge}
+          </Text>
+        </View>
+      ) : null}
     </Pressable>
   );
 }

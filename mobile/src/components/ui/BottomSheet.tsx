@@ -65,6 +65,7 @@ function SheetPanel({
         <Animated.View style={[styles.shrink, dragStyle]}>
           <View
             role="dialog"
+            aria-modal
             aria-label={title}
             className="w-full max-w-content shrink self-center rounded-t-sheet bg-card"
           >

@@ -13,7 +13,7 @@ interface ChipProps {
   onPress: () => void;
   /** "checkbox" is for multiple selection and adds a check mark to a selected pill. */
   role?: 'radio' | 'checkbox';
-  /** "circle" fits a single letter, such as a weekday. */
+  /** "circle" fits a single letter, such as a weekday. Seven need a wrapping row at 320 points. */
   shape?: 'pill' | 'circle';
   /** A member's `avatar` field. */
   avatar?: string;

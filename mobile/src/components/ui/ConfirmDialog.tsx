@@ -1,4 +1,4 @@
-import { createContext, useCallback, useContext, useRef, useState, type ReactElement, type ReactNode } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
 
@@ -17,13 +17,11 @@ export interface ConfirmOptions {
   art?: ArtKey;
 }
 
-type Confirm = (options: ConfirmOptions) => Promise<boolean>;
-
 interface ConfirmDialogProps extends ConfirmOptions {
   onResult: (isConfirmed: boolean) => void;
 }
 
-function ConfirmDialog({
+export function ConfirmDialog({
   title,
   message,
   confirmLabel,
@@ -39,6 +37,7 @@ function ConfirmDialog({
       <View pointerEvents="box-none" className="flex-1 items-center justify-center px-6 py-16">
         <View
           role="alertdialog"
+          aria-modal
           aria-label={title}
           className="w-full max-w-sm shrink gap-2 rounded-sheet border border-border bg-card p-5"
         >
@@ -59,39 +58,4 @@ function ConfirmDialog({
       </View>
     </ModalLayer>
   );
-}
-
-const ConfirmContext = createContext<Confirm | null>(null);
-
-export function ConfirmProvider({ children }: { children: ReactNode }): ReactElement {
-  const [options, setOptions] = useState<ConfirmOptions | null>(null);
-  const resolveRef = useRef<(isConfirmed: boolean) => void>(null);
-
-  const confirm = useCallback<Confirm>((nextOptions) => {
-    // A second request cancels the first, so a double tap cannot confirm an action twice.
-    resolveRef.current?.(false);
-    setOptions(nextOptions);
-    return new Promise((resolve) => {
-      resolveRef.current = resolve;
-    });
-  }, []);
-
-  function handleResult(isConfirmed: boolean): void {
-    setOptions(null);
-    resolveRef.current?.(isConfirmed);
-  }
-
-  return (
-    <ConfirmContext value={confirm}>
-      {children}
-      {options && <ConfirmDialog {...options} onResult={handleResult} />}
-    </ConfirmContext>
-  );
-}
-
-/** Returns a function that opens the dialog and resolves to true if the user confirms. */
-export function useConfirm(): Confirm {
-  const confirm = useContext(ConfirmContext);
-  if (!confirm) throw new Error('useConfirm must be called inside ThemeProvider');
-  return confirm;
 }

@@ -88,3 +88,13 @@ it('shows a toast requested from a sheet', async () => {
 
   expect(screen.getByText('Saved')).toBeOnTheScreen();
 });
+
+it('cancels a confirmation when its caller unmounts', async () => {
+  const onResult = jest.fn();
+  await render(<SheetActions onResult={onResult} />, { wrapper: OverlayHost });
+  await pressButton('Remove');
+
+  await screen.rerender(<Button label="Sign in" onPress={jest.fn()} />);
+
+  expect(onResult).toHaveBeenCalledWith(false);
+});

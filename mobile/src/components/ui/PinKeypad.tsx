@@ -30,7 +30,7 @@ export function PinDots({ enteredCount, hasError = false }: PinDotsProps): React
       role="img"
       aria-live="polite"
       aria-label={t('ui.pinProgress', { entered: enteredCount, total: PIN_LENGTH })}
-      className="flex-row justify-center gap-4"
+      className="flex-row justify-center gap-4 pb-2"
     >
       {Array.from({ length: PIN_LENGTH }, (_, index) => (
         <View

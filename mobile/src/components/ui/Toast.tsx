@@ -3,6 +3,7 @@ import { useCallback, type ReactElement } from 'react';
 import { AccessibilityInfo, useWindowDimensions, View } from 'react-native';
 
 import { Icon } from './Icon';
+import { Pressable } from './Pressable';
 import { Text } from './Text';
 
 const DURATION_MS = 4000;
@@ -17,21 +18,27 @@ const tones = {
 
 export type ToastTone = keyof typeof tones;
 
-function Toast({ message, tone }: { message: string; tone: ToastTone }): ReactElement {
+interface ToastProps {
+  message: string;
+  tone: ToastTone;
+  onDismiss: () => void;
+}
+
+function Toast({ message, tone, onDismiss }: ToastProps): ReactElement {
   const { width } = useWindowDimensions();
 
   return (
-    <View
-      accessible
+    <Pressable
+      onPress={onDismiss}
       role="alert"
-      className={`pointer-events-none mt-2 flex-row items-center gap-2.5 rounded-button px-4 py-3.5 ${tones[tone].background}`}
+      className={`mt-2 flex-row items-center gap-2.5 rounded-button px-4 py-3.5 ${tones[tone].background}`}
       style={{ width: Math.min(width - 2 * SCREEN_MARGIN, MAX_WIDTH) }}
     >
       <Icon name={tones[tone].icon} size={22} color="on-fill" />
       <Text variant="label" className="flex-1 text-on-fill">
         {message}
       </Text>
-    </View>
+    </Pressable>
   );
 }
 
@@ -44,7 +51,11 @@ export function useToast(): (message: string, tone?: ToastTone) => void {
   return useCallback(
     (message, tone = 'success') => {
       closeAll();
-      show({ placement: 'top', duration: DURATION_MS, render: () => <Toast message={message} tone={tone} /> });
+      show({
+        placement: 'top',
+        duration: DURATION_MS,
+        render: () => <Toast message={message} tone={tone} onDismiss={closeAll} />,
+      });
       AccessibilityInfo.announceForAccessibility(message);
     },
     [show, closeAll],

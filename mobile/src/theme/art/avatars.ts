@@ -17,4 +17,6 @@ export const avatarArt = {
   unicorn: { source: require('@lobehub/fluent-emoji-3d/assets/1f984.webp'), tint: 'tint-purple' },
   octopus: { source: require('@lobehub/fluent-emoji-3d/assets/1f419.webp'), tint: 'tint-pink' },
   dinosaur: { source: require('@lobehub/fluent-emoji-3d/assets/1f996.webp'), tint: 'tint-green' },
+  pig: { source: require('@lobehub/fluent-emoji-3d/assets/1f437.webp'), tint: 'tint-blue' },
+  chick: { source: require('@lobehub/fluent-emoji-3d/assets/1f425.webp'), tint: 'tint-orange' },
 } satisfies Record<string, ArtEntry>;

@@ -14,7 +14,6 @@ export const rewardArt = {
   cookie: { source: require('@lobehub/fluent-emoji-3d/assets/1f36a.webp'), tint: 'tint-yellow' },
   cupcake: { source: require('@lobehub/fluent-emoji-3d/assets/1f9c1.webp'), tint: 'tint-pink' },
   donut: { source: require('@lobehub/fluent-emoji-3d/assets/1f369.webp'), tint: 'tint-orange' },
-  lollipop: { source: require('@lobehub/fluent-emoji-3d/assets/1f36d.webp'), tint: 'tint-purple' },
   chocolate: { source: require('@lobehub/fluent-emoji-3d/assets/1f36b.webp'), tint: 'tint-orange' },
   pancakes: { source: require('@lobehub/fluent-emoji-3d/assets/1f95e.webp'), tint: 'tint-yellow' },
   burger: { source: require('@lobehub/fluent-emoji-3d/assets/1f354.webp'), tint: 'tint-orange' },
