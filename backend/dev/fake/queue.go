@@ -40,10 +40,7 @@ func (q *Queue) Enqueue(_ context.Context, jobType string, payload any) error {
 		return err
 	}
 	q.addToRunningCount(1)
-	go func() {
-		defer q.addToRunningCount(-1)
-		q.runWithRetries(context.Background(), jobType, encodedPayload)
-	}()
+	go q.runWithRetries(jobType, encodedPayload)
 	return nil
 }
 
@@ -93,7 +90,9 @@ func (q *Queue) runAtInterval(ctx context.Context, periodicJob job.PeriodicJob) 
 	}
 }
 
-func (q *Queue) runWithRetries(ctx context.Context, jobType string, encodedPayload []byte) {
+func (q *Queue) runWithRetries(jobType string, encodedPayload []byte) {
+	defer q.addToRunningCount(-1)
+	ctx := context.Background()
 	for retryCount := range maxAttemptCount {
 		err := q.registry.RunJob(ctx, jobType, encodedPayload)
 		if err == nil {

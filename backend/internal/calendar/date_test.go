@@ -75,10 +75,10 @@ func TestDateRoundTripsThroughJSON(t *testing.T) {
 
 func TestDateBindsAsOptionalQueryParameter(t *testing.T) {
 	var from, to *calendar.Date
-	query := url.Values{"from": {"2027-03-04"}}
+	query, options := url.Values{"from": {"2027-03-04"}}, runtime.BindQueryParameterOptions{}
 
-	require.NoError(t, runtime.BindQueryParameter("form", true, false, "from", query, &from))
-	require.NoError(t, runtime.BindQueryParameter("form", true, false, "to", query, &to))
+	require.NoError(t, runtime.BindQueryParameterWithOptions("form", true, false, "from", query, &from, options))
+	require.NoError(t, runtime.BindQueryParameterWithOptions("form", true, false, "to", query, &to, options))
 
 	assert.Equal(t, new(parseDate("2027-03-04")), from)
 	assert.Nil(t, to)

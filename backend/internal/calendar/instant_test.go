@@ -99,5 +99,7 @@ func TestLoadLocationRefusesOtherNames(t *testing.T) {
 }
 
 func TestLoadLocationCachesTheResult(t *testing.T) {
-	assert.Same(t, loadLocation(t, "Asia/Tokyo"), loadLocation(t, "Asia/Tokyo"))
+	expected := loadLocation(t, "Asia/Tokyo")
+
+	assert.Same(t, expected, loadLocation(t, "Asia/Tokyo"))
 }

@@ -38,8 +38,8 @@ var messagesByRule = map[string]string{
 	"hostname_rfc1123|ip": "must be a host name or an IP address, without a port",
 	"http_url":            "must be an http:// or https:// URL",
 	"origin":              "must be an origin without a path, such as https://app.example.com",
-	"postgres_url":        "must be a URL such as postgres://user:password@host:5432/database",
-	"redis_url":           "must be a URL such as redis://:password@host:6379/0",
+	"postgres_url":        "must be a URL such as postgres://user@host:5432/database",
+	"redis_url":           "must be a URL such as redis://host:6379/0",
 	"mail_address":        "must be an address such as Tidystar <tidystar@example.com>",
 	"strong_secret":       "must be at least 32 random bytes; generate it with `openssl rand -hex 32`",
 }

@@ -66,7 +66,9 @@ func runQueueContract(t *testing.T, newQueue func(*testing.T, *job.Registry) run
 		requestContext, endRequest := context.WithCancel(t.Context())
 		job.Register(registry, "greet", func(ctx context.Context, actual greeting) error {
 			<-requestContext.Done()
-			assert.NoError(t, ctx.Err())
+			if err := ctx.Err(); err != nil {
+				return err
+			}
 			assert.Equal(t, greeting{Name: "Mia"}, actual)
 			runCount.Add(1)
 			return nil
