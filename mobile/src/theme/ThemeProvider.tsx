@@ -3,7 +3,6 @@ import { colorScheme, vars } from 'nativewind';
 import { useEffect, type ReactElement, type ReactNode } from 'react';
 import { useColorScheme, View } from 'react-native';
 
-import { OverlayHost } from '../components/ui/OverlayHost';
 import { ThemeSchemeContext, type ThemeColors, type ThemePreference } from './colors';
 import palette from './palette.json';
 
@@ -18,7 +17,6 @@ interface ThemeProviderProps {
   children: ReactNode;
 }
 
-/** Sheets and dialogs render here, so every context that they read must be provided above this component. */
 export function ThemeProvider({ preference, children }: ThemeProviderProps): ReactElement {
   const systemScheme = useColorScheme() === 'dark' ? 'dark' : 'light';
   const scheme = preference === 'system' ? systemScheme : preference;
@@ -30,7 +28,7 @@ export function ThemeProvider({ preference, children }: ThemeProviderProps): Rea
     <ThemeSchemeContext value={scheme}>
       <StatusBar style={scheme === 'dark' ? 'light' : 'dark'} />
       <View style={variables[scheme]} className="flex-1 bg-background">
-        <OverlayHost>{children}</OverlayHost>
+        {children}
       </View>
     </ThemeSchemeContext>
   );

@@ -1,0 +1,21 @@
+import type { DeviceServices } from '../src/device/types';
+import { createBrowserConnectivity } from './browserConnectivity';
+
+/** Stand-ins for the phone features that the browser preview lacks. */
+export function createBrowserDevice(apiUrl: string): DeviceServices {
+  return {
+    secureStorage: {
+      readSessionToken: async () => localStorage.getItem('tidystar.sessionToken'),
+      writeSessionToken: async (token) => localStorage.setItem('tidystar.sessionToken', token),
+      deleteSessionToken: async () => localStorage.removeItem('tidystar.sessionToken'),
+    },
+    connectivity: createBrowserConnectivity(apiUrl),
+    haptics: { playTap: () => {}, playSuccess: () => {}, playError: () => {} },
+    sharing: {
+      shareText: (text) => navigator.clipboard.writeText(text),
+      copyText: (text) => navigator.clipboard.writeText(text),
+    },
+    getDeviceName: () => 'Browser preview',
+    getTimezone: () => Intl.DateTimeFormat().resolvedOptions().timeZone,
+  };
+}

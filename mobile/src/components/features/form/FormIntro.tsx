@@ -1,0 +1,24 @@
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+
+import type { ArtKey } from '../../../theme';
+import { ArtTile, Text } from '../../ui';
+
+interface FormIntroProps {
+  art?: ArtKey;
+  title: string;
+  message: string;
+}
+
+/** The centered picture and heading above a short form. */
+export function FormIntro({ art, title, message }: FormIntroProps): ReactElement {
+  return (
+    <View className="items-center gap-1 pb-2">
+      {art && <ArtTile name={art} size={96} shape="circle" />}
+      <Text role="heading" variant="title" className="mt-2 text-center">
+        {title}
+      </Text>
+      <Text className="max-w-80 text-center text-muted">{message}</Text>
+    </View>
+  );
+}

@@ -1,0 +1,4 @@
+export * from './FormError';
+export * from './FormIntro';
+export * from './FormTextField';
+export * from './inputProps';

@@ -1,0 +1,54 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import type { ReactElement } from 'react';
+import { useForm, type UseFormReturn } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { z } from 'zod';
+
+import { defaultArtKeys } from '../../../theme';
+import type { Member } from '../../../types';
+import { birthYearRule, nameRule } from '../../../utils/validation';
+import { Card } from '../../ui';
+import { FormTextField } from '../form';
+import { AvatarField } from './AvatarField';
+
+const childSchema = z.object({ displayName: nameRule, birthYear: birthYearRule, avatar: z.string() });
+
+export type ChildForm = UseFormReturn<z.input<typeof childSchema>, unknown, z.output<typeof childSchema>>;
+
+/** Its submitted values are a `MemberInput`. Pass `child` to edit one. */
+export function useChildForm(child?: Member): ChildForm {
+  return useForm({
+    resolver: zodResolver(childSchema),
+    defaultValues: {
+      displayName: child?.displayName ?? '',
+      birthYear: child?.birthYear?.toString() ?? '',
+      avatar: child?.avatar ?? defaultArtKeys.avatar,
+    },
+  });
+}
+
+export function ChildFields({ form }: { form: ChildForm }): ReactElement {
+  const { t } = useTranslation();
+
+  return (
+    <Card className="gap-4 p-4">
+      <FormTextField
+        control={form.control}
+        name="displayName"
+        label={t('auth.member.childName')}
+        placeholder={t('auth.member.childNamePlaceholder')}
+        autoCapitalize="words"
+        autoCorrect={false}
+        returnKeyType="done"
+      />
+      <FormTextField
+        control={form.control}
+        name="birthYear"
+        label={t('auth.member.birthYear')}
+        placeholder={t('auth.member.birthYearPlaceholder')}
+        inputMode="numeric"
+      />
+      <AvatarField control={form.control} name="avatar" />
+    </Card>
+  );
+}

@@ -1,0 +1,73 @@
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { useApiMutation } from '../../../hooks/useApiMutation';
+import { clearPinLockout } from '../../../hooks/usePinLockout';
+import { changePin } from '../../../services/auth';
+import type { Member } from '../../../types';
+import { getErrorMessage } from '../../../utils/errors';
+import { Avatar, TextButton } from '../../ui';
+import { NewPinEntry } from './NewPinEntry';
+import { PasswordCheck } from './PasswordCheck';
+import { PinCheck } from './PinCheck';
+
+type Step = { name: 'pin' | 'pinDisabled' | 'forgotPin' } | { name: 'newPin'; parentToken: string };
+
+interface ParentVerificationProps {
+  parent: Member;
+  onVerified: (parentToken: string) => void;
+}
+
+function PinReset({
+  parent,
+  parentToken,
+  onVerified,
+}: ParentVerificationProps & { parentToken: string }): ReactElement {
+  const pinChange = useApiMutation({
+    mutationFn: (pin: string) => changePin(pin, { token: parentToken }),
+    onSuccess: () => clearPinLockout(parent.id),
+  });
+
+  return (
+    <NewPinEntry
+      isBusy={pinChange.isPending}
+      error={pinChange.isError ? getErrorMessage(pinChange.error) : undefined}
+      onComplete={(pin) => pinChange.mutate(pin, { onSuccess: () => onVerified(parentToken) })}
+    />
+  );
+}
+
+/** Obtains a parent token with the PIN, or with the password when the PIN is forgotten or disabled. */
+export function ParentVerification({ parent, onVerified }: ParentVerificationProps): ReactElement {
+  const { t } = useTranslation();
+  const [step, setStep] = useState<Step>({ name: 'pin' });
+
+  return (
+    <View className="gap-2">
+      <View className="items-center">
+        <Avatar avatar={parent.avatar} size={64} />
+      </View>
+      {step.name === 'pin' && (
+        <>
+          <PinCheck parent={parent} onVerified={onVerified} onPinDisabled={() => setStep({ name: 'pinDisabled' })} />
+          <TextButton label={t('auth.pin.forgot')} onPress={() => setStep({ name: 'forgotPin' })} />
+        </>
+      )}
+      {step.name === 'pinDisabled' && (
+        <PasswordCheck parent={parent} message={t('errors.api.pin_disabled')} onVerified={onVerified} />
+      )}
+      {step.name === 'forgotPin' && (
+        <>
+          <PasswordCheck
+            parent={parent}
+            message={t('auth.pin.forgotMessage')}
+            onVerified={(parentToken) => setStep({ name: 'newPin', parentToken })}
+          />
+          <TextButton label={t('auth.pin.usePin')} color="muted" onPress={() => setStep({ name: 'pin' })} />
+        </>
+      )}
+      {step.name === 'newPin' && <PinReset parent={parent} parentToken={step.parentToken} onVerified={onVerified} />}
+    </View>
+  );
+}

@@ -1,0 +1,33 @@
+import * as Clipboard from 'expo-clipboard';
+import Constants from 'expo-constants';
+import * as Haptics from 'expo-haptics';
+import { getCalendars } from 'expo-localization';
+import { Share } from 'react-native';
+
+import { LIMITS } from '../utils/limits';
+import { createNetInfoConnectivity } from './netInfoConnectivity';
+import { expoSecureStorage } from './secureStorage';
+import type { DeviceServices } from './types';
+
+function getDeviceName(): string | undefined {
+  const codePoints = Array.from(Constants.deviceName?.trim() ?? '');
+  return codePoints.slice(0, LIMITS.name.max).join('') || undefined;
+}
+
+export function createExpoDevice(apiUrl: string): DeviceServices {
+  return {
+    secureStorage: expoSecureStorage,
+    connectivity: createNetInfoConnectivity(apiUrl),
+    haptics: {
+      playTap: () => void Haptics.selectionAsync(),
+      playSuccess: () => void Haptics.notificationAsync(Haptics.NotificationFeedbackType.Success),
+      playError: () => void Haptics.notificationAsync(Haptics.NotificationFeedbackType.Error),
+    },
+    sharing: {
+      shareText: async (text) => void (await Share.share({ message: text })),
+      copyText: async (text) => void (await Clipboard.setStringAsync(text)),
+    },
+    getDeviceName,
+    getTimezone: () => getCalendars()[0].timeZone ?? 'UTC',
+  };
+}

@@ -1,0 +1,26 @@
+export const shell = {
+  tabs: {
+    today: 'Today',
+    shop: 'Shop',
+    medals: 'Medals',
+    family: 'Family',
+    review: 'Review',
+    tasks: 'Tasks',
+    rewards: 'Rewards',
+    feed: 'Feed',
+    stats: 'Stats',
+    settings: 'Settings',
+  },
+  switchProfile: 'Switch profile',
+  signOut: 'Sign out',
+  offlineTitle: "You're offline",
+  offlineMessage: "This will load as soon as you're connected.",
+  crashTitle: 'Oops, something broke',
+  crashMessage: 'Your stars are safe. Please try again.',
+  discard: {
+    title: 'Discard your changes?',
+    message: "What you entered hasn't been saved.",
+    confirm: 'Discard',
+    cancel: 'Keep editing',
+  },
+} as const;

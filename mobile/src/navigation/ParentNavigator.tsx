@@ -1,0 +1,71 @@
+import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { createTabIcon, TabBar } from '../components/layout';
+import { FamilyCreatedScreen } from '../screens/auth/FamilyCreatedScreen';
+import { FeedScreen } from '../screens/FeedScreen';
+import { ParentHomeScreen } from '../screens/parent/ParentHomeScreen';
+import { RewardsScreen } from '../screens/parent/RewardsScreen';
+import { SettingsScreen } from '../screens/parent/SettingsScreen';
+import { StatsScreen } from '../screens/parent/StatsScreen';
+import { TasksScreen } from '../screens/parent/TasksScreen';
+import { useProfileStore } from '../stores/profileStore';
+import type { ParentStackParams, ParentTabParams } from './types';
+
+const Tab = createBottomTabNavigator<ParentTabParams>();
+const Stack = createNativeStackNavigator<ParentStackParams>();
+
+function ParentTabs(): ReactElement {
+  const { t } = useTranslation();
+
+  return (
+    <Tab.Navigator tabBar={(props) => <TabBar {...props} />} screenOptions={{ headerShown: false }}>
+      <Tab.Screen
+        name="Review"
+        component={ParentHomeScreen}
+        options={{ title: t('shell.tabs.review'), tabBarIcon: createTabIcon('checkmark-circle') }}
+      />
+      <Tab.Screen
+        name="Tasks"
+        component={TasksScreen}
+        options={{ title: t('shell.tabs.tasks'), tabBarIcon: createTabIcon('list') }}
+      />
+      <Tab.Screen
+        name="Rewards"
+        component={RewardsScreen}
+        options={{ title: t('shell.tabs.rewards'), tabBarIcon: createTabIcon('gift') }}
+      />
+      <Tab.Screen
+        name="Feed"
+        component={FeedScreen}
+        options={{ title: t('shell.tabs.feed'), tabBarIcon: createTabIcon('newspaper') }}
+      />
+      <Tab.Screen
+        name="Stats"
+        component={StatsScreen}
+        options={{ title: t('shell.tabs.stats'), tabBarIcon: createTabIcon('stats-chart') }}
+      />
+      <Tab.Screen
+        name="Settings"
+        component={SettingsScreen}
+        options={{ title: t('shell.tabs.settings'), tabBarIcon: createTabIcon('settings') }}
+      />
+    </Tab.Navigator>
+  );
+}
+
+export function ParentNavigator(): ReactElement {
+  const isNewFamily = useProfileStore(({ profile }) => profile?.isNewFamily);
+
+  return (
+    <Stack.Navigator
+      initialRouteName={isNewFamily ? 'FamilyCreated' : 'ParentTabs'}
+      screenOptions={{ headerShown: false }}
+    >
+      <Stack.Screen name="ParentTabs" component={ParentTabs} />
+      <Stack.Screen name="FamilyCreated" component={FamilyCreatedScreen} />
+    </Stack.Navigator>
+  );
+}

@@ -1,0 +1,61 @@
+import type { BottomTabScreenProps } from '@react-navigation/bottom-tabs';
+import type { CompositeScreenProps, NavigatorScreenParams } from '@react-navigation/native';
+import type { NativeStackScreenProps } from '@react-navigation/native-stack';
+
+export type AuthStackParams = {
+  Welcome: undefined;
+  SignUp: undefined;
+  SignIn: undefined;
+  ForgotPassword: { email: string };
+  JoinFamily: undefined;
+};
+
+export type SetupStackParams = {
+  FamilySetup: undefined;
+};
+
+export type ChildTabParams = {
+  Today: undefined;
+  Shop: undefined;
+  Medals: undefined;
+  Family: undefined;
+};
+
+export type ChildStackParams = {
+  ChildTabs: NavigatorScreenParams<ChildTabParams> | undefined;
+};
+
+export type ParentTabParams = {
+  Review: undefined;
+  Tasks: undefined;
+  Rewards: undefined;
+  Feed: undefined;
+  Stats: undefined;
+  Settings: undefined;
+};
+
+export type ParentStackParams = {
+  ParentTabs: NavigatorScreenParams<ParentTabParams> | undefined;
+  FamilyCreated: undefined;
+};
+
+export type AuthScreenProps<Name extends keyof AuthStackParams> = NativeStackScreenProps<AuthStackParams, Name>;
+export type SetupScreenProps<Name extends keyof SetupStackParams> = NativeStackScreenProps<SetupStackParams, Name>;
+export type ChildScreenProps<Name extends keyof ChildStackParams> = NativeStackScreenProps<ChildStackParams, Name>;
+export type ParentScreenProps<Name extends keyof ParentStackParams> = NativeStackScreenProps<ParentStackParams, Name>;
+
+export type ChildTabProps<Name extends keyof ChildTabParams> = CompositeScreenProps<
+  BottomTabScreenProps<ChildTabParams, Name>,
+  NativeStackScreenProps<ChildStackParams>
+>;
+export type ParentTabProps<Name extends keyof ParentTabParams> = CompositeScreenProps<
+  BottomTabScreenProps<ParentTabParams, Name>,
+  NativeStackScreenProps<ParentStackParams>
+>;
+
+declare global {
+  namespace ReactNavigation {
+    // Types a bare useNavigation().
+    interface RootParamList extends AuthStackParams, SetupStackParams, ChildStackParams, ParentStackParams {}
+  }
+}

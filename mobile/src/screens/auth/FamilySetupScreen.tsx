@@ -1,0 +1,110 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import { useState, type ReactElement } from 'react';
+import { useForm } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { z } from 'zod';
+
+import { FormError, FormIntro, FormTextField } from '../../components/features/form';
+import { ChildFields, useChildForm } from '../../components/features/member/ChildForm';
+import { ParentFields, useParentForm } from '../../components/features/member/ParentForm';
+import { NewPinEntry } from '../../components/features/pin/NewPinEntry';
+import { ArtTile, Button, Card, Notice } from '../../components/ui';
+import { useDevice } from '../../device/DeviceContext';
+import { useCreateFamily } from '../../hooks/useCreateFamily';
+import { showServerError } from '../../utils/errors';
+import { nameRule } from '../../utils/validation';
+import { SetupStep } from './SetupStep';
+
+const STEPS = ['family', 'parent', 'pin', 'child'] as const;
+
+const familySchema = z.object({ name: nameRule });
+
+export function FamilySetupScreen(): ReactElement {
+  const { t } = useTranslation();
+  const timezone = useDevice().getTimezone();
+  const [step, setStep] = useState<(typeof STEPS)[number]>('family');
+  const [pin, setPin] = useState('');
+  const familyForm = useForm({ resolver: zodResolver(familySchema), defaultValues: { name: '' } });
+  const parentForm = useParentForm();
+  const childForm = useChildForm();
+  const familyCreation = useCreateFamily();
+
+  const submitFamily = familyForm.handleSubmit(() => setStep('parent'));
+  const submitParent = parentForm.handleSubmit(() => setStep('pin'));
+  const submitChild = childForm.handleSubmit((child) => {
+    const { displayName, avatar } = parentForm.getValues();
+    const parent = { displayName: displayName.trim(), avatar, pin };
+    familyCreation.mutate(
+      { name: familyForm.getValues('name').trim(), timezone, parent, child },
+      { onError: (error) => showServerError(childForm, error, { pathPrefix: 'child.' }) },
+    );
+  });
+
+  function submitPin(chosenPin: string): void {
+    setPin(chosenPin);
+    setStep('child');
+  }
+
+  const stepIndex = STEPS.indexOf(step);
+  const stepProps = { stepIndex, stepCount: STEPS.length, onBack: () => setStep(STEPS[stepIndex - 1] ?? step) };
+
+  switch (step) {
+    case 'family':
+      return (
+        <SetupStep key={step} {...stepProps} footer={<Button label={t('common.continue')} onPress={submitFamily} />}>
+          <FormIntro art="house" title={t('auth.setup.familyTitle')} message={t('auth.setup.familyMessage')} />
+          <Card className="p-4">
+            <FormTextField
+              control={familyForm.control}
+              name="name"
+              label={t('auth.setup.familyName')}
+              placeholder={t('auth.setup.familyNamePlaceholder')}
+              autoCapitalize="words"
+              returnKeyType="next"
+              onSubmitEditing={() => submitFamily()}
+            />
+          </Card>
+          <Notice
+            tone="neutral"
+            icon="globe-outline"
+            message={t('auth.setup.timezone', { timezone: timezone.replaceAll('_', ' ') })}
+          />
+        </SetupStep>
+      );
+    case 'parent':
+      return (
+        <SetupStep key={step} {...stepProps} footer={<Button label={t('common.continue')} onPress={submitParent} />}>
+          <FormIntro title={t('auth.setup.parentTitle')} message={t('auth.setup.parentMessage')} />
+          <ParentFields form={parentForm} />
+        </SetupStep>
+      );
+    case 'pin':
+      return (
+        <SetupStep key={step} {...stepProps}>
+          <View className="grow justify-center gap-3">
+            <View className="items-center">
+              <ArtTile name="lock" size={72} shape="circle" />
+            </View>
+            <NewPinEntry message={t('auth.setup.pinMessage')} onComplete={submitPin} />
+          </View>
+        </SetupStep>
+      );
+    case 'child':
+      return (
+        <SetupStep
+          key={step}
+          {...stepProps}
+          footer={
+            <>
+              <FormError control={childForm.control} />
+              <Button label={t('auth.setup.submit')} busy={familyCreation.isPending} onPress={submitChild} />
+            </>
+          }
+        >
+          <FormIntro title={t('auth.setup.childTitle')} message={t('auth.setup.childMessage')} />
+          <ChildFields form={childForm} />
+        </SetupStep>
+      );
+  }
+}

@@ -1,0 +1,16 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { ConnectionBanner } from '../../components/features/ConnectionBanner';
+import { ProfileButton } from '../../components/features/ProfileButton';
+import { Screen, ScreenHeader } from '../../components/layout';
+
+export function SettingsScreen(): ReactElement {
+  const { t } = useTranslation();
+
+  return (
+    <Screen header={<ScreenHeader title={t('shell.tabs.settings')} right={<ProfileButton />} />}>
+      <ConnectionBanner />
+    </Screen>
+  );
+}

@@ -1,0 +1,38 @@
+import type { LogInRequest, Me, ParentToken, PasswordCheckRequest, SignUpRequest, Tokens } from '../types';
+import { sendRequest, type RequestOptions } from './client';
+import { endSession, renewSession } from './session';
+
+/** `GET /me` without the session token, which must stay out of the query cache. */
+export type SessionInfo = Omit<Me, 'sessionToken'>;
+
+export function signUp(data: SignUpRequest): Promise<Tokens> {
+  return sendRequest('POST', '/auth/signup', { data });
+}
+
+export function logIn(data: LogInRequest): Promise<Tokens> {
+  return sendRequest('POST', '/auth/login', { data });
+}
+
+/** Also works offline: the token is deleted from the phone even if the server cannot revoke it. */
+export function signOut(): void {
+  sendRequest('POST', '/auth/logout').catch(() => {});
+  endSession();
+}
+
+export async function fetchMe(options: RequestOptions): Promise<SessionInfo> {
+  const { sessionToken, ...sessionInfo } = await sendRequest<Me>('GET', '/me', options);
+  renewSession(sessionToken);
+  return sessionInfo;
+}
+
+export function checkPin(memberId: string, pin: string): Promise<ParentToken> {
+  return sendRequest('POST', `/members/${memberId}/pin-check`, { data: { pin } });
+}
+
+export function checkPassword(data: PasswordCheckRequest): Promise<ParentToken> {
+  return sendRequest('POST', '/auth/password-check', { data });
+}
+
+export function changePin(pin: string, options: RequestOptions): Promise<void> {
+  return sendRequest('PUT', '/account/pin', { ...options, data: { pin } });
+}

@@ -1,0 +1,78 @@
+import { usePreferencesStore } from '../stores/preferencesStore';
+import { useProfileStore } from '../stores/profileStore';
+import { useSessionStore } from '../stores/sessionStore';
+import { queryClient } from './queryClient';
+import { queryPersister } from './queryPersistence';
+
+function clearSessionData(): void {
+  useProfileStore.setState({ profile: null });
+  usePreferencesStore.getState().setIsPersonalDevice(false);
+  queryClient.clear();
+  void queryPersister.removeClient();
+}
+
+/** A device that joins by invite code has no parent token. */
+export function startSession(tokens: { sessionToken: string; parentToken?: string }): void {
+  clearSessionData();
+  useSessionStore.setState({
+    sessionToken: tokens.sessionToken,
+    parentToken: tokens.parentToken ?? null,
+    hasExpired: false,
+  });
+}
+
+export function renewSession(sessionToken: string): void {
+  if (useSessionStore.getState().sessionToken) {
+    useSessionStore.setState({ sessionToken });
+  }
+}
+
+export function endSession(): void {
+  useSessionStore.setState({ sessionToken: null, parentToken: null, hasExpired: false });
+  clearSessionData();
+}
+
+/** Ends a session that the server no longer accepts. Welcome then explains why it is shown. */
+export function expireSession(): void {
+  if (useSessionStore.getState().sessionToken) {
+    endSession();
+    useSessionStore.setState({ hasExpired: true });
+  }
+}
+
+/** Keeps the parent token, with which an account without a family creates or joins one. */
+export function clearProfile(): void {
+  useProfileStore.setState({ profile: null });
+  queryClient.removeQueries({ queryKey: ['parent'] });
+}
+
+export function leaveProfile(): void {
+  useSessionStore.setState({ parentToken: null });
+  clearProfile();
+}
+
+export function openChildProfile(memberId: string): void {
+  leaveProfile();
+  useProfileStore.setState({ profile: { role: 'child', memberId } });
+}
+
+export function openParentProfile(memberId: string, parentToken: string): void {
+  useSessionStore.setState({ parentToken });
+  useProfileStore.setState({ profile: { role: 'parent', memberId } });
+}
+
+/** Keeps the parent token that created the family. */
+export function openOwnerProfile(memberId: string): void {
+  useProfileStore.setState({ profile: { role: 'parent', memberId, isNewFamily: true } });
+}
+
+/** Data of mounted screens stays behind the lock screen, since removing it would unmount an unsaved form. */
+export function lockParentAccess(): void {
+  useSessionStore.setState({ parentToken: null });
+  queryClient.removeQueries({ queryKey: ['parent'], predicate: (query) => query.getObserversCount() === 0 });
+}
+
+export function unlockParentAccess(parentToken: string): void {
+  useSessionStore.setState({ parentToken });
+  void queryClient.invalidateQueries({ queryKey: ['parent'] });
+}

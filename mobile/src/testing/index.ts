@@ -1,0 +1,4 @@
+export * from './apiStub';
+export * from './fakeDevice';
+export * from './fixtures';
+export * from './render';

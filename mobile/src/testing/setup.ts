@@ -1,0 +1,29 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { onlineManager } from '@tanstack/react-query';
+import { cleanup, configure } from '@testing-library/react-native';
+
+import { httpClient } from '../services/client';
+import { queryClient } from '../services/queryClient';
+import { endSession } from '../services/session';
+import { apiStub, handleStubRequest } from './apiStub';
+
+// The first test of a file also pays for loading React Native's lazy modules.
+jest.setTimeout(60_000);
+configure({ asyncUtilTimeout: 10_000 });
+
+httpClient.defaults.adapter = handleStubRequest;
+
+// Garbage collection timers would keep the Jest process alive.
+const defaultOptions = queryClient.getDefaultOptions();
+queryClient.setDefaultOptions({
+  queries: { ...defaultOptions.queries, retryDelay: 0, gcTime: Infinity },
+  mutations: { ...defaultOptions.mutations, gcTime: Infinity },
+});
+
+afterEach(async () => {
+  await cleanup();
+  endSession();
+  apiStub.reset();
+  onlineManager.setOnline(true);
+  await AsyncStorage.clear();
+});
