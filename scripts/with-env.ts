@@ -1,9 +1,9 @@
 // Runs a command with the development settings.
 import './load-env';
 
-import spawn from 'cross-spawn';
+import { spawnSync } from 'node:child_process';
 
 const [command = '', ...commandArguments] = process.argv.slice(2);
-const { status, error } = spawn.sync(command, commandArguments, { stdio: 'inherit' });
+const { status, error } = spawnSync(command, commandArguments, { stdio: 'inherit' });
 if (error) console.error(`Could not run ${command}: ${error.message}. See the prerequisites in README.md.`);
 process.exit(status ?? 1);
