@@ -145,3 +145,11 @@ func (Date) GormDataType() string {
 func (d Date) toUTCMidnight() time.Time {
 	return time.Date(d.year, d.month, d.day, 0, 0, 0, 0, time.UTC)
 }
+
+// MaxDate returns the later of two dates.
+func MaxDate(first, second Date) Date {
+	if first.After(second) {
+		return first
+	}
+	return second
+}

@@ -1,0 +1,123 @@
+package auth
+
+import (
+	"context"
+	"fmt"
+	"time"
+
+	"github.com/jonboulle/clockwork"
+	"gorm.io/gorm"
+
+	"tidystar/backend/internal/apierror"
+	"tidystar/backend/internal/credential"
+	"tidystar/backend/internal/database"
+	"tidystar/backend/internal/dto"
+	"tidystar/backend/internal/familytx"
+	"tidystar/backend/internal/model"
+	"tidystar/backend/internal/openapi"
+	"tidystar/backend/internal/ratelimit"
+	"tidystar/backend/internal/realtime"
+	"tidystar/backend/internal/requestcontext"
+	"tidystar/backend/internal/session"
+	"tidystar/backend/internal/token"
+)
+
+// Service holds the rules of signing up and signing in.
+type Service struct {
+	DB          *gorm.DB
+	Clock       clockwork.Clock
+	Runner      *familytx.Runner
+	Publisher   realtime.Publisher
+	Signer      *token.Signer
+	Sessions    *session.Service
+	Credentials *credential.Service
+	Limiter     *ratelimit.Limiter
+	// HourlySignUpLimit applies per client address.
+	HourlySignUpLimit int
+}
+
+// SignUp creates an account and its first session.
+func (s *Service) SignUp(ctx context.Context, input openapi.SignUpRequest) (openapi.Tokens, error) {
+	rule := ratelimit.Rule{Name: "sign_up", Limit: s.HourlySignUpLimit, Window: time.Hour}
+	if err := s.Limiter.Acquire(ctx, rule, requestcontext.GetClientAddress(ctx)); err != nil {
+		return openapi.Tokens{}, err
+	}
+	passwordHash, err := s.Credentials.HashSecret("password", input.Password)
+	if err != nil {
+		return openapi.Tokens{}, err
+	}
+
+	account := model.Account{
+		ID:           model.NewID(),
+		Email:        credential.NormalizeEmail(input.Email),
+		PasswordHash: passwordHash,
+		ReviewEmails: true,
+		CreatedAt:    s.Clock.Now(),
+	}
+	err = s.DB.WithContext(ctx).Create(&account).Error
+	if database.IsUniqueViolation(err) {
+		return openapi.Tokens{}, apierror.New(openapi.ErrorCodeEmailTaken, "an account with this email exists")
+	}
+	if err != nil {
+		return openapi.Tokens{}, fmt.Errorf("create account: %w", err)
+	}
+	return s.Sessions.StartSession(ctx, account.ID, dto.GetOrDefault(input.DeviceName, ""))
+}
+
+// LogIn starts a session for the account with the given e-mail address and password.
+func (s *Service) LogIn(ctx context.Context, input openapi.LogInRequest) (openapi.Tokens, error) {
+	account, err := s.Credentials.VerifyLogin(ctx, input.Email, input.Password)
+	if err != nil {
+		return openapi.Tokens{}, err
+	}
+	return s.Sessions.StartSession(ctx, account.ID, dto.GetOrDefault(input.DeviceName, ""))
+}
+
+// LogOut ends the caller's session, and with it its parent tokens and push tokens.
+func (s *Service) LogOut(ctx context.Context) error {
+	caller := requestcontext.GetCaller(ctx)
+	if err := s.DB.WithContext(ctx).Delete(&caller.Session).Error; err != nil {
+		return fmt.Errorf("delete session: %w", err)
+	}
+	familyID := caller.Family.ID
+	s.Publisher.Publish(realtime.Event{FamilyID: familyID, SessionID: caller.Session.ID, Type: realtime.TypeSessionEnded})
+	s.Publisher.Publish(realtime.Event{FamilyID: familyID, ParentsOnly: true, Type: string(openapi.LiveEventTypeFamily)})
+	return nil
+}
+
+// GetMe returns the caller's family and device, and a renewed session token.
+func (s *Service) GetMe(ctx context.Context) (openapi.Me, error) {
+	caller := requestcontext.GetCaller(ctx)
+	db := s.DB.WithContext(ctx)
+	sessionToken, err := s.Sessions.RenewSession(ctx, &caller.Session)
+	if err != nil {
+		return openapi.Me{}, err
+	}
+	me := openapi.Me{
+		SessionToken: sessionToken,
+		Device:       dto.ToDevice(&caller.Session, caller.Session.ID),
+		Members:      []openapi.Member{},
+	}
+
+	if !caller.HasFamily() {
+		me.JoinRequest, err = findOwnJoinRequest(db, caller.Session.AccountID)
+		return me, err
+	}
+	if caller.IsParent() {
+		me.MemberID = &caller.Parent.MemberID
+	}
+	me.Family = new(dto.ToFamily(&caller.Family, caller.IsParent()))
+	me.Members, err = dto.ListMembers(db, caller.Family.ID)
+	return me, err
+}
+
+// findOwnJoinRequest returns nil if the account has asked to join no family.
+func findOwnJoinRequest(db *gorm.DB, accountID *string) (*openapi.OwnJoinRequest, error) {
+	var joinRequest openapi.OwnJoinRequest
+	err := db.Raw(`
+		SELECT join_requests.id, families.name AS family_name
+		FROM join_requests JOIN families ON families.id = join_requests.family_id
+		WHERE join_requests.account_id = ?`, accountID,
+	).Find(&joinRequest).Error
+	return dto.OmitZero(joinRequest), err
+}

@@ -1,0 +1,82 @@
+package familytx
+
+import (
+	"context"
+
+	"github.com/jonboulle/clockwork"
+	"gorm.io/gorm"
+
+	"tidystar/backend/internal/realtime"
+	"tidystar/backend/internal/requestcontext"
+)
+
+// Runner runs write transactions.
+type Runner struct {
+	db        *gorm.DB
+	clock     clockwork.Clock
+	publisher realtime.Publisher
+}
+
+// NewRunner returns a Runner.
+func NewRunner(db *gorm.DB, clock clockwork.Clock, publisher realtime.Publisher) *Runner {
+	return &Runner{db: db, clock: clock, publisher: publisher}
+}
+
+// Write runs change on the caller's family. If the request has an Idempotency-Key, the result is recorded
+// as JSON with the change, and a retry returns it. So the result must never hold a token.
+func Write[Result any](ctx context.Context, runner *Runner, change func(*Tx) (Result, error)) (Result, error) {
+	return WriteFamily(ctx, runner, requestcontext.GetCaller(ctx).Family.ID, change)
+}
+
+// WriteFamily is Write for a family that need not be the caller's.
+func WriteFamily[Result any](
+	ctx context.Context, runner *Runner, familyID string, change func(*Tx) (Result, error),
+) (Result, error) {
+	return writeOnce(ctx, runner, scope{id: familyID}, change)
+}
+
+// WriteAccount is Write for a change that decides which family an account belongs to. It locks the account,
+// which owns the Idempotency-Key. To avoid deadlocks, an account is always locked before a family.
+func WriteAccount[Result any](
+	ctx context.Context, runner *Runner, accountID string, change func(*Tx) (Result, error),
+) (Result, error) {
+	return writeOnce(ctx, runner, scope{id: accountID, isAccount: true}, change)
+}
+
+// Run runs a change that has no result on the family familyID. It ignores an Idempotency-Key.
+func (r *Runner) Run(ctx context.Context, familyID string, change func(*Tx) error) error {
+	return r.runInScope(ctx, scope{id: familyID}, change)
+}
+
+// scope is the row that a transaction locks first.
+type scope struct {
+	id        string
+	isAccount bool
+}
+
+func (r *Runner) runInScope(ctx context.Context, scope scope, change func(*Tx) error) error {
+	tx := &Tx{runner: r}
+	lock := tx.LockFamily
+	if scope.isAccount {
+		lock = tx.lockAccount
+	}
+	err := r.db.WithContext(ctx).Transaction(func(db *gorm.DB) error {
+		tx.DB = db
+		if err := lock(scope.id); err != nil {
+			return err
+		}
+		return change(tx)
+	})
+	if err != nil {
+		return err
+	}
+
+	for _, event := range tx.events {
+		r.publisher.Publish(event)
+	}
+	for _, effect := range tx.effects {
+		// The change is committed, so its effects must not end with a client that has disconnected.
+		effect(context.WithoutCancel(ctx))
+	}
+	return nil
+}

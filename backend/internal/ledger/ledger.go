@@ -1,0 +1,94 @@
+// Package ledger is the only code that changes a child's balance or XP.
+package ledger
+
+import (
+	"fmt"
+	"time"
+
+	"gorm.io/gorm"
+
+	"tidystar/backend/internal/apierror"
+	"tidystar/backend/internal/model"
+	"tidystar/backend/internal/openapi"
+)
+
+// postStatement changes the balance and appends the transaction and the feed event in one round trip.
+// It changes nothing if the balance would become negative.
+const postStatement = `
+	WITH child AS (
+		UPDATE members
+		SET star_balance = star_balance + @amount, xp = xp + @xp, approved_count = approved_count + @approved_count
+		WHERE id = @child_id AND star_balance + @amount >= 0
+		RETURNING *
+	), star_transaction AS (
+		INSERT INTO star_transactions
+			(id, child_id, amount, balance_after, kind, ref_id, title, icon, reason, parent_id, created_at)
+		SELECT @id, id, @amount, star_balance, @kind, @ref_id, @title, @icon, @reason, @parent_id, @now FROM child
+	), feed_event AS (
+		INSERT INTO feed_events
+			(id, family_id, child_id, type, amount, ref_id, title, icon, reason, parent_id, created_at)
+		SELECT @id, family_id, id, @feed_type, @amount, @ref_id, @title, @icon, @reason, @parent_id, @now FROM child
+		WHERE @has_feed_event
+	)
+	SELECT * FROM child`
+
+// A refund has no event of its own: the purchase's event shows the state of the purchase.
+var feedTypeByKind = map[model.TransactionKind]model.FeedEventType{
+	model.TransactionTask:     model.FeedCompletion,
+	model.TransactionBonus:    model.FeedAdjustment,
+	model.TransactionPenalty:  model.FeedAdjustment,
+	model.TransactionPurchase: model.FeedPurchase,
+}
+
+// Entry is a change of a child's balance.
+type Entry struct {
+	ChildID string
+	Kind    model.TransactionKind
+	// Amount is signed, and not zero.
+	Amount int
+	// RefID is the instance or the purchase, and Title and Icon are those of its task or reward.
+	RefID  *string
+	Title  string
+	Icon   string
+	Reason string
+	// ParentID is the member who makes an adjustment or a refund.
+	ParentID *string
+}
+
+// PostEntry applies entry and returns the updated child, or insufficient_balance. db must be a
+// transaction that holds the lock of the child's family.
+func PostEntry(db *gorm.DB, now time.Time, entry Entry) (model.Member, error) {
+	xp, approvedCount := 0, 0
+	switch entry.Kind {
+	case model.TransactionTask:
+		xp, approvedCount = entry.Amount, 1
+	case model.TransactionBonus:
+		xp = entry.Amount
+	}
+	feedType, hasFeedEvent := feedTypeByKind[entry.Kind]
+
+	var child model.Member
+	result := db.Raw(postStatement, map[string]any{
+		"id":             model.NewID(),
+		"child_id":       entry.ChildID,
+		"kind":           entry.Kind,
+		"amount":         entry.Amount,
+		"xp":             xp,
+		"approved_count": approvedCount,
+		"ref_id":         entry.RefID,
+		"title":          entry.Title,
+		"icon":           entry.Icon,
+		"reason":         entry.Reason,
+		"parent_id":      entry.ParentID,
+		"feed_type":      feedType,
+		"has_feed_event": hasFeedEvent,
+		"now":            now,
+	}).Find(&child)
+	if result.Error != nil {
+		return model.Member{}, fmt.Errorf("post a %s transaction: %w", entry.Kind, result.Error)
+	}
+	if result.RowsAffected == 0 {
+		return model.Member{}, apierror.New(openapi.ErrorCodeInsufficientBalance, "starBalance is below %d", -entry.Amount)
+	}
+	return child, nil
+}

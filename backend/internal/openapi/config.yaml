@@ -1,0 +1,15 @@
+package: openapi
+output: openapi.gen.go
+generate:
+  gin-server: true
+  strict-server: true
+  models: true
+compatibility:
+  always-prefix-enum-values: true
+output-options:
+  name-normalizer: ToCamelCaseWithInitialisms
+  skip-prune: true
+  include-tags:
+    - auth
+    - family
+    - health

@@ -1,0 +1,85 @@
+package schedule
+
+import (
+	"slices"
+	"time"
+
+	"gorm.io/gorm"
+
+	"tidystar/backend/internal/model"
+)
+
+// UpdateTask applies an edited task to its open instances whose old or new due instant is after now.
+// An instance that is still scheduled keeps its ID, so a submission queued offline still finds it.
+func UpdateTask(db *gorm.DB, family *model.Family, now time.Time, task *model.Task) error {
+	var stored []model.Instance
+	if err := db.Find(&stored, "task_id = ? AND (date >= ? OR is_one_off)", task.ID, family.OpenDate).Error; err != nil {
+		return err
+	}
+	scheduled, err := buildInstances(family, task, listScheduledDates(family, task))
+	if err != nil {
+		return err
+	}
+
+	saved, deletedIDs := planEdit(stored, scheduled, now)
+	if len(deletedIDs) > 0 {
+		if err := db.Delete(&model.Instance{}, "id IN ?", deletedIDs).Error; err != nil {
+			return err
+		}
+	}
+	return upsertInstances(db, saved)
+}
+
+// planEdit returns the instances to insert or update, and the IDs of those to delete.
+func planEdit(stored, scheduled []model.Instance, now time.Time) (saved []model.Instance, deletedIDs []string) {
+	isStillScheduled := map[string]bool{}
+	for _, instance := range scheduled {
+		if instance.IsOneOff && hasSubmittedOneOff(stored, instance.ChildID) {
+			continue
+		}
+		previous := findPrevious(stored, &instance)
+		if previous == nil {
+			if instance.DueAt.After(now) {
+				saved = append(saved, instance)
+			}
+			continue
+		}
+		isStillScheduled[previous.ID] = true
+		if previous.State == model.InstanceOpen && (previous.DueAt.After(now) || instance.DueAt.After(now)) {
+			instance.ID = previous.ID
+			saved = append(saved, instance)
+		}
+	}
+
+	for _, instance := range stored {
+		if instance.State == model.InstanceOpen && instance.DueAt.After(now) && !isStillScheduled[instance.ID] {
+			deletedIDs = append(deletedIDs, instance.ID)
+		}
+	}
+	return saved, deletedIDs
+}
+
+// findPrevious returns the stored instance that scheduled continues: the child's instance of the same
+// date, or else the open one-off instance that moves to that date.
+func findPrevious(stored []model.Instance, scheduled *model.Instance) *model.Instance {
+	var moved *model.Instance
+	for index := range stored {
+		candidate := &stored[index]
+		if candidate.ChildID != scheduled.ChildID {
+			continue
+		}
+		if candidate.Date == scheduled.Date {
+			return candidate
+		}
+		if scheduled.IsOneOff && candidate.IsOneOff && candidate.State == model.InstanceOpen {
+			moved = candidate
+		}
+	}
+	return moved
+}
+
+func hasSubmittedOneOff(stored []model.Instance, childID string) bool {
+	return slices.ContainsFunc(stored, func(instance model.Instance) bool {
+		return instance.ChildID == childID && instance.IsOneOff && instance.SubmittedAt != nil
+	})
+}

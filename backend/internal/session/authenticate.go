@@ -1,0 +1,95 @@
+// Package session starts, renews and authenticates the sessions of devices.
+package session
+
+import (
+	"context"
+	"errors"
+	"fmt"
+
+	"github.com/jonboulle/clockwork"
+	"gorm.io/gorm"
+
+	"tidystar/backend/internal/access"
+	"tidystar/backend/internal/apierror"
+	"tidystar/backend/internal/familytx"
+	"tidystar/backend/internal/model"
+	"tidystar/backend/internal/openapi"
+	"tidystar/backend/internal/realtime"
+	"tidystar/backend/internal/token"
+)
+
+const callerQuery = `
+	SELECT sessions.*,
+		families.id AS families_id, families.name AS families_name, families.timezone AS families_timezone,
+		families.invite_code AS families_invite_code,
+		families.invite_code_expires_at AS families_invite_code_expires_at,
+		families.open_date AS families_open_date, families.day_ends_at AS families_day_ends_at,
+		families.created_at AS families_created_at,
+		members.id AS parent_member_id, members.display_name AS parent_display_name, members.is_owner AS parent_is_owner
+	FROM sessions
+	LEFT JOIN families ON families.id = sessions.family_id
+	LEFT JOIN members ON members.family_id = sessions.family_id AND members.account_id = ?
+	WHERE sessions.id = ?`
+
+type callerRow struct {
+	model.Session
+	Family model.Family  `gorm:"embedded;embeddedPrefix:families_"`
+	Parent access.Parent `gorm:"embedded;embeddedPrefix:parent_"`
+}
+
+// Service manages sessions.
+type Service struct {
+	db     *gorm.DB
+	clock  clockwork.Clock
+	signer *token.Signer
+	runner *familytx.Runner
+}
+
+// NewService returns a Service.
+func NewService(db *gorm.DB, clock clockwork.Clock, signer *token.Signer, runner *familytx.Runner) *Service {
+	return &Service{db: db, clock: clock, signer: signer, runner: runner}
+}
+
+// Authenticate resolves either kind of token with one query. It returns session_expired if the session is
+// gone, and parent_required for a parent token that has expired or whose holder is no longer a parent there.
+func (s *Service) Authenticate(ctx context.Context, signedToken string) (*access.Caller, error) {
+	claims, err := s.signer.ParseToken(signedToken)
+	isParentToken := claims.AccountID != ""
+	if err != nil || (claims.IsExpired && !isParentToken) {
+		return nil, apierror.New(openapi.ErrorCodeSessionExpired, "the bearer token is missing, invalid or expired")
+	}
+
+	var row callerRow
+	err = s.db.WithContext(ctx).Raw(callerQuery, claims.AccountID, claims.SessionID).Take(&row).Error
+	if errors.Is(err, gorm.ErrRecordNotFound) {
+		return nil, apierror.New(openapi.ErrorCodeSessionExpired, "the session has ended")
+	}
+	if err != nil {
+		return nil, fmt.Errorf("load session: %w", err)
+	}
+
+	caller := &access.Caller{Session: row.Session, Family: row.Family}
+	if !isParentToken {
+		return caller, nil
+	}
+	isOwnAccount := row.AccountID != nil && *row.AccountID == claims.AccountID
+	isParent := row.Parent.MemberID != "" || (!caller.HasFamily() && isOwnAccount)
+	if claims.IsExpired || !isParent {
+		return nil, apierror.New(openapi.ErrorCodeParentRequired, "the parent token is no longer valid")
+	}
+	caller.Parent = &row.Parent
+	caller.Parent.AccountID = claims.AccountID
+	return caller, nil
+}
+
+// AuthenticateSubscriber implements realtime.AuthenticateFunc.
+func (s *Service) AuthenticateSubscriber(ctx context.Context, signedToken string) (realtime.Subscriber, error) {
+	caller, err := s.Authenticate(ctx, signedToken)
+	if apierror.HasCode(err, openapi.ErrorCodeSessionExpired) {
+		return realtime.Subscriber{}, realtime.ErrTokenRefused
+	}
+	if err != nil {
+		return realtime.Subscriber{}, err
+	}
+	return realtime.Subscriber{FamilyID: caller.Family.ID, SessionID: caller.Session.ID, IsParent: caller.IsParent()}, nil
+}

@@ -1,0 +1,91 @@
+package session
+
+import (
+	"context"
+	"errors"
+	"fmt"
+
+	"gorm.io/gorm"
+
+	"tidystar/backend/internal/familytx"
+	"tidystar/backend/internal/model"
+	"tidystar/backend/internal/openapi"
+	"tidystar/backend/internal/realtime"
+	"tidystar/backend/internal/token"
+)
+
+// evictStatement ends the sessions beyond a count: the account's own first, least recently seen first.
+const evictStatement = `
+	DELETE FROM sessions WHERE id IN (
+		SELECT id FROM sessions WHERE family_id = ?
+		ORDER BY account_id IS NOT DISTINCT FROM ?, last_seen_at DESC, id DESC OFFSET ?
+	)
+	RETURNING id`
+
+// StartSession signs a device in to an account whose password has been verified.
+func (s *Service) StartSession(ctx context.Context, accountID, deviceName string) (openapi.Tokens, error) {
+	sessionID, err := familytx.WriteAccount(ctx, s.runner, accountID, func(tx *familytx.Tx) (string, error) {
+		if err := prepareFamily(tx, accountID); err != nil {
+			return "", err
+		}
+		session := model.Session{
+			ID:         model.NewID(),
+			AccountID:  &accountID,
+			Name:       deviceName,
+			CreatedAt:  tx.Now,
+			LastSeenAt: tx.Now,
+		}
+		if tx.Family != nil {
+			session.FamilyID = &tx.Family.ID
+			tx.PublishToParents(openapi.LiveEventTypeFamily)
+		}
+		return session.ID, tx.DB.Create(&session).Error
+	})
+	if err != nil {
+		return openapi.Tokens{}, fmt.Errorf("start session: %w", err)
+	}
+
+	sessionToken, err := s.signer.SignSessionToken(sessionID)
+	if err != nil {
+		return openapi.Tokens{}, err
+	}
+	parentToken, err := s.signer.SignParentToken(sessionID, accountID)
+	return openapi.Tokens{SessionToken: sessionToken, ParentToken: parentToken}, err
+}
+
+// prepareFamily locks the account's family, if it has one, and frees a device slot in it. Refusing at the
+// limit instead would lock out the parent, who needs a session in order to revoke devices.
+func prepareFamily(tx *familytx.Tx, accountID string) error {
+	var parent model.Member
+	err := tx.DB.Take(&parent, "account_id = ?", accountID).Error
+	if errors.Is(err, gorm.ErrRecordNotFound) {
+		return nil
+	}
+	if err != nil {
+		return err
+	}
+	if err := tx.LockFamily(parent.FamilyID); err != nil {
+		return err
+	}
+
+	var evictedIDs []string
+	err = tx.DB.Raw(evictStatement, parent.FamilyID, accountID, model.MaxDeviceCount-1).Find(&evictedIDs).Error
+	for _, sessionID := range evictedIDs {
+		tx.PublishEvent(realtime.Event{FamilyID: parent.FamilyID, SessionID: sessionID, Type: realtime.TypeSessionEnded})
+	}
+	return err
+}
+
+// RenewSession marks session as seen now, and returns a new session token for it.
+func (s *Service) RenewSession(ctx context.Context, session *model.Session) (string, error) {
+	if err := s.db.WithContext(ctx).Model(session).Update("last_seen_at", s.clock.Now().UTC()).Error; err != nil {
+		return "", fmt.Errorf("update last_seen_at: %w", err)
+	}
+	return s.signer.SignSessionToken(session.ID)
+}
+
+// DeleteExpiredSessions removes the sessions whose newest token has expired.
+func (s *Service) DeleteExpiredSessions(ctx context.Context) error {
+	cutoff := s.clock.Now().Add(-token.SessionLifetime)
+	return s.db.WithContext(ctx).Delete(&model.Session{}, "last_seen_at < ?", cutoff).Error
+}
