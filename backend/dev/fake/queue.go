@@ -40,7 +40,7 @@ func (q *Queue) Enqueue(_ context.Context, jobType string, payload any) error {
 		return err
 	}
 	q.addToRunningCount(1)
-	go q.runWithRetries(jobType, encodedPayload)
+	go q.runWithRetries(jobType, encodedPayload) //nolint:gosec // G118: a job must not share the context of its request.
 	return nil
 }
 
