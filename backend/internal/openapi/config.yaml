@@ -12,4 +12,8 @@ output-options:
   include-tags:
     - auth
     - family
+    - feed
     - health
+    - review
+    - task
+    - today

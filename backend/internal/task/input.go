@@ -1,0 +1,84 @@
+package task
+
+import (
+	"slices"
+
+	"tidystar/backend/internal/apierror"
+	"tidystar/backend/internal/calendar"
+	"tidystar/backend/internal/dto"
+	"tidystar/backend/internal/familytx"
+	"tidystar/backend/internal/model"
+	"tidystar/backend/internal/openapi"
+)
+
+// inputColumns are the columns that applyInput sets.
+var inputColumns = []string{
+	"title", "description", "icon", "stars", "assignee_ids", "photo_required", "due_time", "repeat", "repeat_days",
+	"start_date", "deadline_date", "reminder_minutes",
+}
+
+// applyInput copies input into task, and checks the rules that the contract's schema cannot express.
+func applyInput(tx *familytx.Tx, task *model.Task, input openapi.TaskInput) error {
+	previous := *task
+	task.Title = input.Title
+	task.Description = dto.GetOrDefault(input.Description, "")
+	task.Icon = dto.GetOrDefault(input.Icon, task.Icon)
+	task.Stars = input.Stars
+	task.AssigneeIDs = input.AssigneeIds
+	task.PhotoRequired = input.PhotoRequired
+	task.DueTime = input.DueTime
+	task.Repeat = calendar.Repeat(input.Repeat)
+	task.RepeatDays = []int{}
+	task.StartDate = dto.GetOrDefault(input.StartDate, task.StartDate)
+	task.DeadlineDate = input.DeadlineDate
+	task.ReminderMinutes = input.ReminderMinutes
+
+	if task.Repeat == calendar.RepeatWeekly {
+		task.RepeatDays = slices.Sorted(slices.Values(dto.GetOrDefault(input.RepeatDays, nil)))
+		if len(task.RepeatDays) == 0 {
+			return apierror.InvalidField("repeatDays", openapi.FieldErrorCodeRequired)
+		}
+	}
+	if err := checkDates(task, &previous, tx.Family.OpenDate); err != nil {
+		return err
+	}
+	return checkAssignees(tx, task.AssigneeIDs)
+}
+
+// checkDates refuses dates with which the task would never occur. A task that has ended can still be
+// edited, as long as its last date stays the same.
+func checkDates(task, previous *model.Task, today calendar.Date) error {
+	if task.DeadlineDate != nil && task.DeadlineDate.Before(task.StartDate) {
+		return apierror.InvalidField("deadlineDate", openapi.FieldErrorCodeTooSmall)
+	}
+	lastDate := getLastDate(task)
+	switch {
+	case lastDate.IsZero(), !lastDate.Before(today), lastDate == getLastDate(previous):
+		return nil
+	case task.DeadlineDate != nil:
+		return apierror.InvalidField("deadlineDate", openapi.FieldErrorCodeTooSmall)
+	default:
+		return apierror.InvalidField("startDate", openapi.FieldErrorCodeTooSmall)
+	}
+}
+
+// getLastDate returns the zero date for a task that repeats without end.
+func getLastDate(task *model.Task) calendar.Date {
+	if task.Repeat == calendar.RepeatNone {
+		return task.Recurrence().OneOffDate()
+	}
+	return dto.GetOrDefault(task.DeadlineDate, calendar.Date{})
+}
+
+func checkAssignees(tx *familytx.Tx, assigneeIDs []string) error {
+	var childCount int64
+	err := tx.DB.Model(&model.Member{}).
+		Where("family_id = ? AND role = ? AND id IN ?", tx.Family.ID, model.RoleChild, assigneeIDs).
+		Count(&childCount).Error
+	if err != nil || int(childCount) == len(assigneeIDs) {
+		return err
+	}
+	notFound := apierror.NotFound("a child of assigneeIds")
+	notFound.Fields = []openapi.FieldError{{Field: "assigneeIds", Code: openapi.FieldErrorCodeInvalid}}
+	return notFound
+}
