@@ -58,3 +58,33 @@ export async function openParentProfile(page: Page, { displayName, pin } = PAREN
 export async function switchProfile(page: Page): Promise<void> {
   await pressButton(page, 'Switch profile');
 }
+
+/** From Family Setup to the screen with the invite code. `onStep` runs on each filled step. */
+export async function setUpFamily(page: Page, onStep?: (stepName: string) => Promise<void>): Promise<void> {
+  await fillField(page, 'Family name', 'The Parkers');
+  await onStep?.('family');
+  await pressButton(page, 'Continue');
+  await fillField(page, 'Your name', PARENT.displayName);
+  await onStep?.('parent');
+  await pressButton(page, 'Continue');
+  await enterPin(page);
+  await onStep?.('pin');
+  await enterPin(page);
+  await fillField(page, "Child's name", 'Mia');
+  await onStep?.('child');
+  await pressButton(page, 'Create family');
+}
+
+/** From an open PIN sheet to its lockout. */
+export async function enterFiveWrongPins(page: Page): Promise<void> {
+  for (let attempt = 1; attempt <= 5; attempt += 1) await enterPin(page, '0000');
+  await expect(page.getByText('Too many tries')).toBeVisible();
+}
+
+/** Simulates sending the app to the background, or bringing it back. */
+export async function setAppVisibility(page: Page, visibilityState: 'hidden' | 'visible'): Promise<void> {
+  await page.evaluate((value) => {
+    Object.defineProperty(document, 'visibilityState', { value, configurable: true });
+    document.dispatchEvent(new Event('visibilitychange', { bubbles: true }));
+  }, visibilityState);
+}

@@ -39,13 +39,22 @@ interface PagedQueryOptions<Item> extends Omit<QueryDefinition, 'isPersisted'> {
 
 interface ScopedQuery {
   options: { queryKey: QueryKey; meta: QueryMeta; enabled: boolean; gcTime?: number };
-  getToken: () => string | null;
+  getToken: () => string;
 }
 
 const TOKEN_FIELDS = { session: 'sessionToken', parent: 'parentToken' } as const;
 
 export function useQueryScope(): QueryScope {
   return useProfileStore(({ profile }) => (profile?.role === 'parent' ? 'parent' : 'session'));
+}
+
+/** A refetch can start after the token was dropped and before React has disabled the query. */
+function requireToken(scope: QueryScope): string {
+  const token = useSessionStore.getState()[TOKEN_FIELDS[scope]];
+  if (token === null) {
+    throw new Error(`No token for query scope "${scope}"`);
+  }
+  return token;
 }
 
 function useScopedQuery(definition: QueryDefinition): ScopedQuery {
@@ -61,7 +70,7 @@ function useScopedQuery(definition: QueryDefinition): ScopedQuery {
       // Garbage collection would also remove the query from the persisted cache.
       ...(isPersisted && { gcTime: Infinity }),
     },
-    getToken: () => useSessionStore.getState()[TOKEN_FIELDS[scope]],
+    getToken: () => requireToken(scope),
   };
 }
 

@@ -11,7 +11,7 @@ const MAX_PAGE_SIZE = 100;
 /** What a query or mutation hook passes to a service function, which forwards it to `sendRequest`. */
 export interface RequestOptions {
   /** Replaces the default bearer token: the parent token while there is one, otherwise the session token. */
-  token?: string | null;
+  token?: string;
   idempotencyKey?: string;
   signal?: AbortSignal;
 }

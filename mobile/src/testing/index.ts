@@ -1,3 +1,4 @@
+export * from './actions';
 export * from './apiStub';
 export * from './fakeDevice';
 export * from './fixtures';

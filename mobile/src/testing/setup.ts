@@ -1,5 +1,5 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { onlineManager } from '@tanstack/react-query';
+import { notifyManager, onlineManager } from '@tanstack/react-query';
 import { cleanup, configure } from '@testing-library/react-native';
 
 import { httpClient } from '../services/client';
@@ -12,6 +12,9 @@ jest.setTimeout(60_000);
 configure({ asyncUtilTimeout: 10_000 });
 
 httpClient.defaults.adapter = handleStubRequest;
+
+// The default scheduler uses a timer, which would deliver updates after act() has returned.
+notifyManager.setScheduler((notify) => void Promise.resolve().then(notify));
 
 // Garbage collection timers would keep the Jest process alive.
 const defaultOptions = queryClient.getDefaultOptions();

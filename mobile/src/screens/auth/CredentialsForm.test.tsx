@@ -1,0 +1,79 @@
+import { screen } from '@testing-library/react-native';
+
+import { useSessionStore } from '../../stores/sessionStore';
+import { apiStub, buildMe, fillField, PARENT_TOKEN, pressButton, SESSION_TOKEN } from '../../testing';
+import { renderApp } from '../../testing/renderApp';
+
+const TOKENS = { sessionToken: SESSION_TOKEN, parentToken: PARENT_TOKEN };
+
+async function submitCredentials(openLabel, submitLabel, password) {
+  await renderApp({ profile: 'signedOut' });
+  await pressButton(openLabel);
+  await fillField('E-mail', ' mom@example.com ');
+  await fillField('Password', password);
+  await pressButton(submitLabel);
+}
+
+const signUp = (password = 'correct horse') => submitCredentials('Create a family', 'Create account', password);
+const signIn = () => submitCredentials('Sign in', 'Sign in', 'correct horse');
+
+describe('sign-up', () => {
+  it('leads to Family Setup', async () => {
+    apiStub.respond('POST /auth/signup', TOKENS);
+    apiStub.respond('GET /me', buildMe({ family: null, members: [] }));
+
+    await signUp();
+
+    expect(await screen.findByText('Name your family')).toBeOnTheScreen();
+    const expected = { email: 'mom@example.com', password: 'correct horse', deviceName: 'Test phone' };
+    expect(apiStub.getRequests('POST /auth/signup')[0].body).toEqual(expected);
+  });
+
+  it('rejects a short password without a request', async () => {
+    await signUp('short');
+
+    expect(await screen.findByText('Use at least 8 characters.')).toBeOnTheScreen();
+    expect(apiStub.getRequests('POST /auth/signup')).toEqual([]);
+  });
+
+  it('reports an e-mail address that is taken', async () => {
+    apiStub.refuse('POST /auth/signup', 409, 'email_taken');
+
+    await signUp();
+
+    expect(await screen.findByText(/already has an account/)).toBeOnTheScreen();
+  });
+});
+
+describe('sign-in', () => {
+  it('leads to the Profile Picker without parent access', async () => {
+    apiStub.respond('POST /auth/login', TOKENS);
+    apiStub.respond('GET /me', buildMe());
+
+    await signIn();
+
+    expect(await screen.findByText("Who's here?")).toBeOnTheScreen();
+    expect(useSessionStore.getState().parentToken).toBeNull();
+  });
+
+  it('keeps the form and its input after wrong credentials', async () => {
+    apiStub.refuse('POST /auth/login', 401, 'invalid_credentials');
+
+    await signIn();
+
+    expect(await screen.findByText("That e-mail and password don't match.")).toBeOnTheScreen();
+    expect(screen.getByLabelText('Password')).toHaveDisplayValue('correct horse');
+  });
+
+  it('offers a retry when the server is unreachable', async () => {
+    apiStub.fail('POST /auth/login', 'network');
+    await signIn();
+    await screen.findByText(/We can't reach Tidystar/);
+
+    apiStub.respond('POST /auth/login', TOKENS);
+    apiStub.respond('GET /me', buildMe());
+    await pressButton('Try again');
+
+    expect(await screen.findByText("Who's here?")).toBeOnTheScreen();
+  });
+});
