@@ -1,5 +1,7 @@
 import type { DeviceServices } from '../src/device/types';
 import { createBrowserConnectivity } from './browserConnectivity';
+import { browserNotifications } from './browserNotifications';
+import { browserPhotoFiles, browserPhotoPicker } from './browserPhotos';
 
 /** Stand-ins for the phone features that the browser preview lacks. */
 export function createBrowserDevice(apiUrl: string): DeviceServices {
@@ -15,6 +17,10 @@ export function createBrowserDevice(apiUrl: string): DeviceServices {
       shareText: (text) => navigator.clipboard.writeText(text),
       copyText: (text) => navigator.clipboard.writeText(text),
     },
+    photoPicker: browserPhotoPicker,
+    photoFiles: browserPhotoFiles,
+    notifications: browserNotifications,
+    openSettings: () => console.info('A phone opens the system settings here.'),
     getDeviceName: () => 'Browser preview',
     getTimezone: () => Intl.DateTimeFormat().resolvedOptions().timeZone,
   };

@@ -2,9 +2,12 @@ import * as Clipboard from 'expo-clipboard';
 import Constants from 'expo-constants';
 import * as Haptics from 'expo-haptics';
 import { getCalendars } from 'expo-localization';
-import { Share } from 'react-native';
+import { Linking, Share } from 'react-native';
 
 import { LIMITS } from '../utils/limits';
+import { createExpoNotifications } from './expoNotifications';
+import { expoPhotoFiles } from './expoPhotoFiles';
+import { expoPhotoPicker } from './expoPhotoPicker';
 import { createNetInfoConnectivity } from './netInfoConnectivity';
 import { expoSecureStorage } from './secureStorage';
 import type { DeviceServices } from './types';
@@ -27,6 +30,10 @@ export function createExpoDevice(apiUrl: string): DeviceServices {
       shareText: async (text) => void (await Share.share({ message: text })),
       copyText: async (text) => void (await Clipboard.setStringAsync(text)),
     },
+    photoPicker: expoPhotoPicker,
+    photoFiles: expoPhotoFiles,
+    notifications: createExpoNotifications(),
+    openSettings: () => void Linking.openSettings(),
     getDeviceName,
     getTimezone: () => getCalendars()[0].timeZone ?? 'UTC',
   };

@@ -1,3 +1,5 @@
+import type { PhotoSource } from '../types';
+
 export interface SecureStorage {
   readSessionToken(): Promise<string | null>;
   writeSessionToken(token: string): Promise<void>;
@@ -22,12 +24,56 @@ export interface Sharing {
   copyText(text: string): Promise<void>;
 }
 
+export type PickResult = { status: 'picked'; uri: string } | { status: 'canceled' | 'denied' };
+
+export interface PhotoPicker {
+  pickPhoto(source: PhotoSource): Promise<PickResult>;
+  /** Returns the result of a picker during which Android destroyed the app's activity. */
+  getPendingResult(): Promise<PickResult>;
+}
+
+/** The photos of queued submissions. They are identified by file name, because iOS changes the path on update. */
+export interface PhotoFiles {
+  /** Stores the image at `uri` as a JPEG of the upload size, and returns the file name. */
+  savePhoto(uri: string): Promise<string>;
+  /** Returns a value for `FormData.append`, or null if the file is missing. */
+  readPhoto(fileName: string): Promise<Blob | null>;
+  deletePhoto(fileName: string): Promise<void>;
+  listPhotos(): Promise<string[]>;
+}
+
+/** "denied" can be changed only in the system settings. */
+export type PermissionState = 'undetermined' | 'granted' | 'denied';
+
+export interface Reminder {
+  id: string;
+  /** An RFC 3339 instant. */
+  fireAt: string;
+  title: string;
+  body: string;
+  data: { type: 'reminder'; childId: string; instanceId: string };
+}
+
+export interface Notifications {
+  getPermission(): Promise<PermissionState>;
+  requestPermission(): Promise<PermissionState>;
+  /** Schedules `reminders` and cancels every other scheduled notification. */
+  replaceReminders(reminders: Reminder[]): Promise<void>;
+  /** Reports the data of each tapped notification, including the one that launched the app. */
+  subscribeToTaps(listener: (data: unknown) => void): () => void;
+}
+
 /** The phone features that an entry point hands to the app. */
 export interface DeviceServices {
   secureStorage: SecureStorage;
   connectivity: Connectivity;
   haptics: Haptics;
   sharing: Sharing;
+  photoPicker: PhotoPicker;
+  photoFiles: PhotoFiles;
+  notifications: Notifications;
+  /** Opens the app's page in the system settings. */
+  openSettings(): void;
   getDeviceName(): string | undefined;
   /** Returns an IANA time zone name. */
   getTimezone(): string;

@@ -2,6 +2,9 @@ import type { DeviceServices } from '../device/types';
 
 /** Device services whose functions are Jest mocks. */
 export function createFakeDevice(): jest.MockedObjectDeep<DeviceServices> {
+  const photoFileNames = new Set<string>();
+  let savedPhotoCount = 0;
+
   return jest.mocked<DeviceServices>({
     secureStorage: {
       readSessionToken: jest.fn(async () => null),
@@ -11,6 +14,28 @@ export function createFakeDevice(): jest.MockedObjectDeep<DeviceServices> {
     connectivity: { subscribe: jest.fn(() => () => {}), refresh: jest.fn() },
     haptics: { playTap: jest.fn(), playSuccess: jest.fn(), playError: jest.fn() },
     sharing: { shareText: jest.fn(async () => {}), copyText: jest.fn(async () => {}) },
+    photoPicker: {
+      pickPhoto: jest.fn(async () => ({ status: 'picked', uri: 'file:///cache/picked.heic' })),
+      getPendingResult: jest.fn(async () => ({ status: 'canceled' })),
+    },
+    photoFiles: {
+      savePhoto: jest.fn(async () => {
+        savedPhotoCount += 1;
+        const fileName = `photo-${savedPhotoCount}.jpg`;
+        photoFileNames.add(fileName);
+        return fileName;
+      }),
+      readPhoto: jest.fn(async (fileName) => (photoFileNames.has(fileName) ? new Blob([fileName]) : null)),
+      deletePhoto: jest.fn(async (fileName) => void photoFileNames.delete(fileName)),
+      listPhotos: jest.fn(async () => [...photoFileNames]),
+    },
+    notifications: {
+      getPermission: jest.fn(async () => 'granted'),
+      requestPermission: jest.fn(async () => 'granted'),
+      replaceReminders: jest.fn(async () => {}),
+      subscribeToTaps: jest.fn(() => () => {}),
+    },
+    openSettings: jest.fn(),
     getDeviceName: jest.fn(() => 'Test phone'),
     getTimezone: jest.fn(() => 'America/New_York'),
   });

@@ -1,5 +1,6 @@
 import { art } from './art';
 import { auth } from './auth';
+import { child } from './child';
 import { common } from './common';
 import { errors } from './errors';
 import { shell } from './shell';
@@ -8,6 +9,7 @@ import { ui } from './ui';
 export const en = {
   art,
   auth,
+  child,
   common,
   errors,
   shell,
