@@ -4,8 +4,10 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { createTabIcon, TabBar } from '../components/layout';
+import { usePendingCount } from '../hooks/useReviews';
 import { FamilyCreatedScreen } from '../screens/auth/FamilyCreatedScreen';
 import { FeedScreen } from '../screens/FeedScreen';
+import { AddChildScreen } from '../screens/parent/AddChildScreen';
 import { ParentHomeScreen } from '../screens/parent/ParentHomeScreen';
 import { RewardsScreen } from '../screens/parent/RewardsScreen';
 import { SettingsScreen } from '../screens/parent/SettingsScreen';
@@ -19,13 +21,18 @@ const Stack = createNativeStackNavigator<ParentStackParams>();
 
 function ParentTabs(): ReactElement {
   const { t } = useTranslation();
+  const pendingCount = usePendingCount();
 
   return (
     <Tab.Navigator tabBar={(props) => <TabBar {...props} />} screenOptions={{ headerShown: false }}>
       <Tab.Screen
         name="Review"
         component={ParentHomeScreen}
-        options={{ title: t('shell.tabs.review'), tabBarIcon: createTabIcon('checkmark-circle') }}
+        options={{
+          title: t('shell.tabs.review'),
+          tabBarIcon: createTabIcon('checkmark-circle'),
+          tabBarBadge: pendingCount || undefined,
+        }}
       />
       <Tab.Screen
         name="Tasks"
@@ -66,6 +73,7 @@ export function ParentNavigator(): ReactElement {
     >
       <Stack.Screen name="ParentTabs" component={ParentTabs} />
       <Stack.Screen name="FamilyCreated" component={FamilyCreatedScreen} />
+      <Stack.Screen name="AddChild" component={AddChildScreen} options={{ animation: 'slide_from_bottom' }} />
     </Stack.Navigator>
   );
 }

@@ -37,6 +37,9 @@ export type ParentTabParams = {
 export type ParentStackParams = {
   ParentTabs: NavigatorScreenParams<ParentTabParams> | undefined;
   FamilyCreated: undefined;
+  AddChild: undefined;
+  ChildDay: { childId: string };
+  TaskEditor: { taskId: string } | undefined;
 };
 
 export type AuthScreenProps<Name extends keyof AuthStackParams> = NativeStackScreenProps<AuthStackParams, Name>;

@@ -1,0 +1,65 @@
+import { isBefore } from 'date-fns';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { useRegenerateInviteCode } from '../../../hooks/useInviteCode';
+import { useInviteCodeActions } from '../../../hooks/useInviteCodeActions';
+import { useParentFamily } from '../../../hooks/useMe';
+import { useNow } from '../../../hooks/useNow';
+import { Card, Icon, IconButton, Pressable, Skeleton, Text, TextButton } from '../../ui';
+
+function InviteCode({ inviteCode }: { inviteCode: string }): ReactElement {
+  const { t } = useTranslation();
+  const { copyCode, shareCode } = useInviteCodeActions();
+
+  return (
+    <View className="-mr-2.5 flex-row items-center">
+      <Pressable
+        accessibilityHint={t('parentHome.invite.copy')}
+        onPress={() => copyCode(inviteCode)}
+        className="min-h-11 justify-center"
+      >
+        <Text variant="rowTitle" maxFontSizeMultiplier={1.4} className="font-black tracking-[2.5px]">
+          {inviteCode}
+        </Text>
+      </Pressable>
+      <IconButton
+        variant="plain"
+        icon="share-outline"
+        color="accent"
+        label={t('parentHome.invite.share')}
+        onPress={() => shareCode(inviteCode)}
+      />
+    </View>
+  );
+}
+
+/** Shows the invite code, or offers a new one once it has expired. */
+export function InviteCodeCard(): ReactElement {
+  const { t } = useTranslation();
+  const { data: family, isFetching, refetch } = useParentFamily();
+  const regeneration = useRegenerateInviteCode();
+  const now = useNow();
+  const isExpired = family?.inviteCodeExpiresAt !== undefined && isBefore(family.inviteCodeExpiresAt, now);
+
+  function renderAction(): ReactElement {
+    if (isExpired) {
+      const isBusy = regeneration.isPending || isFetching;
+      return <TextButton label={t('parentHome.invite.renew')} busy={isBusy} onPress={regeneration.mutate} />;
+    }
+    if (family?.inviteCode) return <InviteCode inviteCode={family.inviteCode} />;
+    if (isFetching) return <Skeleton className="h-5 w-28" />;
+    return <TextButton label={t('parentHome.invite.reload')} onPress={refetch} />;
+  }
+
+  return (
+    <Card className="min-h-12 flex-row items-center gap-3 px-3.5 py-0">
+      <Icon name="person-add-outline" color="muted" />
+      <Text className="flex-1 py-2 text-[14px] text-muted">
+        {t(isExpired ? 'parentHome.invite.expired' : 'parentHome.invite.label')}
+      </Text>
+      {renderAction()}
+    </Card>
+  );
+}

@@ -1,0 +1,15 @@
+import { useEffect, useState } from 'react';
+
+const TICK_INTERVAL_MS = 30_000;
+
+/** The device's time, refreshed often enough for text that is precise to the minute. */
+export function useNow(): Date {
+  const [now, setNow] = useState(() => new Date());
+
+  useEffect(() => {
+    const timer = setInterval(() => setNow(new Date()), TICK_INTERVAL_MS);
+    return () => clearInterval(timer);
+  }, []);
+
+  return now;
+}

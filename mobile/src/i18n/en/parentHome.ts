@@ -1,0 +1,21 @@
+export const parentHome = {
+  caption: '{{familyName}} · {{weekday}}',
+  child: 'Child',
+  doneRatio: '{{doneCount}}/{{totalCount}}',
+  done: 'done',
+  toReview: '{{count}} to review',
+  addChild: 'Add child',
+  newChild: 'New child',
+  saveChild: 'Save child',
+  childAdded: '{{name}} joined the family',
+  offlineForm: "You're offline. Saving needs a connection.",
+  invite: {
+    label: 'Invite code',
+    expired: 'Invite code expired',
+    renew: 'Get a new one',
+    renewed: 'Your new invite code is ready',
+    reload: 'Show code',
+    copy: 'Copies the invite code',
+    share: 'Share invite code',
+  },
+} as const;

@@ -1,0 +1,46 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { ConnectionBanner } from '../../components/features/ConnectionBanner';
+import { FormError } from '../../components/features/form';
+import { ChildFields, useChildForm } from '../../components/features/member/ChildForm';
+import { FormScreen, ScreenHeader } from '../../components/layout';
+import { Button, useToast } from '../../components/ui';
+import { useApiMutation } from '../../hooks/useApiMutation';
+import { useDiscardGuard } from '../../hooks/useDiscardGuard';
+import type { ParentScreenProps } from '../../navigation/types';
+import { createChild } from '../../services/family';
+import { showServerError } from '../../utils/errors';
+
+export function AddChildScreen({ navigation }: ParentScreenProps<'AddChild'>): ReactElement {
+  const { t } = useTranslation();
+  const showToast = useToast();
+  const form = useChildForm();
+  const goBackAfterSave = useDiscardGuard(form.formState.isDirty);
+
+  const creation = useApiMutation({
+    mutationFn: createChild,
+    topics: ['family'],
+    onSuccess: (child) => {
+      showToast(t('parentHome.childAdded', { name: child.displayName }));
+      goBackAfterSave();
+    },
+    onError: (error) => showServerError(form, error),
+  });
+  const submit = form.handleSubmit((input) => creation.mutate(input));
+
+  return (
+    <FormScreen
+      header={<ScreenHeader title={t('parentHome.newChild')} onClose={navigation.goBack} />}
+      footer={
+        <>
+          <FormError control={form.control} />
+          <Button label={t('parentHome.saveChild')} busy={creation.isPending} onPress={submit} />
+        </>
+      }
+    >
+      <ConnectionBanner message={t('parentHome.offlineForm')} />
+      <ChildFields form={form} />
+    </FormScreen>
+  );
+}
