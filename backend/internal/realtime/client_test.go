@@ -41,7 +41,9 @@ type testClient struct {
 
 func startServer(t *testing.T, options realtime.HandlerOptions) *testServer {
 	server := &testServer{hub: realtime.NewHub()}
-	options.Authenticate = server.authenticate
+	if options.Authenticate == nil {
+		options.Authenticate = server.authenticate
+	}
 	httpServer := httptest.NewServer(realtime.NewHandler(server.hub, options))
 	t.Cleanup(httpServer.Close)
 	t.Cleanup(server.hub.Close)

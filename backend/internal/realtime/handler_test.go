@@ -1,6 +1,7 @@
 package realtime_test
 
 import (
+	"context"
 	"errors"
 	"net/http"
 	"strings"
@@ -28,6 +29,14 @@ func TestTransientAuthenticationErrorOnlyCloses(t *testing.T) {
 	server.resultsByToken.Store("token", authenticationResult{err: errors.New("database is unreachable")})
 
 	server.dialWithToken(t, "token").assertClosed(t, websocket.CloseTryAgainLater)
+}
+
+func TestPanicInAuthenticateClosesOnlyThatSocket(t *testing.T) {
+	authenticate := func(context.Context, string) (realtime.Subscriber, error) { panic("simulated defect") }
+
+	client := startServer(t, realtime.HandlerOptions{Authenticate: authenticate}).dialWithToken(t, "token")
+
+	client.assertClosed(t, websocket.CloseInternalServerErr)
 }
 
 func TestSocketWithoutTokenTimesOut(t *testing.T) {

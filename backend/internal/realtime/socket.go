@@ -3,6 +3,8 @@ package realtime
 import (
 	"context"
 	"errors"
+	"log/slog"
+	"runtime/debug"
 	"time"
 
 	"github.com/gorilla/websocket"
@@ -36,6 +38,14 @@ type socket struct {
 }
 
 func (s *socket) serve(ctx context.Context) {
+	// This goroutine outlives its request, so no HTTP middleware recovers a panic in Authenticate.
+	defer func() {
+		if recovered := recover(); recovered != nil {
+			slog.ErrorContext(ctx, "socket panicked", "panic", recovered, "stack", string(debug.Stack()))
+			s.close(websocket.CloseInternalServerErr)
+		}
+	}()
+
 	if err := s.readToken(); err != nil {
 		s.close(websocket.ClosePolicyViolation)
 		return
