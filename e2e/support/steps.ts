@@ -38,6 +38,16 @@ export async function signIn(page: Page, account = PARENT): Promise<void> {
   await expect(page.getByRole('heading', { name: "Who's here?" })).toBeVisible();
 }
 
+/** From Welcome to the Profile Picker, as a child's device. Without `childNames`, every child may use it. */
+export async function joinByCode(page: Page, inviteCode: string, childNames: string[] = []): Promise<void> {
+  await pressButton(page, 'Join family with code');
+  await fillField(page, 'Invite code', inviteCode);
+  await pressButton(page, 'Join family');
+  for (const name of childNames) await page.getByRole('checkbox', { name }).click();
+  await pressButton(page, childNames.length > 0 ? 'Continue' : 'Everyone shares it');
+  await expect(page.getByRole('heading', { name: "Who's here?" })).toBeVisible();
+}
+
 export async function selectProfile(page: Page, displayName: string): Promise<void> {
   await page.getByRole('button', { name: `${displayName}, ` }).click();
 }

@@ -1,20 +1,15 @@
 import type { UseMutationResult } from '@tanstack/react-query';
 
-import type { SessionInfo } from '../services/auth';
 import { createFamily } from '../services/family';
-import { queryClient } from '../services/queryClient';
 import { openOwnerProfile } from '../services/session';
 import type { FamilyCreation, FamilyWithMembers } from '../types';
 import { useApiMutation } from './useApiMutation';
-import { ME_QUERY_KEY } from './useMe';
+import { updateCachedMe } from './useMe';
 
 function enterFamily({ family, members }: FamilyWithMembers): void {
   // The session scope is persisted and read by children, so it must not hold the invite code.
   const { inviteCode, inviteCodeExpiresAt, ...publicFamily } = family;
-  queryClient.setQueryData<SessionInfo>(
-    ['session', ...ME_QUERY_KEY],
-    (me) => me && { ...me, family: publicFamily, members },
-  );
+  updateCachedMe({ family: publicFamily, members });
   const owner = members.find((member) => member.isOwner);
   if (owner) {
     openOwnerProfile(owner.id);

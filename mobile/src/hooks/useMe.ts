@@ -1,6 +1,7 @@
 import type { UseQueryResult } from '@tanstack/react-query';
 
 import { fetchMe, type SessionInfo } from '../services/auth';
+import { queryClient } from '../services/queryClient';
 import type { Family, Member } from '../types';
 import { useApiQuery, useQueryScope } from './useApiQuery';
 
@@ -16,6 +17,11 @@ export function useMe(options: { refetchInterval?: number } = {}): UseQueryResul
     isPersisted: true,
     queryFn: fetchMe,
   });
+}
+
+/** Applies a mutation's result before the refetch does, for changes that select another flow. */
+export function updateCachedMe(changes: Partial<SessionInfo>): void {
+  queryClient.setQueryData<SessionInfo>(['session', ...ME_QUERY_KEY], (me) => me && { ...me, ...changes });
 }
 
 /** The family with its invite code, which only the parent token can read. */

@@ -4,6 +4,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { createTabIcon, TabBar } from '../components/layout';
+import { useParentBanners } from '../hooks/useLiveUpdates';
 import { usePendingCount } from '../hooks/useReviews';
 import { FamilyCreatedScreen } from '../screens/auth/FamilyCreatedScreen';
 import { FeedScreen } from '../screens/FeedScreen';
@@ -65,6 +66,7 @@ function ParentTabs(): ReactElement {
 
 export function ParentNavigator(): ReactElement {
   const isNewFamily = useProfileStore(({ profile }) => profile?.isNewFamily);
+  useParentBanners();
 
   return (
     <Stack.Navigator

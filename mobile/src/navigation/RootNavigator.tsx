@@ -1,9 +1,11 @@
 import { useEffect, type ComponentType, type ReactElement } from 'react';
 import { View } from 'react-native';
 
+import { useLiveUpdates } from '../hooks/useLiveUpdates';
 import { FamilyLoadingScreen } from '../screens/auth/FamilyLoadingScreen';
 import { LockScreen } from '../screens/auth/LockScreen';
 import { ProfilePickerScreen } from '../screens/auth/ProfilePickerScreen';
+import { DeviceChildrenScreen } from '../screens/join/DeviceChildrenScreen';
 import { clearProfile, leaveProfile } from '../services/session';
 import { useSessionStore } from '../stores/sessionStore';
 import { AuthNavigator } from './AuthNavigator';
@@ -17,6 +19,7 @@ const componentsByFlow: Record<Flow['name'], ComponentType> = {
   auth: AuthNavigator,
   loading: FamilyLoadingScreen,
   setup: SetupNavigator,
+  deviceChildren: DeviceChildrenScreen,
   picker: ProfilePickerScreen,
   child: ChildNavigator,
   parent: ParentNavigator,
@@ -27,6 +30,7 @@ export function RootNavigator(): ReactElement {
   const hasParentToken = useSessionStore((session) => session.parentToken !== null);
   const isLocked = !hasParentToken && (flow.name === 'parent' || flow.name === 'setup');
   const FlowComponent = componentsByFlow[flow.name];
+  useLiveUpdates();
 
   // The server's data can also select these flows: after a sign-in, or when the member or the family was deleted.
   useEffect(() => {

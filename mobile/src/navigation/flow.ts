@@ -6,7 +6,7 @@ import { useSessionStore } from '../stores/sessionStore';
 
 /** The group of screens that is mounted. It follows from the state; no screen navigates between flows. */
 export type Flow =
-  | { name: 'auth' | 'loading' | 'setup' | 'picker'; activeProfile?: undefined }
+  | { name: 'auth' | 'loading' | 'setup' | 'deviceChildren' | 'picker'; activeProfile?: undefined }
   | { name: 'child' | 'parent'; activeProfile: ActiveProfile };
 
 function selectSignedInFlow(me: SessionInfo | undefined, profile: Profile | null): Flow {
@@ -15,6 +15,9 @@ function selectSignedInFlow(me: SessionInfo | undefined, profile: Profile | null
   }
   if (!me.family) {
     return { name: 'setup' };
+  }
+  if (me.device.needsChildChoice) {
+    return { name: 'deviceChildren' };
   }
   const member = me.members.find(({ id }) => id === profile?.memberId);
   if (!member || (member.role === 'child' && !isChildAllowed(me, member.id))) {

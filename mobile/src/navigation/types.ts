@@ -7,11 +7,13 @@ export type AuthStackParams = {
   SignUp: undefined;
   SignIn: undefined;
   ForgotPassword: { email: string };
+  ResetPassword: { email: string };
   JoinFamily: undefined;
 };
 
 export type SetupStackParams = {
   FamilySetup: undefined;
+  JoinAsParent: undefined;
 };
 
 export type ChildTabParams = {

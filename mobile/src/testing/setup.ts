@@ -6,12 +6,14 @@ import { httpClient } from '../services/client';
 import { queryClient } from '../services/queryClient';
 import { endSession } from '../services/session';
 import { apiStub, handleStubRequest } from './apiStub';
+import { FakeWebSocket } from './FakeWebSocket';
 
 // The first test of a file also pays for loading React Native's lazy modules.
 jest.setTimeout(60_000);
 configure({ asyncUtilTimeout: 10_000 });
 
 httpClient.defaults.adapter = handleStubRequest;
+Object.assign(globalThis, { WebSocket: FakeWebSocket });
 
 // The default scheduler uses a timer, which would deliver updates after act() has returned.
 notifyManager.setScheduler((notify) => void Promise.resolve().then(notify));
@@ -27,6 +29,7 @@ afterEach(async () => {
   await cleanup();
   endSession();
   apiStub.reset();
+  FakeWebSocket.instances = [];
   onlineManager.setOnline(true);
   await AsyncStorage.clear();
 });

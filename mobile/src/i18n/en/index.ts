@@ -4,7 +4,10 @@ import { auth } from './auth';
 import { child } from './child';
 import { common } from './common';
 import { errors } from './errors';
+import { join } from './join';
+import { live } from './live';
 import { parentHome } from './parentHome';
+import { reset } from './reset';
 import { review } from './review';
 import { shell } from './shell';
 import { ui } from './ui';
@@ -16,7 +19,10 @@ export const en = {
   child,
   common,
   errors,
+  join,
+  live,
   parentHome,
+  reset,
   review,
   shell,
   ui,

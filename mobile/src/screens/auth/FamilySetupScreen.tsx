@@ -2,25 +2,25 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import { useState, type ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 import { z } from 'zod';
 
 import { FormError, FormIntro, FormTextField } from '../../components/features/form';
 import { ChildFields, useChildForm } from '../../components/features/member/ChildForm';
 import { ParentFields, useParentForm } from '../../components/features/member/ParentForm';
-import { NewPinEntry } from '../../components/features/pin/NewPinEntry';
-import { ArtTile, Button, Card, Notice } from '../../components/ui';
+import { Button, Card, Notice, TextButton } from '../../components/ui';
 import { useDevice } from '../../device/DeviceContext';
 import { useCreateFamily } from '../../hooks/useCreateFamily';
+import type { SetupScreenProps } from '../../navigation/types';
 import { showServerError } from '../../utils/errors';
 import { nameRule } from '../../utils/validation';
+import { SetupPinEntry } from './SetupPinEntry';
 import { SetupStep } from './SetupStep';
 
 const STEPS = ['family', 'parent', 'pin', 'child'] as const;
 
 const familySchema = z.object({ name: nameRule });
 
-export function FamilySetupScreen(): ReactElement {
+export function FamilySetupScreen({ navigation }: SetupScreenProps<'FamilySetup'>): ReactElement {
   const { t } = useTranslation();
   const timezone = useDevice().getTimezone();
   const [step, setStep] = useState<(typeof STEPS)[number]>('family');
@@ -70,6 +70,7 @@ export function FamilySetupScreen(): ReactElement {
             icon="globe-outline"
             message={t('auth.setup.timezone', { timezone: timezone.replaceAll('_', ' ') })}
           />
+          <TextButton label={t('join.parent.link')} onPress={() => navigation.replace('JoinAsParent')} />
         </SetupStep>
       );
     case 'parent':
@@ -82,12 +83,7 @@ export function FamilySetupScreen(): ReactElement {
     case 'pin':
       return (
         <SetupStep key={step} {...stepProps}>
-          <View className="grow justify-center gap-3">
-            <View className="items-center">
-              <ArtTile name="lock" size={72} shape="circle" />
-            </View>
-            <NewPinEntry message={t('auth.setup.pinMessage')} onComplete={submitPin} />
-          </View>
+          <SetupPinEntry onComplete={submitPin} />
         </SetupStep>
       );
     case 'child':

@@ -1,4 +1,5 @@
 export * from './FormError';
 export * from './FormIntro';
+export * from './FormSubmit';
 export * from './FormTextField';
 export * from './inputProps';

@@ -1,0 +1,42 @@
+import { focusManager } from '@tanstack/react-query';
+import { useEffect, useSyncExternalStore } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { useToast } from '../components/ui';
+import { live } from '../i18n/en/live';
+import { startLiveUpdates, subscribeToLiveEvents } from '../services/liveUpdates';
+import { useSessionStore } from '../stores/sessionStore';
+import type { LiveEventType } from '../types';
+import { useIsOnline } from './useIsOnline';
+import { useMe } from './useMe';
+
+/** Holds the WebSocket while the app is in the foreground, online and in a family. */
+export function useLiveUpdates(): void {
+  const familyId = useMe().data?.family?.id;
+  const isSignedIn = useSessionStore((session) => session.sessionToken !== null);
+  const parentToken = useSessionStore((session) => session.parentToken);
+  const isOnline = useIsOnline();
+  const isInForeground = useSyncExternalStore(focusManager.subscribe, () => focusManager.isFocused());
+  const shouldConnect = isSignedIn && familyId !== undefined && isOnline && isInForeground;
+
+  // The server fixes a socket's family and rights when it authenticates, so a change of either needs a new one.
+  useEffect(() => (shouldConnect ? startLiveUpdates() : undefined), [shouldConnect, familyId, parentToken]);
+}
+
+function isParentEvent(type: LiveEventType): type is keyof typeof live {
+  return type in live;
+}
+
+/** Shows a banner for each event that reaches parents only. */
+export function useParentBanners(): void {
+  const { t } = useTranslation();
+  const showToast = useToast();
+
+  useEffect(
+    () =>
+      subscribeToLiveEvents((type) => {
+        if (isParentEvent(type)) showToast(t(`live.${type}`), 'info');
+      }),
+    [showToast, t],
+  );
+}

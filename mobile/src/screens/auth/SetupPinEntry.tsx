@@ -1,0 +1,20 @@
+import type { ComponentProps, ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { NewPinEntry } from '../../components/features/pin/NewPinEntry';
+import { ArtTile } from '../../components/ui';
+
+/** Fills a screen on which a parent chooses a PIN. */
+export function SetupPinEntry(props: Omit<ComponentProps<typeof NewPinEntry>, 'message'>): ReactElement {
+  const { t } = useTranslation();
+
+  return (
+    <View className="grow justify-center gap-3">
+      <View className="items-center">
+        <ArtTile name="lock" size={72} shape="circle" />
+      </View>
+      <NewPinEntry message={t('auth.setup.pinMessage')} {...props} />
+    </View>
+  );
+}
