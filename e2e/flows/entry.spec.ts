@@ -138,6 +138,23 @@ test.describe('with a family', () => {
     await expect(page.getByRole('tab', { name: 'Review' })).toBeVisible();
   });
 
+  test('the lock screen covers an open sheet and keeps its input', async ({ openPhone, clock }) => {
+    const { page } = await openPhone();
+    await signIn(page);
+    await openParentProfile(page);
+    await pressButton(page, /^Adjust/);
+    await fillField(page, 'Reason', 'Helped with dinner');
+    const reasonField = page.getByRole('textbox', { name: 'Reason' });
+
+    await setAppVisibility(page, 'hidden');
+    await clock.setNow(addSeconds(clock.getNow(), 35));
+    await setAppVisibility(page, 'visible');
+
+    await expect(reasonField).toBeHidden();
+    await enterPin(page);
+    await expect(reasonField).toHaveValue('Helped with dinner');
+  });
+
   test("a cold start offline opens a child's profile", async ({ openPhone }) => {
     const { page, goOffline } = await openPhone();
     await signIn(page);

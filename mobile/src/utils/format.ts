@@ -84,3 +84,8 @@ export function formatSignedNumber(value: number): string {
   if (value === 0) return formatNumber(0);
   return `${value < 0 ? '−' : '+'}${formatNumber(Math.abs(value))}`;
 }
+
+/** Returns the city of an IANA time zone name: "New York" for "America/New_York". */
+export function formatTimezone(timezone: string): string {
+  return timezone.slice(timezone.lastIndexOf('/') + 1).replaceAll('_', ' ');
+}

@@ -1,15 +1,15 @@
 import { cn } from '@gluestack-ui/utils/nativewind-utils';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useWindowDimensions, View } from 'react-native';
+import { View } from 'react-native';
 
+import { useIsCompactWindow } from '../../theme';
 import { Icon } from './Icon';
 import { Pressable } from './Pressable';
 import { Text } from './Text';
 
 export const PIN_LENGTH = 4;
 
-const COMPACT_WINDOW_HEIGHT = 720;
 const digitRows = [
   ['1', '2', '3'],
   ['4', '5', '6'],
@@ -56,7 +56,7 @@ interface PinKeypadProps {
 
 export function PinKeypad({ value, onChange, onComplete, disabled = false }: PinKeypadProps): ReactElement {
   const { t } = useTranslation();
-  const isCompact = useWindowDimensions().height < COMPACT_WINDOW_HEIGHT;
+  const isCompact = useIsCompactWindow();
   const keyClasses = cn(
     'items-center justify-center rounded-full',
     isCompact ? 'h-[60px] w-[60px]' : 'h-[76px] w-[76px]',

@@ -13,7 +13,7 @@ export const auth = {
   },
   signUp: {
     title: 'Create your account',
-    message: "Only parents need one. Children don't need an e-mail or a password.",
+    message: 'Only parents need one.',
     passwordHint: 'At least {{min}} characters',
     submit: 'Create account',
   },
@@ -31,7 +31,7 @@ export const auth = {
     timezone: 'Your days follow {{timezone}} time. You can change that in Settings.',
     parentTitle: 'Now, you',
     parentMessage: 'What do your children call you?',
-    pinMessage: 'It keeps the parent side for parents.',
+    pinMessage: 'A secret that only parents know.',
     childTitle: 'Add your first child',
     childMessage: 'You can add brothers and sisters later.',
     submit: 'Create family',

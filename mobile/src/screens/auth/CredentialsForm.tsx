@@ -5,9 +5,9 @@ import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 
-import { emailInputProps, FormError, FormIntro, FormTextField } from '../../components/features/form';
+import { emailInputProps, FormIntro, FormSubmit, FormTextField } from '../../components/features/form';
 import { FormScreen, ScreenHeader } from '../../components/layout';
-import { Button, Card, type TextFieldProps } from '../../components/ui';
+import { Card, type TextFieldProps } from '../../components/ui';
 import { useDevice } from '../../device/DeviceContext';
 import { useApiMutation } from '../../hooks/useApiMutation';
 import { ApiError } from '../../services/apiError';
@@ -53,10 +53,12 @@ export function CredentialsForm({
     <FormScreen
       header={<ScreenHeader onBack={navigation.goBack} />}
       footer={
-        <>
-          <FormError control={form.control} />
-          <Button label={canRetry ? t('common.retry') : submitLabel} busy={isPending} onPress={submitForm} />
-        </>
+        <FormSubmit
+          control={form.control}
+          label={canRetry ? t('common.retry') : submitLabel}
+          busy={isPending}
+          onPress={submitForm}
+        />
       }
     >
       <FormIntro {...intro} />

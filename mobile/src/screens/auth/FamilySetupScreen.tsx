@@ -4,7 +4,7 @@ import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 
-import { FormError, FormIntro, FormTextField } from '../../components/features/form';
+import { FormIntro, FormSubmit, FormTextField } from '../../components/features/form';
 import { ChildFields, useChildForm } from '../../components/features/member/ChildForm';
 import { ParentFields, useParentForm } from '../../components/features/member/ParentForm';
 import { Button, Card, Notice, TextButton } from '../../components/ui';
@@ -12,6 +12,7 @@ import { useDevice } from '../../device/DeviceContext';
 import { useCreateFamily } from '../../hooks/useCreateFamily';
 import type { SetupScreenProps } from '../../navigation/types';
 import { showServerError } from '../../utils/errors';
+import { formatTimezone } from '../../utils/format';
 import { nameRule } from '../../utils/validation';
 import { SetupPinEntry } from './SetupPinEntry';
 import { SetupStep } from './SetupStep';
@@ -68,7 +69,7 @@ export function FamilySetupScreen({ navigation }: SetupScreenProps<'FamilySetup'
           <Notice
             tone="neutral"
             icon="globe-outline"
-            message={t('auth.setup.timezone', { timezone: timezone.replaceAll('_', ' ') })}
+            message={t('auth.setup.timezone', { timezone: formatTimezone(timezone) })}
           />
           <TextButton label={t('join.parent.link')} onPress={() => navigation.replace('JoinAsParent')} />
         </SetupStep>
@@ -92,10 +93,12 @@ export function FamilySetupScreen({ navigation }: SetupScreenProps<'FamilySetup'
           key={step}
           {...stepProps}
           footer={
-            <>
-              <FormError control={childForm.control} />
-              <Button label={t('auth.setup.submit')} busy={familyCreation.isPending} onPress={submitChild} />
-            </>
+            <FormSubmit
+              control={childForm.control}
+              label={t('auth.setup.submit')}
+              busy={familyCreation.isPending}
+              onPress={submitChild}
+            />
           }
         >
           <FormIntro title={t('auth.setup.childTitle')} message={t('auth.setup.childMessage')} />

@@ -4,16 +4,20 @@ import { View } from 'react-native';
 
 import { NewPinEntry } from '../../components/features/pin/NewPinEntry';
 import { ArtTile } from '../../components/ui';
+import { useIsCompactWindow } from '../../theme';
 
 /** Fills a screen on which a parent chooses a PIN. */
 export function SetupPinEntry(props: Omit<ComponentProps<typeof NewPinEntry>, 'message'>): ReactElement {
   const { t } = useTranslation();
+  const isCompact = useIsCompactWindow();
 
   return (
     <View className="grow justify-center gap-3">
-      <View className="items-center">
-        <ArtTile name="lock" size={72} shape="circle" />
-      </View>
+      {!isCompact && (
+        <View className="items-center">
+          <ArtTile name="lock" size={72} shape="circle" />
+        </View>
+      )}
       <NewPinEntry message={t('auth.setup.pinMessage')} {...props} />
     </View>
   );

@@ -1,3 +1,4 @@
+import { cn } from '@gluestack-ui/utils/nativewind-utils';
 import { useIsFocused } from '@react-navigation/native';
 import { StatusBar } from 'expo-status-bar';
 import type { ReactElement } from 'react';
@@ -9,9 +10,9 @@ import { contentColumnClasses } from '../../components/layout';
 import { Art, Button, HeroBackground, Notice, Text, TextButton } from '../../components/ui';
 import type { AuthScreenProps } from '../../navigation/types';
 import { useSessionStore } from '../../stores/sessionStore';
+import { useIsCompactWindow } from '../../theme';
 
 const DESIGN_WINDOW_HEIGHT = 844;
-const COMPACT_WINDOW_HEIGHT = 700;
 
 const cornerArt = [
   { name: 'toothbrush', className: 'left-0 top-0' },
@@ -24,7 +25,7 @@ function WelcomeHero(): ReactElement {
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
   const { height } = useWindowDimensions();
-  const scale = height < COMPACT_WINDOW_HEIGHT ? 0.5 : Math.min(height / DESIGN_WINDOW_HEIGHT, 1.3);
+  const scale = useIsCompactWindow() ? 0.5 : Math.min(height / DESIGN_WINDOW_HEIGHT, 1.3);
 
   return (
     <View
@@ -34,7 +35,7 @@ function WelcomeHero(): ReactElement {
       <HeroBackground />
       <View className="w-full items-center justify-center" style={{ height: 230 * scale, maxWidth: 400 * scale }}>
         {cornerArt.map(({ name, className }) => (
-          <View key={name} className={`absolute ${className}`}>
+          <View key={name} className={cn('absolute', className)}>
             <Art name={name} size={70 * scale} />
           </View>
         ))}
@@ -56,17 +57,18 @@ export function WelcomeScreen({ navigation }: AuthScreenProps<'Welcome'>): React
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
   const isFocused = useIsFocused();
+  const isCompact = useIsCompactWindow();
   const hasExpired = useSessionStore((session) => session.hasExpired);
 
   return (
     <ScrollView bounces={false} className="bg-background" contentContainerClassName="grow">
       {isFocused && <StatusBar style="light" />}
       <WelcomeHero />
-      <View className={`${contentColumnClasses} gap-2.5 pt-5`} style={{ paddingBottom: Math.max(insets.bottom, 12) }}>
+      <View className={cn(contentColumnClasses, 'gap-2.5 pt-5')} style={{ paddingBottom: Math.max(insets.bottom, 12) }}>
         {hasExpired ? (
           <Notice message={t('errors.api.session_expired')} className="mb-2" />
         ) : (
-          <View className="grow items-center gap-1.5 pb-[6%]">
+          <View className={cn('items-center gap-1.5', isCompact ? 'pb-3' : 'pb-11 pt-2')}>
             <Text variant="heading" className="text-center">
               {t('auth.welcome.title')}
             </Text>

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
-import type { ArtKey } from '../../../theme';
+import { useIsCompactWindow, type ArtKey } from '../../../theme';
 import { ArtTile, Text } from '../../ui';
 
 interface FormIntroProps {
@@ -12,9 +12,11 @@ interface FormIntroProps {
 
 /** The centered picture and heading above a short form. */
 export function FormIntro({ art, title, message }: FormIntroProps): ReactElement {
+  const isCompact = useIsCompactWindow();
+
   return (
     <View className="items-center gap-1 pb-2">
-      {art && <ArtTile name={art} size={96} shape="circle" />}
+      {art && !isCompact && <ArtTile name={art} size={96} shape="circle" />}
       <Text role="heading" variant="title" className="mt-2 text-center">
         {title}
       </Text>

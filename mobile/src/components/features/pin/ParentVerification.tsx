@@ -5,6 +5,7 @@ import { View } from 'react-native';
 import { useApiMutation } from '../../../hooks/useApiMutation';
 import { clearPinLockout } from '../../../hooks/usePinLockout';
 import { changePin } from '../../../services/auth';
+import { useIsCompactWindow } from '../../../theme';
 import type { Member } from '../../../types';
 import { getErrorMessage } from '../../../utils/errors';
 import { Avatar, TextButton } from '../../ui';
@@ -41,13 +42,16 @@ function PinReset({
 /** Obtains a parent token with the PIN, or with the password when the PIN is forgotten or disabled. */
 export function ParentVerification({ parent, onVerified }: ParentVerificationProps): ReactElement {
   const { t } = useTranslation();
+  const isCompact = useIsCompactWindow();
   const [step, setStep] = useState<Step>({ name: 'pin' });
 
   return (
     <View className="gap-2">
-      <View className="items-center">
-        <Avatar avatar={parent.avatar} size={64} />
-      </View>
+      {!isCompact && (
+        <View className="items-center">
+          <Avatar avatar={parent.avatar} size={64} />
+        </View>
+      )}
       {step.name === 'pin' && (
         <>
           <PinCheck parent={parent} onVerified={onVerified} onPinDisabled={() => setStep({ name: 'pinDisabled' })} />

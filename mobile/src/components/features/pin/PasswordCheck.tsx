@@ -40,7 +40,7 @@ export function PasswordCheck({ parent, message, onVerified }: PasswordCheckProp
   return (
     <View className="gap-3">
       <View className="gap-1">
-        <Text role="heading" variant="heading" className="text-center">
+        <Text role="heading" variant="heading" className="px-8 text-center">
           {parent ? t('auth.pin.enterPassword', { name: parent.displayName }) : t('auth.pin.enterOwnPassword')}
         </Text>
         {message ? <Text className="text-center text-muted">{message}</Text> : null}

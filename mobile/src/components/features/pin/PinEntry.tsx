@@ -40,20 +40,16 @@ export function PinEntry({
   function renderStatus(): ReactElement {
     if (isBusy) return <ActivityIndicator aria-label={t('common.loading')} color={colors.muted} />;
     if (visibleError) return <FieldError message={visibleError} />;
-    return (
-      <Text variant="caption" className="text-center font-bold">
-        {message}
-      </Text>
-    );
+    return <Text className="text-center font-bold text-muted">{message}</Text>;
   }
 
   return (
     <View>
-      <Text role="heading" variant="heading" className="mb-3 text-center">
+      <Text role="heading" variant="heading" className="mb-3 px-8 text-center">
         {title}
       </Text>
       <PinDots enteredCount={isBusy ? PIN_LENGTH : digits.length} hasError={visibleError !== undefined} />
-      <View className="min-h-9 items-center justify-center py-1">{renderStatus()}</View>
+      <View className="min-h-10 items-center justify-center py-1">{renderStatus()}</View>
       <PinKeypad value={digits} onChange={handleChange} onComplete={onComplete} disabled={isBusy || isDisabled} />
     </View>
   );
