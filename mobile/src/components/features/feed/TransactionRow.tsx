@@ -1,0 +1,35 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { resolveArtKey, type ArtKey } from '../../../theme';
+import type { StarTransaction } from '../../../types';
+import { formatNumber, formatTime } from '../../../utils/format';
+import { StarCount, Text } from '../../ui';
+import { TimelineRow } from '../timeline/TimelineRow';
+
+function getTransactionArt({ kind, icon }: StarTransaction): ArtKey {
+  if (kind === 'bonus') return 'glowing-star';
+  if (kind === 'penalty') return 'rain';
+  return resolveArtKey(icon, kind === 'task' ? 'task' : 'reward');
+}
+
+export function TransactionRow({ transaction }: { transaction: StarTransaction }): ReactElement {
+  const { t } = useTranslation();
+  const { kind, title, reason, parentName, amount, balanceAfter, time } = transaction;
+
+  return (
+    <TimelineRow
+      art={getTransactionArt(transaction)}
+      title={<Text variant="label">{title ?? reason}</Text>}
+      details={[t(`feed.history.kind.${kind}`), parentName, formatTime(time)]}
+      trailing={
+        <>
+          <StarCount count={amount} signed />
+          <Text variant="caption" maxFontSizeMultiplier={1.3}>
+            {t('feed.history.balanceAfter', { balance: formatNumber(balanceAfter) })}
+          </Text>
+        </>
+      }
+    />
+  );
+}
