@@ -8,6 +8,7 @@ import { ChildHomeScreen } from '../screens/child/ChildHomeScreen';
 import { MedalsScreen } from '../screens/child/MedalsScreen';
 import { ShopScreen } from '../screens/child/ShopScreen';
 import { FeedScreen } from '../screens/FeedScreen';
+import { StarHistoryScreen } from '../screens/StarHistoryScreen';
 import type { ChildStackParams, ChildTabParams } from './types';
 
 const Tab = createBottomTabNavigator<ChildTabParams>();
@@ -46,6 +47,7 @@ export function ChildNavigator(): ReactElement {
   return (
     <Stack.Navigator screenOptions={{ headerShown: false }}>
       <Stack.Screen name="ChildTabs" component={ChildTabs} />
+      <Stack.Screen name="StarHistory" component={StarHistoryScreen} />
     </Stack.Navigator>
   );
 }

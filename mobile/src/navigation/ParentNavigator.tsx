@@ -14,6 +14,7 @@ import { RewardsScreen } from '../screens/parent/RewardsScreen';
 import { SettingsScreen } from '../screens/parent/SettingsScreen';
 import { StatsScreen } from '../screens/parent/StatsScreen';
 import { TasksScreen } from '../screens/parent/TasksScreen';
+import { StarHistoryScreen } from '../screens/StarHistoryScreen';
 import { useProfileStore } from '../stores/profileStore';
 import type { ParentStackParams, ParentTabParams } from './types';
 
@@ -74,6 +75,7 @@ export function ParentNavigator(): ReactElement {
       screenOptions={{ headerShown: false }}
     >
       <Stack.Screen name="ParentTabs" component={ParentTabs} />
+      <Stack.Screen name="StarHistory" component={StarHistoryScreen} />
       <Stack.Screen name="FamilyCreated" component={FamilyCreatedScreen} />
       <Stack.Screen name="AddChild" component={AddChildScreen} options={{ animation: 'slide_from_bottom' }} />
     </Stack.Navigator>

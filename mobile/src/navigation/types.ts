@@ -25,6 +25,7 @@ export type ChildTabParams = {
 
 export type ChildStackParams = {
   ChildTabs: NavigatorScreenParams<ChildTabParams> | undefined;
+  StarHistory: { childId: string };
 };
 
 export type ParentTabParams = {
@@ -38,6 +39,7 @@ export type ParentTabParams = {
 
 export type ParentStackParams = {
   ParentTabs: NavigatorScreenParams<ParentTabParams> | undefined;
+  StarHistory: { childId: string };
   FamilyCreated: undefined;
   AddChild: undefined;
   ChildDay: { childId: string };

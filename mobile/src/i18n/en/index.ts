@@ -4,12 +4,16 @@ import { auth } from './auth';
 import { child } from './child';
 import { common } from './common';
 import { errors } from './errors';
+import { feed } from './feed';
 import { join } from './join';
 import { live } from './live';
+import { medals } from './medals';
 import { parentHome } from './parentHome';
 import { reset } from './reset';
 import { review } from './review';
+import { rewards } from './rewards';
 import { shell } from './shell';
+import { shop } from './shop';
 import { ui } from './ui';
 
 export const en = {
@@ -19,11 +23,15 @@ export const en = {
   child,
   common,
   errors,
+  feed,
   join,
   live,
+  medals,
   parentHome,
   reset,
   review,
+  rewards,
   shell,
+  shop,
   ui,
 } as const;
