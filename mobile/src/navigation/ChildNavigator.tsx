@@ -7,6 +7,7 @@ import { createTabIcon, TabBar } from '../components/layout';
 import { ChildHomeScreen } from '../screens/child/ChildHomeScreen';
 import { MedalsScreen } from '../screens/child/MedalsScreen';
 import { ShopScreen } from '../screens/child/ShopScreen';
+import { TaskDetailScreen } from '../screens/child/TaskDetailScreen';
 import { FeedScreen } from '../screens/FeedScreen';
 import { StarHistoryScreen } from '../screens/StarHistoryScreen';
 import type { ChildStackParams, ChildTabParams } from './types';
@@ -47,6 +48,7 @@ export function ChildNavigator(): ReactElement {
   return (
     <Stack.Navigator screenOptions={{ headerShown: false }}>
       <Stack.Screen name="ChildTabs" component={ChildTabs} />
+      <Stack.Screen name="TaskDetail" component={TaskDetailScreen} />
       <Stack.Screen name="StarHistory" component={StarHistoryScreen} />
     </Stack.Navigator>
   );

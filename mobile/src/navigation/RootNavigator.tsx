@@ -1,7 +1,9 @@
 import { useEffect, type ComponentType, type ReactElement } from 'react';
 import { View } from 'react-native';
 
+import { ChildServices } from '../components/features/child/ChildServices';
 import { useLiveUpdates } from '../hooks/useLiveUpdates';
+import { useReminderTapListener } from '../hooks/useReminders';
 import { FamilyLoadingScreen } from '../screens/auth/FamilyLoadingScreen';
 import { LockScreen } from '../screens/auth/LockScreen';
 import { ProfilePickerScreen } from '../screens/auth/ProfilePickerScreen';
@@ -37,6 +39,8 @@ export function RootNavigator(): ReactElement {
     if (flow.name === 'picker') leaveProfile();
     if (flow.name === 'setup') clearProfile();
   }, [flow.name]);
+  // After the effect above, which would otherwise close the profile that a cold start's tap opens.
+  useReminderTapListener();
 
   return (
     <>
@@ -45,6 +49,7 @@ export function RootNavigator(): ReactElement {
           <FlowComponent />
         </FlowContainer>
       </View>
+      <ChildServices />
       {isLocked && <LockScreen parent={flow.activeProfile?.member} />}
     </>
   );

@@ -25,6 +25,7 @@ export type ChildTabParams = {
 
 export type ChildStackParams = {
   ChildTabs: NavigatorScreenParams<ChildTabParams> | undefined;
+  TaskDetail: { instanceId: string };
   StarHistory: { childId: string };
 };
 

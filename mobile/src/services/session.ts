@@ -1,12 +1,15 @@
 import { usePreferencesStore } from '../stores/preferencesStore';
 import { useProfileStore } from '../stores/profileStore';
+import { recordOpenedChild, resetReminders } from '../stores/reminderStore';
 import { useSessionStore } from '../stores/sessionStore';
+import { clearSubmissionQueue } from '../stores/submissionQueueStore';
 import { queryClient } from './queryClient';
 import { queryPersister } from './queryPersistence';
 
 function clearSessionData(): void {
   useProfileStore.setState({ profile: null });
   usePreferencesStore.getState().setIsPersonalDevice(false);
+  resetReminders();
   queryClient.clear();
   void queryPersister.removeClient();
 }
@@ -27,16 +30,18 @@ export function renewSession(sessionToken: string): void {
   }
 }
 
+/** Also discards the unsent submissions. */
 export function endSession(): void {
   useSessionStore.setState({ sessionToken: null, parentToken: null, hasExpired: false });
   clearSessionData();
+  void clearSubmissionQueue();
 }
 
-/** Ends a session that the server no longer accepts. Welcome then explains why it is shown. */
+/** Ends a session that the server no longer accepts. Welcome explains why, and unsent submissions are kept. */
 export function expireSession(): void {
   if (useSessionStore.getState().sessionToken) {
-    endSession();
-    useSessionStore.setState({ hasExpired: true });
+    useSessionStore.setState({ sessionToken: null, parentToken: null, hasExpired: true });
+    clearSessionData();
   }
 }
 
@@ -53,6 +58,7 @@ export function leaveProfile(): void {
 
 export function openChildProfile(memberId: string): void {
   leaveProfile();
+  recordOpenedChild(memberId);
   useProfileStore.setState({ profile: { role: 'child', memberId } });
 }
 

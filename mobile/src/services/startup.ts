@@ -5,7 +5,9 @@ import { AppState } from 'react-native';
 
 import type { Connectivity, DeviceServices, SecureStorage } from '../device/types';
 import { usePreferencesStore } from '../stores/preferencesStore';
+import { useReminderStore } from '../stores/reminderStore';
 import { useSessionStore } from '../stores/sessionStore';
+import { useSubmissionQueueStore } from '../stores/submissionQueueStore';
 import { startBackgroundLock } from './backgroundLock';
 import { httpClient } from './client';
 import { queryClient } from './queryClient';
@@ -13,12 +15,14 @@ import { persistOptions } from './queryPersistence';
 
 type Unsubscribe = () => void;
 
-/** Loads the session token, the preferences and the offline cache. */
+/** Loads the session token, the preferences, the offline queue and the offline cache. */
 export async function restoreStoredState(secureStorage: SecureStorage): Promise<void> {
   // Unreadable storage counts as empty: the user signs in again, and the cache is refetched.
   await Promise.allSettled([
     secureStorage.readSessionToken().then((sessionToken) => useSessionStore.setState({ sessionToken })),
     usePreferencesStore.persist.rehydrate(),
+    useReminderStore.persist.rehydrate(),
+    useSubmissionQueueStore.persist.rehydrate(),
     persistQueryClientRestore(persistOptions),
   ]);
   await queryClient.invalidateQueries({ refetchType: 'none' });

@@ -63,6 +63,7 @@ export const child = {
     missed: { title: 'This day is over', message: "That's okay. Every day is a fresh start." },
   },
   photo: {
+    takePhoto: 'Take a photo',
     cameraDenied: {
       title: "Tidystar can't use the camera",
       message: 'Pick a photo from the gallery instead, or ask a parent to allow the camera in Settings.',

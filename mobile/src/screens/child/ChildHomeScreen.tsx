@@ -1,16 +1,75 @@
-import type { ReactElement } from 'react';
+import { useCallback, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { DaySections } from '../../components/features/child/DaySections';
+import { RefusalNotices } from '../../components/features/child/RefusalNotices';
+import { StarHero } from '../../components/features/child/StarHero';
 import { ConnectionBanner } from '../../components/features/ConnectionBanner';
 import { ProfileButton } from '../../components/features/ProfileButton';
+import { QueryView } from '../../components/features/QueryView';
+import { ReminderPermissionCard } from '../../components/features/reminder/ReminderPermissionCard';
 import { Screen, ScreenHeader } from '../../components/layout';
+import { Pill, SkeletonList } from '../../components/ui';
+import { useActiveProfile } from '../../hooks/useActiveProfile';
+import { useChildDay } from '../../hooks/useChildDay';
+import { useIsOnline } from '../../hooks/useIsOnline';
+import { useTappedReminder } from '../../hooks/useReminders';
+import type { ChildTabProps } from '../../navigation/types';
+import { markPromptAnswered, useReminderStore } from '../../stores/reminderStore';
+import type { Instance } from '../../types';
+import type { ChildDay } from '../../utils/childDay';
+import { formatDate } from '../../utils/format';
 
-export function ChildHomeScreen(): ReactElement {
+function hasReminders(day: ChildDay): boolean {
+  return [...day.today, ...day.comingUp].some(({ instance }) => instance.reminderAt !== undefined);
+}
+
+export function ChildHomeScreen({ navigation }: ChildTabProps<'Today'>): ReactElement {
   const { t } = useTranslation();
+  const profile = useActiveProfile();
+  const query = useChildDay();
+  const isOnline = useIsOnline();
+  const offersReminders = useReminderStore((state) => !state.isPromptAnswered && state.isEnabledByChildId[profile.id]);
+  const streak = (query.data?.child ?? profile).currentStreak;
+
+  const openTask = useCallback(
+    ({ id }: Pick<Instance, 'id'>) => navigation.navigate('TaskDetail', { instanceId: id }),
+    [navigation],
+  );
+  useTappedReminder(openTask);
 
   return (
-    <Screen header={<ScreenHeader title={t('shell.tabs.today')} right={<ProfileButton />} />}>
-      <ConnectionBanner />
+    <Screen
+      // An offline refetch pauses, which would leave the spinner running.
+      onRefresh={async () => isOnline && query.refetch()}
+      header={
+        <ScreenHeader
+          left={<ProfileButton />}
+          caption={query.data && formatDate(query.data.date, 'long')}
+          title={t('child.home.greeting', { name: profile.displayName })}
+          right={
+            <Pill
+              art="fire"
+              isArtMuted={streak === 0}
+              label={t('child.home.streak', { count: streak })}
+              aria-label={t('child.home.streakLabel', { count: streak })}
+              onPress={() => navigation.navigate('Medals')}
+            />
+          }
+        />
+      }
+    >
+      <QueryView query={query} skeleton={<SkeletonList hasHero />}>
+        {(day) => (
+          <>
+            <ConnectionBanner />
+            <RefusalNotices />
+            <StarHero child={day.child} onPress={() => navigation.navigate('StarHistory', { childId: profile.id })} />
+            <DaySections day={day} onOpenInstance={openTask} />
+            {offersReminders && hasReminders(day) && <ReminderPermissionCard onDismiss={markPromptAnswered} />}
+          </>
+        )}
+      </QueryView>
     </Screen>
   );
 }

@@ -1,0 +1,33 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { useActiveProfile } from '../../../hooks/useActiveProfile';
+import type { ApiErrorCode } from '../../../services/apiError';
+import { dismissRefusal, useSubmissionQueueStore } from '../../../stores/submissionQueueStore';
+import { Notice, TextButton } from '../../ui';
+
+const reasonsByCode: Partial<Record<ApiErrorCode, 'removed' | 'closed' | 'photo'>> = {
+  not_found: 'removed',
+  invalid_state: 'closed',
+  photo_required: 'photo',
+  unsupported_image: 'photo',
+  payload_too_large: 'photo',
+};
+
+/** The open profile's submissions that the server refused, or only that of `instanceId`. */
+export function RefusalNotices({ instanceId }: { instanceId?: string }): ReactElement[] {
+  const { t } = useTranslation();
+  const childId = useActiveProfile().id;
+  const refusals = useSubmissionQueueStore((state) => state.refusals);
+
+  return refusals
+    .filter(({ instance }) => instance.childId === childId && (!instanceId || instance.id === instanceId))
+    .map(({ instance, code }) => (
+      <Notice
+        key={instance.id}
+        title={t('child.refusal.title', { title: instance.title })}
+        message={t(`child.refusal.${reasonsByCode[code] ?? 'other'}`)}
+        action={<TextButton label={t('child.refusal.dismiss')} onPress={() => dismissRefusal(instance.id)} />}
+      />
+    ));
+}

@@ -1,0 +1,81 @@
+import { useEffect, type ReactElement } from 'react';
+import { useWindowDimensions, View } from 'react-native';
+import Animated, {
+  interpolate,
+  useAnimatedStyle,
+  useSharedValue,
+  withTiming,
+  type SharedValue,
+} from 'react-native-reanimated';
+
+import { resolveArtKey } from '../../../theme';
+import { Art } from '../../ui';
+
+const BURST_DURATION_MS = 650;
+const MAX_PICTURE_SIZE = 240;
+const PICTURE_TO_WINDOW_RATIO = 0.21;
+const COMPACT_PICTURE_SIZE = 72;
+const COMPACT_WINDOW_HEIGHT = 640;
+
+// Resting positions and sizes, as fractions of the picture's size.
+const stars = [
+  { x: -0.72, y: -0.3, scale: 0.2 },
+  { x: -0.62, y: 0.3, scale: 0.13 },
+  { x: -0.3, y: -0.55, scale: 0.1 },
+  { x: 0.42, y: -0.5, scale: 0.15 },
+  { x: 0.76, y: -0.08, scale: 0.22 },
+  { x: 0.6, y: 0.38, scale: 0.11 },
+];
+
+interface BurstStarProps {
+  star: (typeof stars)[number];
+  pictureSize: number;
+  progress: SharedValue<number>;
+}
+
+function BurstStar({ star, pictureSize, progress }: BurstStarProps): ReactElement {
+  const style = useAnimatedStyle(() => ({
+    position: 'absolute',
+    opacity: progress.get(),
+    transform: [
+      { translateX: progress.get() * star.x * pictureSize },
+      { translateY: progress.get() * star.y * pictureSize },
+      { scale: interpolate(progress.get(), [0, 0.7, 1], [0, 1.5, 1]) },
+      { rotate: `${progress.get() * star.x * 30}deg` },
+    ],
+  }));
+
+  return (
+    <Animated.View style={style}>
+      <Art name="star" size={star.scale * pictureSize} />
+    </Animated.View>
+  );
+}
+
+/** The task's picture, from which stars burst when `isDone` becomes true. Reanimated honors Reduce Motion. */
+export function TaskPicture({ icon, isDone }: { icon: string; isDone: boolean }): ReactElement {
+  const { height } = useWindowDimensions();
+  const size =
+    height < COMPACT_WINDOW_HEIGHT
+      ? COMPACT_PICTURE_SIZE
+      : Math.min(height * PICTURE_TO_WINDOW_RATIO, MAX_PICTURE_SIZE);
+  const progress = useSharedValue(isDone ? 1 : 0);
+  const popStyle = useAnimatedStyle(() => ({
+    transform: [{ scale: interpolate(progress.get(), [0, 0.2, 0.6, 1], [1, 0.85, 1.15, 1]) }],
+  }));
+
+  useEffect(() => {
+    progress.set(withTiming(isDone ? 1 : 0, { duration: BURST_DURATION_MS }));
+  }, [isDone, progress]);
+
+  return (
+    <View className="max-h-80 grow items-center justify-center py-2">
+      {stars.map((star) => (
+        <BurstStar key={star.x} star={star} pictureSize={size} progress={progress} />
+      ))}
+      <Animated.View style={popStyle}>
+        <Art name={resolveArtKey(icon, 'task')} size={size} />
+      </Animated.View>
+    </View>
+  );
+}

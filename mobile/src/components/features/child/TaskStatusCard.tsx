@@ -1,0 +1,67 @@
+import { cn } from '@gluestack-ui/utils/nativewind-utils';
+import { useEffect, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { AccessibilityInfo, View } from 'react-native';
+
+import { useMembers } from '../../../hooks/useMe';
+import { resolveArtKey, type ArtKey } from '../../../theme';
+import type { DayEntry } from '../../../utils/childDay';
+import { formatDate } from '../../../utils/format';
+import type { InstanceStatus } from '../../../utils/instanceStatus';
+import { ArtTile, Card, Text } from '../../ui';
+
+type ShownStatus = Exclude<InstanceStatus, 'open'>;
+
+/** `art` is replaced by the reviewer's avatar where `isReview`. */
+const appearances: Record<ShownStatus, { frame?: string; caption?: string; art: ArtKey; isReview?: true }> = {
+  overdue: { frame: 'border-info-border bg-info-soft', caption: 'text-accent', art: 'bell' },
+  queued: { art: 'cloud' },
+  pending: { frame: 'bg-pending-soft', caption: 'text-pending', art: 'hourglass' },
+  approved: { frame: 'bg-success-soft', caption: 'text-success', art: 'party', isReview: true },
+  rejected: { frame: 'border-error-border bg-error-soft', caption: 'text-error', art: 'target', isReview: true },
+  finallyRejected: { art: 'cloud', isReview: true },
+  missed: { art: 'sun' },
+};
+
+interface TaskStatusCardProps extends DayEntry {
+  status: ShownStatus;
+  /** The family's current date. */
+  today: string;
+}
+
+export function TaskStatusCard({ instance, status, today }: TaskStatusCardProps): ReactElement {
+  const { t } = useTranslation();
+  const reviewer = useMembers().find(({ id }) => id === instance.reviewedBy);
+  const appearance = appearances[status];
+  const values = { name: reviewer?.displayName ?? t('child.task.aParent'), count: instance.stars };
+  const note = appearance.isReview ? instance.reviewNote : undefined;
+  const caption = status === 'rejected' ? t('child.task.rejected.caption', values) : t(`child.status.${status}`);
+
+  function getMessage(): string {
+    if (status !== 'rejected') return t(`child.task.${status}.message`, values);
+    return instance.lastSubmitDate === today
+      ? t('child.task.rejected.untilToday')
+      : t('child.task.rejected.untilDate', { date: formatDate(instance.lastSubmitDate) });
+  }
+
+  useEffect(() => {
+    AccessibilityInfo.announceForAccessibility(caption);
+  }, [caption]);
+
+  return (
+    <Card className={cn('flex-row items-center gap-3 p-3.5', appearance.frame)}>
+      <ArtTile
+        name={appearance.isReview && reviewer ? resolveArtKey(reviewer.avatar, 'avatar') : appearance.art}
+        size={44}
+        shape="circle"
+      />
+      <View accessible role="status" className="flex-1">
+        <Text variant="captionStrong" className={appearance.caption}>
+          {caption}
+        </Text>
+        <Text variant="rowTitle">{note || t(`child.task.${status}.title`, values)}</Text>
+        <Text variant="caption">{getMessage()}</Text>
+      </View>
+    </Card>
+  );
+}

@@ -1,0 +1,74 @@
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { RefusalNotices } from '../../components/features/child/RefusalNotices';
+import { TaskActions } from '../../components/features/child/TaskActions';
+import { TaskPicture } from '../../components/features/child/TaskPicture';
+import { TaskStatusCard } from '../../components/features/child/TaskStatusCard';
+import { TaskBackground, TaskSummary } from '../../components/features/child/TaskSummary';
+import { ConnectionBanner } from '../../components/features/ConnectionBanner';
+import { QueryView } from '../../components/features/QueryView';
+import { Screen, ScreenHeader } from '../../components/layout';
+import { Button, EmptyState, SkeletonList } from '../../components/ui';
+import { useChildDay } from '../../hooks/useChildDay';
+import type { ChildScreenProps } from '../../navigation/types';
+import type { Instance } from '../../types';
+import { findEntry, type ChildDay, type DayEntry } from '../../utils/childDay';
+import { getInstanceStatus, isSubmittable, isSubmitted } from '../../utils/instanceStatus';
+
+/** An instance leaves the day while it is on screen when its date ends or an earlier one is resubmitted. */
+function useShownEntry(day: ChildDay | undefined, instanceId: string): DayEntry | undefined {
+  const [lastInstance, setLastInstance] = useState<Instance>();
+  const entry = day && findEntry(day, instanceId);
+  if (entry && entry.instance !== lastInstance) setLastInstance(entry.instance);
+  if (entry || !day || !lastInstance) return entry;
+
+  const status = getInstanceStatus(lastInstance, day);
+  // One that is gone although it could be submitted was removed by a parent.
+  return isSubmittable(status) ? undefined : { instance: lastInstance, status };
+}
+
+export function TaskDetailScreen({ navigation, route }: ChildScreenProps<'TaskDetail'>): ReactElement {
+  const { t } = useTranslation();
+  const { instanceId } = route.params;
+  const query = useChildDay();
+  const entry = useShownEntry(query.data, instanceId);
+  const header = <ScreenHeader onBack={navigation.goBack} />;
+  const backAction = { label: t('child.task.backToToday'), onPress: navigation.goBack };
+
+  if (!query.data || !entry) {
+    return (
+      <Screen header={header}>
+        <RefusalNotices instanceId={instanceId} />
+        <QueryView query={query} skeleton={<SkeletonList hasHero rowCount={2} />}>
+          {() => (
+            <EmptyState
+              art="clipboard"
+              title={t('child.task.gone.title')}
+              message={t('child.task.gone.message')}
+              action={backAction}
+            />
+          )}
+        </QueryView>
+      </Screen>
+    );
+  }
+
+  const { instance, status } = entry;
+  const today = query.data.date;
+  return (
+    <Screen
+      header={header}
+      background={<TaskBackground icon={instance.icon} />}
+      footer={
+        isSubmittable(status) ? <TaskActions instance={instance} /> : <Button variant="secondary" {...backAction} />
+      }
+    >
+      <TaskPicture icon={instance.icon} isDone={isSubmitted(status)} />
+      <TaskSummary instance={instance} today={today} />
+      <RefusalNotices instanceId={instanceId} />
+      {status !== 'open' && <TaskStatusCard instance={instance} status={status} today={today} />}
+      {isSubmittable(status) && <ConnectionBanner />}
+    </Screen>
+  );
+}

@@ -1,0 +1,88 @@
+import type { Schedule } from '../services/schedule';
+import type { QueuedSubmission } from '../stores/submissionQueueStore';
+import type { ChildToday, Instance, Today } from '../types';
+import { getInstanceStatus, type FamilyTime, type InstanceStatus } from './instanceStatus';
+
+export interface DayEntry {
+  instance: Instance;
+  status: InstanceStatus;
+}
+
+/** What Child Home shows. */
+export interface ChildDay extends FamilyTime {
+  child: ChildToday;
+  today: DayEntry[];
+  /** Instances of earlier dates that can be resubmitted or are waiting to be sent. */
+  earlier: DayEntry[];
+  comingUp: DayEntry[];
+}
+
+// What needs the child comes first.
+const SORT_RANKS: Record<InstanceStatus, number> = {
+  rejected: 0,
+  overdue: 1,
+  open: 1,
+  queued: 2,
+  pending: 3,
+  approved: 4,
+  finallyRejected: 5,
+  missed: 5,
+};
+
+function compareEntries(first: DayEntry, second: DayEntry): number {
+  return (
+    SORT_RANKS[first.status] - SORT_RANKS[second.status] ||
+    Date.parse(first.instance.dueAt) - Date.parse(second.instance.dueAt)
+  );
+}
+
+/** Keeps the last of several instances with one ID. */
+function deduplicateInstances(instances: Instance[]): Instance[] {
+  return [...new Map(instances.map((instance) => [instance.id, instance])).values()];
+}
+
+function listChildInstances(child: ChildToday): Instance[] {
+  return [...child.resubmittable, ...child.instances, ...child.comingUp];
+}
+
+/** Returns the child's instances from both sources. `today` is refetched more often, so it decides its own date. */
+export function mergeInstances(today: Today, child: ChildToday, schedule: Schedule | undefined): Instance[] {
+  const later = schedule?.instances.filter(({ childId, date }) => childId === child.id && date > today.date) ?? [];
+  return deduplicateInstances([...later, ...listChildInstances(child)]);
+}
+
+interface ChildDaySources {
+  today: Today;
+  schedule: Schedule | undefined;
+  submissions: QueuedSubmission[];
+  childId: string;
+  nowMs: number;
+}
+
+/** Rolls over to a day of `schedule` once `today` has ended. Returns undefined if neither covers `nowMs`. */
+export function buildChildDay({ today, schedule, submissions, childId, nowMs }: ChildDaySources): ChildDay | undefined {
+  const child = today.children.find(({ id }) => id === childId);
+  const hasEnded = nowMs >= Date.parse(today.dayEndsAt);
+  const date = hasEnded ? schedule?.days.find(({ endsAt }) => nowMs < Date.parse(endsAt))?.date : today.date;
+  if (!child || !date) return undefined;
+
+  const known = hasEnded ? mergeInstances(today, child, schedule) : listChildInstances(child);
+  const queued = submissions.map(({ instance }) => instance).filter((instance) => instance.childId === childId);
+  const queuedIds = new Set(queued.map(({ id }) => id));
+  const entries = deduplicateInstances([...queued, ...known])
+    .map((instance) => ({ instance, status: getInstanceStatus(instance, { date, nowMs }, queuedIds.has(instance.id)) }))
+    .sort(compareEntries);
+
+  return {
+    child,
+    date,
+    nowMs,
+    today: entries.filter(({ instance }) => instance.date === date),
+    earlier: entries.filter(({ instance, status }) => instance.date < date && ['rejected', 'queued'].includes(status)),
+    comingUp: entries.filter(({ instance }) => instance.date > date && instance.firstSubmitDate <= date),
+  };
+}
+
+export function findEntry(day: ChildDay, instanceId: string): DayEntry | undefined {
+  return [...day.earlier, ...day.today, ...day.comingUp].find(({ instance }) => instance.id === instanceId);
+}
