@@ -7,7 +7,7 @@ const STORAGE_PREFIX = 'tidystar.photo.';
 function openFileChooser(): Promise<PickResult> {
   return new Promise((resolve) => {
     const input = Object.assign(document.createElement('input'), { type: 'file', accept: 'image/*' });
-    input.addEventListener('change', () => resolve({ status: 'picked', uri: URL.createObjectURL(input.files![0]) }));
+    input.addEventListener('change', () => resolve({ status: 'picked', uri: URL.createObjectURL(input.files![0]!) }));
     input.addEventListener('cancel', () => resolve({ status: 'canceled' }));
     input.click();
   });

@@ -3,7 +3,8 @@ import * as ImagePicker from 'expo-image-picker';
 import type { PhotoPicker, PickResult } from './types';
 
 function toPickResult(result: ImagePicker.ImagePickerResult): PickResult {
-  return result.canceled ? { status: 'canceled' } : { status: 'picked', uri: result.assets[0].uri };
+  const uri = result.assets?.[0]?.uri;
+  return uri ? { status: 'picked', uri } : { status: 'canceled' };
 }
 
 async function takePhoto(): Promise<PickResult> {

@@ -17,15 +17,12 @@ export async function fetchSchedule(familyId: string, options: RequestOptions): 
   const instances: Instance[] = [];
   let cursor: string | undefined;
   do {
-    const params = { from: days[0].date, cursor, limit: PAGE_SIZE };
+    const params = { from: days[0]?.date, cursor, limit: PAGE_SIZE };
     const page: Page<Instance> = await sendRequest('GET', '/instances', { ...options, params });
     instances.push(...page.items);
     cursor = page.nextCursor ?? undefined;
   } while (cursor && instances.length < MAX_INSTANCE_COUNT);
 
-  const isTruncated = cursor !== undefined;
-  return {
-    days: isTruncated ? days.filter(({ date }) => date < instances[instances.length - 1].date) : days,
-    instances,
-  };
+  const truncatedDate = cursor && instances.at(-1)?.date;
+  return { days: days.filter(({ date }) => !truncatedDate || date < truncatedDate), instances };
 }

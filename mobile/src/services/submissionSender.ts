@@ -49,7 +49,7 @@ export function startSubmissionSender({ familyId, photoFiles, onSubmitted }: Sen
 
   /** A photo is readable by the session that uploaded it, so a parent token is never used. */
   function getRequestOptions(): RequestOptions {
-    return { token: useSessionStore.getState().sessionToken, signal };
+    return { token: useSessionStore.getState().sessionToken ?? undefined, signal };
   }
 
   async function deliverSubmission({ instance, photo, completedAt, idempotencyKey }: QueuedSubmission): Promise<void> {

@@ -1,4 +1,4 @@
-import type { DeviceServices } from '../device/types';
+import type { DeviceServices, PickResult } from '../device/types';
 
 /** Device services whose functions are Jest mocks. */
 export function createFakeDevice(): jest.MockedObjectDeep<DeviceServices> {
@@ -15,8 +15,8 @@ export function createFakeDevice(): jest.MockedObjectDeep<DeviceServices> {
     haptics: { playTap: jest.fn(), playSuccess: jest.fn(), playError: jest.fn() },
     sharing: { shareText: jest.fn(async () => {}), copyText: jest.fn(async () => {}) },
     photoPicker: {
-      pickPhoto: jest.fn(async () => ({ status: 'picked', uri: 'file:///cache/picked.heic' })),
-      getPendingResult: jest.fn(async () => ({ status: 'canceled' })),
+      pickPhoto: jest.fn(async (): Promise<PickResult> => ({ status: 'picked', uri: 'file:///cache/picked.heic' })),
+      getPendingResult: jest.fn(async (): Promise<PickResult> => ({ status: 'canceled' })),
     },
     photoFiles: {
       savePhoto: jest.fn(async () => {

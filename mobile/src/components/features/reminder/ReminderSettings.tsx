@@ -29,7 +29,7 @@ export function ReminderSettings(): ReactElement {
                 trailing={
                   <Switch
                     label={t('child.reminders.childSwitch', { name: displayName })}
-                    value={isEnabledByChildId[id]}
+                    value={isEnabledByChildId[id] === true}
                     onChange={(isEnabled) => setRemindersEnabled(id, isEnabled)}
                   />
                 }
