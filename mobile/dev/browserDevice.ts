@@ -1,5 +1,6 @@
 import type { DeviceServices } from '../src/device/types';
 import { createBrowserConnectivity } from './browserConnectivity';
+import { BrowserDateTimePicker } from './BrowserDateTimePicker';
 import { browserNotifications } from './browserNotifications';
 import { browserPhotoFiles, browserPhotoPicker } from './browserPhotos';
 
@@ -17,6 +18,7 @@ export function createBrowserDevice(apiUrl: string): DeviceServices {
       shareText: (text) => navigator.clipboard.writeText(text),
       copyText: (text) => navigator.clipboard.writeText(text),
     },
+    DateTimePicker: BrowserDateTimePicker,
     photoPicker: browserPhotoPicker,
     photoFiles: browserPhotoFiles,
     notifications: browserNotifications,

@@ -8,6 +8,7 @@ import { LIMITS } from '../utils/limits';
 import { createExpoNotifications } from './expoNotifications';
 import { expoPhotoFiles } from './expoPhotoFiles';
 import { expoPhotoPicker } from './expoPhotoPicker';
+import { NativeDateTimePicker } from './NativeDateTimePicker';
 import { createNetInfoConnectivity } from './netInfoConnectivity';
 import { expoSecureStorage } from './secureStorage';
 import type { DeviceServices } from './types';
@@ -30,6 +31,7 @@ export function createExpoDevice(apiUrl: string): DeviceServices {
       shareText: async (text) => void (await Share.share({ message: text })),
       copyText: async (text) => void (await Clipboard.setStringAsync(text)),
     },
+    DateTimePicker: NativeDateTimePicker,
     photoPicker: expoPhotoPicker,
     photoFiles: expoPhotoFiles,
     notifications: createExpoNotifications(),

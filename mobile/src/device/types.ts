@@ -1,3 +1,5 @@
+import type { ComponentType } from 'react';
+
 import type { PhotoSource } from '../types';
 
 export interface SecureStorage {
@@ -63,12 +65,24 @@ export interface Notifications {
   subscribeToTaps(listener: (data: unknown) => void): () => void;
 }
 
+export interface DateTimePickerProps {
+  mode: 'date' | 'time';
+  title: string;
+  /** The initial value. Only its local date or its local time is meaningful. */
+  value: Date;
+  minimumDate?: Date;
+  onSelect: (value: Date) => void;
+  onCancel: () => void;
+}
+
 /** The phone features that an entry point hands to the app. */
 export interface DeviceServices {
   secureStorage: SecureStorage;
   connectivity: Connectivity;
   haptics: Haptics;
   sharing: Sharing;
+  /** Open while it is mounted. */
+  DateTimePicker: ComponentType<DateTimePickerProps>;
   photoPicker: PhotoPicker;
   photoFiles: PhotoFiles;
   notifications: Notifications;

@@ -9,10 +9,12 @@ import { usePendingCount } from '../hooks/useReviews';
 import { FamilyCreatedScreen } from '../screens/auth/FamilyCreatedScreen';
 import { FeedScreen } from '../screens/FeedScreen';
 import { AddChildScreen } from '../screens/parent/AddChildScreen';
+import { ChildDayScreen } from '../screens/parent/ChildDayScreen';
 import { ParentHomeScreen } from '../screens/parent/ParentHomeScreen';
 import { RewardsScreen } from '../screens/parent/RewardsScreen';
 import { SettingsScreen } from '../screens/parent/SettingsScreen';
 import { StatsScreen } from '../screens/parent/StatsScreen';
+import { TaskEditorScreen } from '../screens/parent/TaskEditorScreen';
 import { TasksScreen } from '../screens/parent/TasksScreen';
 import { StarHistoryScreen } from '../screens/StarHistoryScreen';
 import { useProfileStore } from '../stores/profileStore';
@@ -77,6 +79,8 @@ export function ParentNavigator(): ReactElement {
       <Stack.Screen name="ParentTabs" component={ParentTabs} />
       <Stack.Screen name="StarHistory" component={StarHistoryScreen} />
       <Stack.Screen name="FamilyCreated" component={FamilyCreatedScreen} />
+      <Stack.Screen name="ChildDay" component={ChildDayScreen} />
+      <Stack.Screen name="TaskEditor" component={TaskEditorScreen} options={{ animation: 'slide_from_bottom' }} />
       <Stack.Screen name="AddChild" component={AddChildScreen} options={{ animation: 'slide_from_bottom' }} />
     </Stack.Navigator>
   );

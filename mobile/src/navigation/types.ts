@@ -2,6 +2,8 @@ import type { BottomTabScreenProps } from '@react-navigation/bottom-tabs';
 import type { CompositeScreenProps, NavigatorScreenParams } from '@react-navigation/native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 
+import type { Task } from '../types';
+
 export type AuthStackParams = {
   Welcome: undefined;
   SignUp: undefined;
@@ -44,7 +46,8 @@ export type ParentStackParams = {
   FamilyCreated: undefined;
   AddChild: undefined;
   ChildDay: { childId: string };
-  TaskEditor: { taskId: string } | undefined;
+  /** The editor gets a copy of `task`, so that a refetch or the lock cannot discard unsaved input. */
+  TaskEditor: { task: Task } | undefined;
 };
 
 export type AuthScreenProps<Name extends keyof AuthStackParams> = NativeStackScreenProps<AuthStackParams, Name>;

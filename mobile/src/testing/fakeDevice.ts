@@ -14,6 +14,7 @@ export function createFakeDevice(): jest.MockedObjectDeep<DeviceServices> {
     connectivity: { subscribe: jest.fn(() => () => {}), refresh: jest.fn() },
     haptics: { playTap: jest.fn(), playSuccess: jest.fn(), playError: jest.fn() },
     sharing: { shareText: jest.fn(async () => {}), copyText: jest.fn(async () => {}) },
+    DateTimePicker: jest.fn(() => null),
     photoPicker: {
       pickPhoto: jest.fn(async (): Promise<PickResult> => ({ status: 'picked', uri: 'file:///cache/picked.heic' })),
       getPendingResult: jest.fn(async (): Promise<PickResult> => ({ status: 'canceled' })),

@@ -14,6 +14,8 @@ import { review } from './review';
 import { rewards } from './rewards';
 import { shell } from './shell';
 import { shop } from './shop';
+import { stats } from './stats';
+import { tasks } from './tasks';
 import { ui } from './ui';
 
 export const en = {
@@ -33,5 +35,7 @@ export const en = {
   rewards,
   shell,
   shop,
+  stats,
+  tasks,
   ui,
 } as const;

@@ -9,6 +9,14 @@ export const parentHome = {
   saveChild: 'Save child',
   childAdded: '{{name}} joined the family',
   offlineForm: "You're offline. Saving needs a connection.",
+  day: {
+    progress: 'Level {{level}} · {{streak}}',
+    history: 'Star history',
+    note: '“{{note}}”',
+    free: 'Nothing to do today',
+    comingUp: 'Coming up',
+    lastWeek: 'Last 7 days',
+  },
   invite: {
     label: 'Invite code',
     expired: 'Invite code expired',

@@ -1,12 +1,14 @@
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { AdjustStarsButton } from '../../components/features/adjustment/AdjustStarsButton';
 import { ConnectionBanner } from '../../components/features/ConnectionBanner';
 import { ChildCards, ChildCardsSkeleton } from '../../components/features/home/ChildCards';
 import { InviteCodeCard } from '../../components/features/home/InviteCodeCard';
+import { JoinRequestCards } from '../../components/features/join/JoinRequestCards';
 import { ProfileButton } from '../../components/features/ProfileButton';
 import { QueryView } from '../../components/features/QueryView';
+import { RejectSheet } from '../../components/features/review/RejectSheet';
 import { ReviewQueue } from '../../components/features/review/ReviewQueue';
 import { Screen, ScreenHeader } from '../../components/layout';
 import { SkeletonList } from '../../components/ui';
@@ -14,6 +16,7 @@ import { useFamily } from '../../hooks/useActiveProfile';
 import { useChildren } from '../../hooks/useMe';
 import { useToday } from '../../hooks/useToday';
 import type { ParentTabProps } from '../../navigation/types';
+import type { Instance } from '../../types';
 import { formatWeekday } from '../../utils/format';
 
 export function ParentHomeScreen({ navigation }: ParentTabProps<'Review'>): ReactElement {
@@ -22,10 +25,12 @@ export function ParentHomeScreen({ navigation }: ParentTabProps<'Review'>): Reac
   const [firstChild] = useChildren();
   const todayQuery = useToday();
   const date = todayQuery.data?.date;
+  // A copy, so that a refetch cannot change which submission the open sheet rejects.
+  const [rejection, setRejection] = useState<{ instance: Instance; childName: string } | null>(null);
 
   return (
     <Screen
-      scrollable={date === undefined}
+      scrollable={false}
       header={
         <ScreenHeader
           title={t('common.today')}
@@ -51,9 +56,11 @@ export function ParentHomeScreen({ navigation }: ParentTabProps<'Review'>): Reac
         {(today) => (
           <ReviewQueue
             today={today}
+            onReject={(instance, childName) => setRejection({ instance, childName })}
             header={
               <>
                 <ConnectionBanner message={t('review.offline')} />
+                <JoinRequestCards />
                 <ChildCards
                   summaries={today.children}
                   onOpenChild={(childId) => navigation.navigate('ChildDay', { childId })}
@@ -65,6 +72,7 @@ export function ParentHomeScreen({ navigation }: ParentTabProps<'Review'>): Reac
           />
         )}
       </QueryView>
+      {rejection && <RejectSheet {...rejection} onClose={() => setRejection(null)} />}
     </Screen>
   );
 }

@@ -1,4 +1,4 @@
-import { memo, type ReactElement } from 'react';
+import { memo, type ReactElement, type ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { resolveArtKey } from '../../../theme';
@@ -15,6 +15,8 @@ interface InstanceRowProps {
   today?: string;
   /** Must be stable for the row to skip re-rendering. */
   onPress?: (instance: Instance) => void;
+  /** Shown below the row, inside its card. */
+  children?: ReactNode;
 }
 
 export const InstanceRow = memo(function InstanceRow({
@@ -22,32 +24,36 @@ export const InstanceRow = memo(function InstanceRow({
   status,
   today = instance.date,
   onPress,
+  children,
 }: InstanceRowProps): ReactElement {
   return (
-    <Card onPress={onPress && (() => onPress(instance))} className="flex-row items-center gap-3 py-[11px] pr-3.5">
-      <ArtTile name={resolveArtKey(instance.icon, 'task')} />
-      <View className="flex-1 gap-1">
-        <View className="flex-row items-start gap-2">
-          <Text variant="rowTitle" className="flex-1">
-            {instance.title}
-          </Text>
-          <StarCount count={instance.stars} />
-        </View>
-        <View className="flex-row items-start gap-2">
-          <View className="flex-1 flex-row flex-wrap gap-x-1.5 gap-y-1">
-            <StatusBadge status={status} />
-            {instance.date !== today && (
-              <Badge icon="calendar-outline" label={formatRelativeDate(instance.date, today)} />
-            )}
-            {status === 'open' && instance.reminderTime && (
-              <Badge icon="notifications-outline" label={formatTime(instance.reminderTime)} />
-            )}
+    <Card onPress={onPress && (() => onPress(instance))} className="gap-2.5 py-[11px]">
+      <View className="flex-row items-center gap-3 pr-0.5">
+        <ArtTile name={resolveArtKey(instance.icon, 'task')} />
+        <View className="flex-1 gap-1">
+          <View className="flex-row items-start gap-2">
+            <Text variant="rowTitle" className="flex-1">
+              {instance.title}
+            </Text>
+            <StarCount count={instance.stars} />
           </View>
-          <Text variant="caption" className="pt-0.5">
-            {formatTime(instance.dueTime)}
-          </Text>
+          <View className="flex-row items-start gap-2">
+            <View className="flex-1 flex-row flex-wrap gap-x-1.5 gap-y-1">
+              <StatusBadge status={status} />
+              {instance.date !== today && (
+                <Badge icon="calendar-outline" label={formatRelativeDate(instance.date, today)} />
+              )}
+              {status === 'open' && instance.reminderTime && (
+                <Badge icon="notifications-outline" label={formatTime(instance.reminderTime)} />
+              )}
+            </View>
+            <Text variant="caption" className="pt-0.5">
+              {formatTime(instance.dueTime)}
+            </Text>
+          </View>
         </View>
       </View>
+      {children}
     </Card>
   );
 });

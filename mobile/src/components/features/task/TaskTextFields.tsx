@@ -1,0 +1,41 @@
+import type { ReactElement } from 'react';
+import { useController } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { LIMITS } from '../../../utils/limits';
+import { ArtPicker, Card } from '../../ui';
+import { FormTextField } from '../form';
+import type { TaskForm } from './taskForm';
+
+export function TaskTextFields({ form: { control } }: { form: TaskForm }): ReactElement {
+  const { t } = useTranslation();
+  const icon = useController({ control, name: 'icon' }).field;
+
+  return (
+    <Card className="gap-2">
+      <View className="flex-row items-start gap-2">
+        <ArtPicker kind="task" value={icon.value} onChange={icon.onChange} />
+        <FormTextField
+          control={control}
+          name="title"
+          label={t('tasks.editor.title')}
+          isLabelHidden
+          placeholder={t('tasks.editor.titlePlaceholder')}
+          characterLimit={LIMITS.name.max}
+          returnKeyType="done"
+          className="flex-1"
+        />
+      </View>
+      <FormTextField
+        control={control}
+        name="description"
+        label={t('tasks.editor.description')}
+        isLabelHidden
+        placeholder={t('tasks.editor.descriptionPlaceholder')}
+        characterLimit={LIMITS.taskDescription.max}
+        multiline
+      />
+    </Card>
+  );
+}

@@ -1,0 +1,93 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import type { ReactElement } from 'react';
+import { useForm, useWatch } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+
+import { ConnectionBanner } from '../../components/features/ConnectionBanner';
+import { FormError } from '../../components/features/form';
+import { DeleteTaskButton } from '../../components/features/task/DeleteTaskButton';
+import { AssigneeField, RepeatField } from '../../components/features/task/TaskChoiceFields';
+import {
+  buildTaskInput,
+  getNewTaskValues,
+  getTaskValues,
+  taskSchema,
+  type TaskValues,
+} from '../../components/features/task/taskForm';
+import { TaskOptionFields } from '../../components/features/task/TaskOptionFields';
+import { TaskTextFields } from '../../components/features/task/TaskTextFields';
+import { useStartTomorrowOffer } from '../../components/features/task/useStartTomorrowOffer';
+import { FormScreen, ScreenHeader } from '../../components/layout';
+import { Button, FieldError, useToast } from '../../components/ui';
+import { useApiMutation } from '../../hooks/useApiMutation';
+import { useDiscardGuard } from '../../hooks/useDiscardGuard';
+import { useChildren } from '../../hooks/useMe';
+import { useToday } from '../../hooks/useToday';
+import type { ParentScreenProps } from '../../navigation/types';
+import { createTask, updateTask } from '../../services/tasks';
+import type { TaskInput } from '../../types';
+import { showServerError } from '../../utils/errors';
+import { serializeLocalDate } from '../../utils/format';
+
+export function TaskEditorScreen({ navigation, route }: ParentScreenProps<'TaskEditor'>): ReactElement {
+  const { t } = useTranslation();
+  const showToast = useToast();
+  const task = route.params?.task;
+  const children = useChildren();
+  const today = useToday().data?.date;
+  const form = useForm<TaskValues>({
+    resolver: zodResolver(taskSchema),
+    defaultValues: task ? getTaskValues(task) : getNewTaskValues(children),
+  });
+  const { isDirty, errors } = form.formState;
+  const goBackAfterSave = useDiscardGuard(isDirty);
+  const currentValues = useWatch({ control: form.control, compute: (values: TaskValues) => values });
+  // An edit never creates an overdue instance, so only a new task gets the offer.
+  const offersStartTomorrow = useStartTomorrowOffer(currentValues) && !task;
+
+  const saving = useApiMutation({
+    mutationFn: (input: TaskInput, options) =>
+      task ? updateTask(task.id, input, options) : createTask(input, options),
+    topics: ['tasks', 'instances'],
+    onSuccess: () => {
+      showToast(t('tasks.saved'));
+      goBackAfterSave();
+    },
+    onError: (error) => showServerError(form, error),
+  });
+  const submit = form.handleSubmit((values) => {
+    const startsTomorrow = offersStartTomorrow && values.startsTomorrow;
+    saving.mutate(buildTaskInput({ ...values, startsTomorrow }, today, task));
+  });
+  // A text field with an error is focused and scrolls into view; the other fields may be off screen.
+  const hasChoiceError = Boolean(errors.assigneeIds ?? errors.repeatDays ?? errors.deadlineDate);
+
+  return (
+    <FormScreen
+      header={
+        <ScreenHeader
+          title={t(task ? 'tasks.editor.editTask' : 'tasks.editor.newTask')}
+          onClose={navigation.goBack}
+          right={task && <DeleteTaskButton task={task} onDeleted={goBackAfterSave} />}
+        />
+      }
+      footer={
+        <>
+          <FieldError message={hasChoiceError ? t('tasks.errors.summary') : undefined} />
+          <FormError control={form.control} />
+          <Button label={t('tasks.editor.save')} busy={saving.isPending} onPress={submit} />
+        </>
+      }
+    >
+      <ConnectionBanner message={t('parentHome.offlineForm')} />
+      <TaskTextFields form={form} />
+      <AssigneeField form={form} />
+      <RepeatField form={form} />
+      <TaskOptionFields
+        form={form}
+        firstDate={today ?? serializeLocalDate(new Date())}
+        offersStartTomorrow={offersStartTomorrow}
+      />
+    </FormScreen>
+  );
+}
