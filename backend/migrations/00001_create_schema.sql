@@ -219,6 +219,17 @@ CREATE INDEX ON star_transactions (child_id, created_at, id);
 CREATE INDEX ON star_transactions (parent_id) WHERE parent_id IS NOT NULL;
 CREATE UNIQUE INDEX star_transactions_once ON star_transactions (ref_id, kind) WHERE ref_id IS NOT NULL;
 
+-- Derived from instances by package progress. ordinal counts the child's days through date that are not empty.
+CREATE TABLE child_days (
+    child_id entity_id NOT NULL REFERENCES members ON DELETE CASCADE,
+    date     date NOT NULL,
+    status   text NOT NULL CHECK (status IN ('empty', 'complete', 'broken', 'undecided')),
+    ordinal  integer NOT NULL DEFAULT 0,
+    PRIMARY KEY (child_id, date)
+);
+CREATE INDEX child_days_broken ON child_days (child_id, date) WHERE status = 'broken';
+CREATE INDEX child_days_between_runs ON child_days (child_id, date) WHERE status IN ('broken', 'undecided');
+
 CREATE TABLE earned_achievements (
     child_id       entity_id NOT NULL REFERENCES members ON DELETE CASCADE,
     achievement_id text NOT NULL,
@@ -273,5 +284,5 @@ CREATE INDEX ON rate_limits (window_ends_at);
 -- +goose Down
 DROP TABLE rate_limits, idempotency_records, feed_events, earned_achievements, star_transactions, purchases, goals,
     rewards, photos, instances, tasks, device_tokens, sessions, join_requests, members, families, password_resets,
-    accounts;
+    child_days, accounts;
 DROP DOMAIN entity_id;

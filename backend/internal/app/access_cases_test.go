@@ -50,6 +50,31 @@ var accessCases = map[string]accessCase{
 	"listInstances":  {level: sessionOnly, arrange: arrangeChildQuery, isAboutChild: true},
 	"listFeedEvents": {level: sessionOnly, arrange: arrangeChildQuery},
 
+	"listRewards": {level: sessionOnly, arrange: func(_ *apitest.Server, family *apitest.Family) accessRequest {
+		family.CreateReward(nil)
+		return accessRequest{}
+	}},
+	"createReward":    {level: parentOnly, arrange: withBody(apitest.NewRewardInput(nil))},
+	"updateReward":    {level: parentOnly, arrange: arrangeReward},
+	"deleteReward":    {level: parentOnly, arrange: arrangeReward},
+	"getGoal":         {level: sessionOnly, arrange: withChildID(nil), isAboutChild: true},
+	"setGoal":         {level: sessionOnly, arrange: arrangeGoal, isAboutChild: true},
+	"clearGoal":       {level: sessionOnly, arrange: withChildID(nil), isAboutChild: true},
+	"listPurchases":   {level: sessionOnly, arrange: arrangeChildQuery, isAboutChild: true},
+	"createPurchase":  {level: sessionOnly, arrange: arrangeAffordableReward, isAboutChild: true},
+	"deliverPurchase": {level: parentOnly, arrange: arrangePurchase},
+	"refundPurchase":  {level: parentOnly, arrange: arrangePurchase},
+
+	"createAdjustment": {level: parentOnly, arrange: func(_ *apitest.Server, family *apitest.Family) accessRequest {
+		return accessRequest{ownedID: family.ChildID, body: family.NewAdjustmentInput("bonus", 5)}
+	}},
+	"listTransactions": {level: sessionOnly, arrange: withChildID(nil), isAboutChild: true},
+	"listAchievements": {level: sessionOnly, arrange: withChildID(nil), isAboutChild: true},
+	"markCelebrationsSeen": {
+		level: sessionOnly, arrange: withChildID(apitest.Object{"achievementIds": []string{}}), isAboutChild: true,
+	},
+	"getStats": {level: sessionOnly, arrange: arrangeChildQuery, isAboutChild: true},
+
 	"uploadPhoto":    {level: sessionOnly, arrange: arrangeOpenInstance, isAboutChild: true},
 	"submitInstance": {level: sessionOnly, arrange: arrangeOpenInstance, isAboutChild: true},
 	"getPhoto": {level: sessionOnly, isAboutChild: true, arrange: func(_ *apitest.Server, family *apitest.Family) accessRequest {
@@ -86,6 +111,24 @@ func arrangeChildQuery(_ *apitest.Server, family *apitest.Family) accessRequest 
 
 func arrangeTask(_ *apitest.Server, family *apitest.Family) accessRequest {
 	return accessRequest{ownedID: family.CreateTask(nil).ID, body: family.NewTaskInput(nil)}
+}
+
+func arrangeReward(_ *apitest.Server, family *apitest.Family) accessRequest {
+	return accessRequest{ownedID: family.CreateReward(nil).ID, body: apitest.NewRewardInput(nil)}
+}
+
+func arrangeGoal(_ *apitest.Server, family *apitest.Family) accessRequest {
+	return accessRequest{ownedID: family.ChildID, body: apitest.Object{"rewardId": family.CreateReward(nil).ID}}
+}
+
+func arrangeAffordableReward(_ *apitest.Server, family *apitest.Family) accessRequest {
+	family.GrantBonus(20)
+	return accessRequest{ownedID: family.ChildID, body: family.NewPurchaseInput(family.CreateReward(nil))}
+}
+
+func arrangePurchase(_ *apitest.Server, family *apitest.Family) accessRequest {
+	family.GrantBonus(20)
+	return accessRequest{ownedID: family.Buy(family.CreateReward(apitest.Object{"handover": true})).ID}
 }
 
 func arrangeOpenInstance(_ *apitest.Server, family *apitest.Family) accessRequest {

@@ -6,12 +6,15 @@ package familytx
 import (
 	"context"
 	"fmt"
+	"slices"
 	"time"
 
 	"gorm.io/gorm"
 
+	"tidystar/backend/internal/calendar"
 	"tidystar/backend/internal/model"
 	"tidystar/backend/internal/openapi"
+	"tidystar/backend/internal/progress"
 	"tidystar/backend/internal/realtime"
 	"tidystar/backend/internal/schedule"
 )
@@ -44,7 +47,25 @@ func (tx *Tx) LockFamily(familyID string) error {
 		return nil
 	}
 	tx.Publish(openapi.LiveEventTypeInstances)
-	return schedule.CloseElapsedDays(tx.DB, tx.Family, tx.Now)
+	previousOpenDate := family.OpenDate
+	if err := schedule.CloseElapsedDays(tx.DB, tx.Family, tx.Now); err != nil {
+		return err
+	}
+	dates, err := progress.ListClosedDates(tx.DB, tx.Family, previousOpenDate)
+	if err != nil {
+		return err
+	}
+	return tx.RefreshProgress(dates...)
+}
+
+// RefreshProgress updates streaks and their medals. A change calls it last, with the dates of the instances
+// that it has created, deleted or decided. Dates after today are ignored.
+func (tx *Tx) RefreshProgress(dates ...calendar.Date) error {
+	hasStreakChanged, err := progress.RefreshDays(tx.DB, tx.Family, tx.Now, dates...)
+	if hasStreakChanged {
+		tx.Publish(openapi.LiveEventTypeStars)
+	}
+	return err
 }
 
 // SetChild names the child whose data the result holds. The idempotency record is then deleted with that
@@ -65,9 +86,11 @@ func (tx *Tx) PublishToParents(eventType openapi.LiveEventType) {
 	tx.PublishEvent(realtime.Event{FamilyID: tx.Family.ID, Type: string(eventType), ParentsOnly: true})
 }
 
-// PublishEvent sends event after the commit.
+// PublishEvent sends event after the commit, once.
 func (tx *Tx) PublishEvent(event realtime.Event) {
-	tx.events = append(tx.events, event)
+	if !slices.Contains(tx.events, event) {
+		tx.events = append(tx.events, event)
+	}
 }
 
 // AfterCommit runs effect once the change is durable and the lock is released, before the response is

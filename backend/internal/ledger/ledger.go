@@ -55,16 +55,22 @@ type Entry struct {
 	ParentID *string
 }
 
+// GetGains returns what the entry adds to the child's XP and to the count of approved instances.
+func (e Entry) GetGains() (xp, approvedCount int) {
+	switch e.Kind {
+	case model.TransactionTask:
+		return e.Amount, 1
+	case model.TransactionBonus:
+		return e.Amount, 0
+	default:
+		return 0, 0
+	}
+}
+
 // PostEntry applies entry and returns the updated child, or insufficient_balance. db must be a
 // transaction that holds the lock of the child's family.
 func PostEntry(db *gorm.DB, now time.Time, entry Entry) (model.Member, error) {
-	xp, approvedCount := 0, 0
-	switch entry.Kind {
-	case model.TransactionTask:
-		xp, approvedCount = entry.Amount, 1
-	case model.TransactionBonus:
-		xp = entry.Amount
-	}
+	xp, approvedCount := entry.GetGains()
 	feedType, hasFeedEvent := feedTypeByKind[entry.Kind]
 
 	var child model.Member

@@ -10,10 +10,14 @@ output-options:
   name-normalizer: ToCamelCaseWithInitialisms
   skip-prune: true
   include-tags:
+    - achievement
+    - adjustment
     - auth
     - family
     - feed
     - health
     - review
+    - reward
+    - stats
     - task
     - today

@@ -10,6 +10,7 @@ import (
 	"tidystar/backend/internal/ledger"
 	"tidystar/backend/internal/model"
 	"tidystar/backend/internal/openapi"
+	"tidystar/backend/internal/progress"
 	"tidystar/backend/internal/requestcontext"
 )
 
@@ -36,10 +37,13 @@ func (s *Service) ReviewInstance(ctx context.Context, instanceID string, review 
 		} else {
 			err = rejectInstance(tx, &instance.Instance)
 		}
+		if err != nil {
+			return openapi.Instance{}, err
+		}
 
 		tx.SetChild(instance.ChildID)
 		tx.Publish(openapi.LiveEventTypeInstances)
-		return dto.ToInstance(instance, caller), err
+		return dto.ToInstance(instance, caller), tx.RefreshProgress(instance.Date)
 	})
 }
 
@@ -48,7 +52,7 @@ func approveInstance(tx *familytx.Tx, instance *model.Instance) error {
 	if err := saveDecision(tx, instance); err != nil {
 		return err
 	}
-	_, err := ledger.PostEntry(tx.DB, tx.Now, ledger.Entry{
+	_, err := progress.PostEntry(tx.DB, tx.Now, ledger.Entry{
 		ChildID: instance.ChildID,
 		Kind:    model.TransactionTask,
 		Amount:  instance.Stars,

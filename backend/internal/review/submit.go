@@ -37,6 +37,13 @@ func (s *Service) SubmitInstance(ctx context.Context, instanceID string, complet
 		if err := markPending(tx, &instance.Instance, isLate); err != nil {
 			return openapi.Instance{}, err
 		}
+		// A submission on time leaves its day undecided. A late one can repair its own day, and withdraw a
+		// replacement from today.
+		if isLate {
+			if err := tx.RefreshProgress(instance.Date, tx.Family.OpenDate); err != nil {
+				return openapi.Instance{}, err
+			}
+		}
 
 		tx.SetChild(instance.ChildID)
 		tx.Publish(openapi.LiveEventTypeInstances)

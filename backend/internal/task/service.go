@@ -54,8 +54,10 @@ func (s *Service) CreateTask(ctx context.Context, input openapi.TaskInput) (open
 		if err := tx.DB.Create(&task).Error; err != nil {
 			return openapi.Task{}, err
 		}
-		publishTaskChange(tx)
-		return toTask(&task), schedule.AddTask(tx.DB, tx.Family, &task)
+		if err := schedule.AddTask(tx.DB, tx.Family, &task); err != nil {
+			return openapi.Task{}, err
+		}
+		return toTask(&task), finishTaskChange(tx)
 	})
 }
 
@@ -72,8 +74,10 @@ func (s *Service) UpdateTask(ctx context.Context, taskID string, input openapi.T
 		if err := tx.DB.Select(inputColumns).Updates(&task).Error; err != nil {
 			return openapi.Task{}, err
 		}
-		publishTaskChange(tx)
-		return toTask(&task), schedule.UpdateTask(tx.DB, tx.Family, tx.Now, &task)
+		if err := schedule.UpdateTask(tx.DB, tx.Family, tx.Now, &task); err != nil {
+			return openapi.Task{}, err
+		}
+		return toTask(&task), finishTaskChange(tx)
 	})
 }
 
@@ -87,8 +91,10 @@ func (s *Service) DeleteTask(ctx context.Context, taskID string) error {
 		if result.RowsAffected == 0 {
 			return apierror.NotFound("task")
 		}
-		publishTaskChange(tx)
-		return schedule.RemoveTask(tx.DB, tx.Family, taskID)
+		if err := schedule.RemoveTask(tx.DB, tx.Family, taskID); err != nil {
+			return err
+		}
+		return finishTaskChange(tx)
 	})
 }
 
@@ -96,8 +102,10 @@ func selectActiveTasks(db *gorm.DB, familyID string) *gorm.DB {
 	return db.Model(&model.Task{}).Where("family_id = ? AND active", familyID)
 }
 
-func publishTaskChange(tx *familytx.Tx) {
+// finishTaskChange refreshes today alone, because a task's changes never reach the instances of earlier dates.
+func finishTaskChange(tx *familytx.Tx) error {
 	tx.Publish(openapi.LiveEventTypeTasks, openapi.LiveEventTypeInstances)
+	return tx.RefreshProgress(tx.Family.OpenDate)
 }
 
 func toTask(task *model.Task) openapi.Task {
