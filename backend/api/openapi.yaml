@@ -29,6 +29,8 @@ paths:
       operationId: logIn
       tags: [auth]
       summary: Start a session with e-mail and password
+      description: >-
+        In a family that has 30 devices, it ends the account's least recently seen session, or the family's if the account has none.
       security: []
       requestBody:
         required: true
@@ -820,7 +822,7 @@ paths:
       tags: [feed]
       summary: List the family feed, newest first
       description: >-
-        Penalties appear only with a parent token.
+        Penalties appear only with a parent token. A device that is limited to some children still reads every child's events.
       security: [sessionToken: []]
       parameters:
         - { name: childId, in: query, schema: { $ref: '#/components/schemas/Id' } }

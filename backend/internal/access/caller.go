@@ -64,7 +64,8 @@ func (c *Caller) FilterVisibleChildren(query *gorm.DB, childColumn string) *gorm
 	if !c.isLimited() {
 		return query
 	}
-	return query.Where(childColumn+" IN ?", []string(c.Session.AllowedChildIDs))
+	// With IN, the planner intersects the family's index with the children's, which reads their whole history.
+	return query.Where("jsonb_exists(?, "+childColumn+")", c.Session.AllowedChildIDs)
 }
 
 // FindChild loads a child of the caller's family that the caller may see. Any other ID is not found.

@@ -75,7 +75,8 @@ func createTemplate() (string, error) {
 			return err
 		}
 		var databaseCount int64
-		if err := lock.Table("pg_database").Where("datname = ?", name).Count(&databaseCount).Error; err != nil || databaseCount > 0 {
+		err := lock.Table("pg_database").Where("datname = ?", name).Count(&databaseCount).Error
+		if err != nil || databaseCount > 0 {
 			return err
 		}
 		// The final name appears only once the migrations have succeeded.

@@ -100,7 +100,8 @@ func (tx *Tx) AfterCommit(effect func(context.Context)) {
 }
 
 func (tx *Tx) lockAccount(accountID string) error {
-	if err := tx.DB.Raw("SELECT id FROM accounts WHERE id = ? FOR NO KEY UPDATE", accountID).Take(&model.Account{}).Error; err != nil {
+	err := tx.DB.Raw("SELECT id FROM accounts WHERE id = ? FOR NO KEY UPDATE", accountID).Take(&model.Account{}).Error
+	if err != nil {
 		return fmt.Errorf("lock account: %w", err)
 	}
 	tx.readClock()

@@ -28,7 +28,9 @@ func TestOnlyTaskAndBonusStarsGiveXP(t *testing.T) {
 		{model.TransactionPurchase, -25, 0, 30},
 		{model.TransactionRefund, 25, 25, 30},
 	} {
-		child, err := ledger.PostEntry(server.DB, server.Clock.Now(), ledger.Entry{ChildID: childID, Kind: test.kind, Amount: test.amount})
+		entry := ledger.Entry{ChildID: childID, Kind: test.kind, Amount: test.amount}
+
+		child, err := ledger.PostEntry(server.DB, server.Clock.Now(), entry)
 
 		require.NoError(t, err)
 		assert.Equal(t, test.expectedBalance, child.StarBalance, test.kind)

@@ -94,8 +94,9 @@ func TestEndedTaskCanStillBeRenamed(t *testing.T) {
 	family := server.CreateFamily()
 	task := family.CreateTask(apitest.Object{"deadlineDate": "2027-03-02"})
 	server.AdvanceDays(5)
+	edit := family.NewTaskInput(apitest.Object{"title": "Floss", "deadlineDate": "2027-03-02"})
 
-	response := family.Parent().Put("/tasks/"+task.ID, family.NewTaskInput(apitest.Object{"title": "Floss", "deadlineDate": "2027-03-02"}))
+	response := family.Parent().Put("/tasks/"+task.ID, edit)
 
 	assert.Equal(t, "Floss", apitest.Decode[openapi.Task](response).Title)
 }

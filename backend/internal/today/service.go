@@ -46,13 +46,17 @@ func (s *Service) ListDays(ctx context.Context, familyID string) (openapi.DayLis
 func (s *Service) ListInstances(ctx context.Context, params openapi.ListInstancesParams) (openapi.InstanceList, error) {
 	caller := requestcontext.GetCaller(ctx)
 	db := s.DB.WithContext(ctx)
-	query := model.SelectInstancesWithPhoto(db).Where("family_id = ?", caller.Family.ID)
-	query = caller.FilterVisibleChildren(query, "child_id")
+	query := caller.FilterVisibleChildren(model.SelectInstancesWithPhoto(db), "child_id")
 	if params.ChildID != nil {
 		if _, err := caller.FindChild(db, *params.ChildID); err != nil {
 			return openapi.InstanceList{}, err
 		}
 		query = query.Where("child_id = ?", *params.ChildID)
+	}
+	// A child implies the family, and naming both makes the planner read the child's whole history.
+	// Only the index of states needs the family.
+	if params.ChildID == nil || params.State != nil {
+		query = query.Where("family_id = ?", caller.Family.ID)
 	}
 	if params.From != nil {
 		query = query.Where("date >= ?", *params.From)

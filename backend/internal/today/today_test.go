@@ -130,12 +130,22 @@ func TestLimitedDeviceSeesOnlyItsChild(t *testing.T) {
 	assert.Empty(t, apitest.Decode[openapi.InstanceList](device.Get("/instances")).Items)
 }
 
+func TestDeviceLimitedToNoChildSeesNone(t *testing.T) {
+	t.Parallel()
+	family := apitest.NewServer(t).CreateFamily()
+
+	response := family.AddChildDevice([]string{}...).Get("/families/" + family.ID + "/today")
+
+	assert.Empty(t, apitest.Decode[openapi.Today](response).Children)
+}
+
 func TestParentTokenIgnoresTheDevicesLimit(t *testing.T) {
 	t.Parallel()
 	server := apitest.NewServer(t)
 	family := server.CreateFamily()
 	device := family.AddChildDevice(family.AddChild("Leo"))
-	unlocked := apitest.Decode[openapi.ParentToken](device.Post("/members/"+family.ParentID+"/pin-check", apitest.Object{"pin": apitest.Pin}))
+	pinCheck := device.Post("/members/"+family.ParentID+"/pin-check", apitest.Object{"pin": apitest.Pin})
+	unlocked := apitest.Decode[openapi.ParentToken](pinCheck)
 
 	actual := apitest.Decode[openapi.Today](server.NewClient(unlocked.ParentToken).Get("/families/" + family.ID + "/today"))
 
