@@ -10,6 +10,6 @@ const apiUrl = process.env.EXPO_PUBLIC_API_URL?.replace(/\/+$/, '');
 if (!apiUrl) {
   throw new Error('EXPO_PUBLIC_API_URL is not set; it must be the base URL of the Tidystar server');
 }
-const device = createExpoDevice(apiUrl);
+const device = createExpoDevice(apiUrl, process.env.EXPO_PUBLIC_SENTRY_DSN);
 
 registerRootComponent(() => createElement(App, { apiUrl, device }));

@@ -23,6 +23,7 @@ export function createBrowserDevice(apiUrl: string): DeviceServices {
     photoFiles: browserPhotoFiles,
     notifications: browserNotifications,
     openSettings: () => console.info('A phone opens the system settings here.'),
+    crashReporter: { reportError: console.error },
     getDeviceName: () => 'Browser preview',
     getTimezone: () => Intl.DateTimeFormat().resolvedOptions().timeZone,
   };

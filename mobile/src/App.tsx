@@ -36,7 +36,7 @@ export function App({ apiUrl, device }: AppProps): ReactElement | null {
   if (!isReady) return null;
   return (
     <AppProviders device={device}>
-      <ErrorBoundary>
+      <ErrorBoundary onError={device.crashReporter.reportError}>
         <RootNavigator />
       </ErrorBoundary>
     </AppProviders>

@@ -11,6 +11,7 @@ import { expoPhotoPicker } from './expoPhotoPicker';
 import { NativeDateTimePicker } from './NativeDateTimePicker';
 import { createNetInfoConnectivity } from './netInfoConnectivity';
 import { expoSecureStorage } from './secureStorage';
+import { createSentryCrashReporter } from './sentryCrashReporter';
 import type { DeviceServices } from './types';
 
 function getDeviceName(): string | undefined {
@@ -18,8 +19,9 @@ function getDeviceName(): string | undefined {
   return codePoints.slice(0, LIMITS.name.max).join('') || undefined;
 }
 
-export function createExpoDevice(apiUrl: string): DeviceServices {
+export function createExpoDevice(apiUrl: string, sentryDsn: string | undefined): DeviceServices {
   return {
+    crashReporter: createSentryCrashReporter(sentryDsn),
     secureStorage: expoSecureStorage,
     connectivity: createNetInfoConnectivity(apiUrl),
     haptics: {

@@ -56,6 +56,10 @@ export function createExpoNotifications(): Notifications {
       return toPermissionState(await ExpoNotifications.requestPermissionsAsync());
     },
     replaceReminders,
+    async getPushToken() {
+      const { type, data } = await ExpoNotifications.getDevicePushTokenAsync();
+      return { token: data, platform: type === 'ios' ? 'ios' : 'android' };
+    },
     subscribeToTaps(listener) {
       function handleResponse(response: ExpoNotifications.NotificationResponse | null): void {
         if (response) listener(response.notification.request.content.data);

@@ -1,6 +1,6 @@
 import type { ComponentType } from 'react';
 
-import type { PhotoSource } from '../types';
+import type { DevicePlatform, PhotoSource } from '../types';
 
 export interface SecureStorage {
   readSessionToken(): Promise<string | null>;
@@ -61,6 +61,8 @@ export interface Notifications {
   requestPermission(): Promise<PermissionState>;
   /** Schedules `reminders` and cancels every other scheduled notification. */
   replaceReminders(reminders: Reminder[]): Promise<void>;
+  /** Returns the APNs or FCM token. Rejects where there is none, as on Android without Firebase. */
+  getPushToken(): Promise<{ token: string; platform: DevicePlatform }>;
   /** Reports the data of each tapped notification, including the one that launched the app. */
   subscribeToTaps(listener: (data: unknown) => void): () => void;
 }
@@ -75,6 +77,10 @@ export interface DateTimePickerProps {
   onCancel: () => void;
 }
 
+export interface CrashReporter {
+  reportError(error: unknown): void;
+}
+
 /** The phone features that an entry point hands to the app. */
 export interface DeviceServices {
   secureStorage: SecureStorage;
@@ -86,6 +92,7 @@ export interface DeviceServices {
   photoPicker: PhotoPicker;
   photoFiles: PhotoFiles;
   notifications: Notifications;
+  crashReporter: CrashReporter;
   /** Opens the app's page in the system settings. */
   openSettings(): void;
   getDeviceName(): string | undefined;

@@ -4,6 +4,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { createTabIcon, TabBar } from '../components/layout';
+import { usePushRegistration } from '../hooks/usePushRegistration';
 import { ChildHomeScreen } from '../screens/child/ChildHomeScreen';
 import { MedalsScreen } from '../screens/child/MedalsScreen';
 import { ShopScreen } from '../screens/child/ShopScreen';
@@ -45,6 +46,7 @@ function ChildTabs(): ReactElement {
 }
 
 export function ChildNavigator(): ReactElement {
+  usePushRegistration();
   return (
     <Stack.Navigator screenOptions={{ headerShown: false }}>
       <Stack.Screen name="ChildTabs" component={ChildTabs} />

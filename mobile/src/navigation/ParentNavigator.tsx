@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 
 import { createTabIcon, TabBar } from '../components/layout';
 import { useParentBanners } from '../hooks/useLiveUpdates';
+import { usePushRegistration } from '../hooks/usePushRegistration';
 import { usePendingCount } from '../hooks/useReviews';
 import { FamilyCreatedScreen } from '../screens/auth/FamilyCreatedScreen';
 import { FeedScreen } from '../screens/FeedScreen';
@@ -16,6 +17,19 @@ import { SettingsScreen } from '../screens/parent/SettingsScreen';
 import { StatsScreen } from '../screens/parent/StatsScreen';
 import { TaskEditorScreen } from '../screens/parent/TaskEditorScreen';
 import { TasksScreen } from '../screens/parent/TasksScreen';
+import { ChangePasswordScreen } from '../screens/settings/ChangePasswordScreen';
+import { ChangePinScreen } from '../screens/settings/ChangePinScreen';
+import { DeleteAccountScreen } from '../screens/settings/DeleteAccountScreen';
+import { DeleteFamilyScreen } from '../screens/settings/DeleteFamilyScreen';
+import { DevicesScreen } from '../screens/settings/DevicesScreen';
+import { EditChildScreen } from '../screens/settings/EditChildScreen';
+import { EditDeviceScreen } from '../screens/settings/EditDeviceScreen';
+import { FamilyNameScreen } from '../screens/settings/FamilyNameScreen';
+import { InviteCodeScreen } from '../screens/settings/InviteCodeScreen';
+import { MembersScreen } from '../screens/settings/MembersScreen';
+import { NotificationsScreen } from '../screens/settings/NotificationsScreen';
+import { OwnProfileScreen } from '../screens/settings/OwnProfileScreen';
+import { TimezoneScreen } from '../screens/settings/TimezoneScreen';
 import { StarHistoryScreen } from '../screens/StarHistoryScreen';
 import { useProfileStore } from '../stores/profileStore';
 import type { ParentStackParams, ParentTabParams } from './types';
@@ -70,6 +84,7 @@ function ParentTabs(): ReactElement {
 export function ParentNavigator(): ReactElement {
   const isNewFamily = useProfileStore(({ profile }) => profile?.isNewFamily);
   useParentBanners();
+  usePushRegistration();
 
   return (
     <Stack.Navigator
@@ -81,6 +96,19 @@ export function ParentNavigator(): ReactElement {
       <Stack.Screen name="FamilyCreated" component={FamilyCreatedScreen} />
       <Stack.Screen name="ChildDay" component={ChildDayScreen} />
       <Stack.Screen name="TaskEditor" component={TaskEditorScreen} options={{ animation: 'slide_from_bottom' }} />
+      <Stack.Screen name="Members" component={MembersScreen} />
+      <Stack.Screen name="EditChild" component={EditChildScreen} />
+      <Stack.Screen name="OwnProfile" component={OwnProfileScreen} />
+      <Stack.Screen name="Devices" component={DevicesScreen} />
+      <Stack.Screen name="EditDevice" component={EditDeviceScreen} />
+      <Stack.Screen name="InviteCode" component={InviteCodeScreen} />
+      <Stack.Screen name="FamilyName" component={FamilyNameScreen} />
+      <Stack.Screen name="Timezone" component={TimezoneScreen} />
+      <Stack.Screen name="Notifications" component={NotificationsScreen} />
+      <Stack.Screen name="ChangePin" component={ChangePinScreen} />
+      <Stack.Screen name="ChangePassword" component={ChangePasswordScreen} />
+      <Stack.Screen name="DeleteAccount" component={DeleteAccountScreen} />
+      <Stack.Screen name="DeleteFamily" component={DeleteFamilyScreen} />
       <Stack.Screen name="AddChild" component={AddChildScreen} options={{ animation: 'slide_from_bottom' }} />
     </Stack.Navigator>
   );

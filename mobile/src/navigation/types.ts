@@ -2,7 +2,7 @@ import type { BottomTabScreenProps } from '@react-navigation/bottom-tabs';
 import type { CompositeScreenProps, NavigatorScreenParams } from '@react-navigation/native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 
-import type { Task } from '../types';
+import type { Device, Member, Task } from '../types';
 
 export type AuthStackParams = {
   Welcome: undefined;
@@ -44,6 +44,19 @@ export type ParentStackParams = {
   ParentTabs: NavigatorScreenParams<ParentTabParams> | undefined;
   StarHistory: { childId: string };
   FamilyCreated: undefined;
+  Members: undefined;
+  EditChild: { child: Member };
+  OwnProfile: undefined;
+  Devices: undefined;
+  EditDevice: { device: Device };
+  InviteCode: undefined;
+  FamilyName: undefined;
+  Timezone: undefined;
+  Notifications: undefined;
+  ChangePin: undefined;
+  ChangePassword: undefined;
+  DeleteAccount: undefined;
+  DeleteFamily: undefined;
   AddChild: undefined;
   ChildDay: { childId: string };
   /** The editor gets a copy of `task`, so that a refetch or the lock cannot discard unsaved input. */

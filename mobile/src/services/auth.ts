@@ -1,4 +1,6 @@
+import { useSessionStore } from '../stores/sessionStore';
 import type { LogInRequest, Me, ParentToken, PasswordCheckRequest, SignUpRequest, Tokens } from '../types';
+import { hasErrorCode } from './apiError';
 import { sendRequest, type RequestOptions } from './client';
 import { endSession, renewSession } from './session';
 
@@ -17,6 +19,15 @@ export function logIn(data: LogInRequest): Promise<Tokens> {
 export function signOut(): void {
   sendRequest('POST', '/auth/logout').catch(() => {});
   endSession();
+}
+
+/** After a deletion that may have included this session, leaves without Welcome's notice of an expired one. */
+export async function endSessionIfRevoked(): Promise<void> {
+  try {
+    await fetchMe({ token: useSessionStore.getState().sessionToken });
+  } catch (error) {
+    if (hasErrorCode(error, 'session_expired')) endSession();
+  }
 }
 
 export async function fetchMe(options: RequestOptions): Promise<SessionInfo> {

@@ -4,15 +4,24 @@ import { i18n } from '../../i18n';
 import { Screen } from '../layout';
 import { ErrorState } from '../ui';
 
+interface ErrorBoundaryProps {
+  onError: (error: Error) => void;
+  children: ReactNode;
+}
+
 interface ErrorBoundaryState {
   hasError: boolean;
 }
 
-export class ErrorBoundary extends Component<{ children: ReactNode }, ErrorBoundaryState> {
+export class ErrorBoundary extends Component<ErrorBoundaryProps, ErrorBoundaryState> {
   override state: ErrorBoundaryState = { hasError: false };
 
   static getDerivedStateFromError(): ErrorBoundaryState {
     return { hasError: true };
+  }
+
+  override componentDidCatch(error: Error): void {
+    this.props.onError(error);
   }
 
   override render(): ReactNode {

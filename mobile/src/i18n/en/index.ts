@@ -12,6 +12,7 @@ import { parentHome } from './parentHome';
 import { reset } from './reset';
 import { review } from './review';
 import { rewards } from './rewards';
+import { settings } from './settings';
 import { shell } from './shell';
 import { shop } from './shop';
 import { stats } from './stats';
@@ -33,6 +34,7 @@ export const en = {
   reset,
   review,
   rewards,
+  settings,
   shell,
   shop,
   stats,

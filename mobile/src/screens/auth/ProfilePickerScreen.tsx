@@ -4,6 +4,7 @@ import { View } from 'react-native';
 
 import { ConnectionBanner } from '../../components/features/ConnectionBanner';
 import { PinSheet } from '../../components/features/pin/PinSheet';
+import { RemindersButton } from '../../components/features/settings/RemindersButton';
 import { Screen } from '../../components/layout';
 import { Avatar, Badge, Card, StarCount, Text } from '../../components/ui';
 import { useChildren, useMe, useParents } from '../../hooks/useMe';
@@ -58,6 +59,9 @@ export function ProfilePickerScreen(): ReactElement {
         {parents.map((parent) => (
           <ProfileCard key={parent.id} member={parent} onPress={() => setSelectedParentId(parent.id)} />
         ))}
+      </View>
+      <View className="grow justify-end">
+        <RemindersButton />
       </View>
       <PinSheet
         isOpen={selectedParentId !== null}

@@ -1,0 +1,49 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { useInviteCodeActions } from '../../../hooks/useInviteCodeActions';
+import { Button, HeroCard, Skeleton, SkeletonGroup, Text } from '../../ui';
+
+export function InviteCodeHero({ inviteCode, hint }: { inviteCode: string; hint: string }): ReactElement {
+  const { t } = useTranslation();
+  const { copyCode, shareCode } = useInviteCodeActions();
+
+  return (
+    <>
+      <HeroCard hasSpecks={false} className="items-center gap-1 py-6">
+        <Text variant="label" className="text-on-hero-muted">
+          {t('auth.created.inviteCode')}
+        </Text>
+        <Text selectable variant="display" maxFontSizeMultiplier={1} className="tracking-[6px] text-on-hero">
+          {inviteCode}
+        </Text>
+        <Text className="max-w-72 text-center text-on-hero-muted">{hint}</Text>
+      </HeroCard>
+      <View className="flex-row gap-3">
+        <Button
+          variant="secondary"
+          icon="copy-outline"
+          label={t('auth.created.copy')}
+          onPress={() => copyCode(inviteCode)}
+          className="flex-1"
+        />
+        <Button
+          variant="secondary"
+          icon="share-outline"
+          label={t('auth.created.share')}
+          onPress={() => shareCode(inviteCode)}
+          className="flex-1"
+        />
+      </View>
+    </>
+  );
+}
+
+export function InviteCodeSkeleton(): ReactElement {
+  return (
+    <SkeletonGroup>
+      <Skeleton className="h-56 rounded-3xl" />
+    </SkeletonGroup>
+  );
+}

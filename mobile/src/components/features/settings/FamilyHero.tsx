@@ -1,0 +1,37 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { useFamily } from '../../../hooks/useActiveProfile';
+import { useChildren, useParents } from '../../../hooks/useMe';
+import { Avatar, HeroCard, Text } from '../../ui';
+
+const MAX_AVATAR_COUNT = 6;
+
+export function FamilyHero(): ReactElement {
+  const { t } = useTranslation();
+  const { name } = useFamily();
+  const children = useChildren();
+  const parents = useParents();
+
+  return (
+    <HeroCard className="gap-3">
+      <View>
+        <Text variant="heading" className="text-on-hero">
+          {name}
+        </Text>
+        <Text className="text-on-hero-muted">
+          {t('settings.parentCount', { count: parents.length })} ·{' '}
+          {t('settings.childCount', { count: children.length })}
+        </Text>
+      </View>
+      <View className="flex-row pl-2">
+        {[...children, ...parents].slice(0, MAX_AVATAR_COUNT).map(({ id, avatar }) => (
+          <View key={id} className="-ml-2 rounded-full border-2 border-on-hero bg-on-hero">
+            <Avatar avatar={avatar} size={44} />
+          </View>
+        ))}
+      </View>
+    </HeroCard>
+  );
+}
