@@ -24,7 +24,7 @@ export function signOut(): void {
 /** After a deletion that may have included this session, leaves without Welcome's notice of an expired one. */
 export async function endSessionIfRevoked(): Promise<void> {
   try {
-    await fetchMe({ token: useSessionStore.getState().sessionToken });
+    await fetchMe({ token: useSessionStore.getState().sessionToken ?? undefined });
   } catch (error) {
     if (hasErrorCode(error, 'session_expired')) endSession();
   }

@@ -141,4 +141,5 @@ export const art = {
   check: 'Check mark',
   wave: 'Waving hand',
   warning: 'Warning',
+  'name-tag': 'Name tag',
 } as const;

@@ -67,6 +67,7 @@ export function ParentHomeScreen({ navigation }: ParentTabProps<'Review'>): Reac
                   onAddChild={() => navigation.navigate('AddChild')}
                 />
                 <InviteCodeCard />
+                <JoinRequestCards />
               </>
             }
           />

@@ -75,7 +75,7 @@ export function SettingsScreen({ navigation: { navigate } }: ParentTabProps<'Set
         )}
       </ListGroup>
       <Text variant="caption" className="py-2 text-center">
-        {t('settings.version', { version: Constants.expoConfig?.version })}
+        {t('settings.version', { version: Constants.expoConfig?.version ?? '' })}
       </Text>
     </Screen>
   );

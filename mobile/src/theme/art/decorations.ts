@@ -34,7 +34,5 @@ export const decorationArt = {
   check: { source: require('@lobehub/fluent-emoji-3d/assets/2705.webp'), tint: 'tint-green' },
   wave: { source: require('@lobehub/fluent-emoji-3d/assets/1f44b.webp'), tint: 'tint-yellow' },
   warning: { source: require('@lobehub/fluent-emoji-3d/assets/26a0-fe0f.webp'), tint: 'tint-yellow' },
-  phone: { source: require('@lobehub/fluent-emoji-3d/assets/1f4f1.webp'), tint: 'tint-purple' },
-  globe: { source: require('@lobehub/fluent-emoji-3d/assets/1f30e.webp'), tint: 'tint-blue' },
   'name-tag': { source: require('@lobehub/fluent-emoji-3d/assets/1f3f7-fe0f.webp'), tint: 'tint-orange' },
 } satisfies Record<string, ArtEntry>;
