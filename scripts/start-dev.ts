@@ -27,7 +27,7 @@ async function startDev(): Promise<void> {
       },
       {
         name: 'phone',
-        command: `npm exec -w mobile -- expo start --port ${METRO_PORT}`,
+        command: `npm --prefix mobile start --silent -- --port ${METRO_PORT}`,
         env: { EXPO_PUBLIC_API_URL: phoneApiUrl },
         // Expo prints its QR code only when it is attached to the terminal.
         raw: true,
