@@ -1,6 +1,5 @@
 import { useSessionStore } from '../stores/sessionStore';
 import type { LogInRequest, Me, ParentToken, PasswordCheckRequest, SignUpRequest, Tokens } from '../types';
-import { hasErrorCode } from './apiError';
 import { sendRequest, type RequestOptions } from './client';
 import { endSession, renewSession } from './session';
 
@@ -23,11 +22,9 @@ export function signOut(): void {
 
 /** After a deletion that may have included this session, leaves without Welcome's notice of an expired one. */
 export async function endSessionIfRevoked(): Promise<void> {
-  try {
-    await fetchMe({ token: useSessionStore.getState().sessionToken ?? undefined });
-  } catch (error) {
-    if (hasErrorCode(error, 'session_expired')) endSession();
-  }
+  // A 401 sets hasExpired. Any other failure leaves the decision to the next refetch.
+  await fetchMe({ token: useSessionStore.getState().sessionToken ?? undefined }).catch(() => {});
+  if (useSessionStore.getState().hasExpired) endSession();
 }
 
 export async function fetchMe(options: RequestOptions): Promise<SessionInfo> {
