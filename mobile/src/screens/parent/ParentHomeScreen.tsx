@@ -67,7 +67,6 @@ export function ParentHomeScreen({ navigation }: ParentTabProps<'Review'>): Reac
                   onAddChild={() => navigation.navigate('AddChild')}
                 />
                 <InviteCodeCard />
-                <JoinRequestCards />
               </>
             }
           />
