@@ -1,4 +1,4 @@
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { RefusalNotices } from '../../components/features/child/RefusalNotices';
@@ -11,28 +11,15 @@ import { QueryView } from '../../components/features/QueryView';
 import { Screen, ScreenHeader } from '../../components/layout';
 import { Button, EmptyState, SkeletonList } from '../../components/ui';
 import { useChildDay } from '../../hooks/useChildDay';
+import { useDayEntry } from '../../hooks/useDayEntry';
 import type { ChildScreenProps } from '../../navigation/types';
-import type { Instance } from '../../types';
-import { findEntry, type ChildDay, type DayEntry } from '../../utils/childDay';
-import { getInstanceStatus, isSubmittable, isSubmitted } from '../../utils/instanceStatus';
-
-/** An instance leaves the day while it is on screen when its date ends or an earlier one is resubmitted. */
-function useShownEntry(day: ChildDay | undefined, instanceId: string): DayEntry | undefined {
-  const [lastInstance, setLastInstance] = useState<Instance>();
-  const entry = day && findEntry(day, instanceId);
-  if (entry && entry.instance !== lastInstance) setLastInstance(entry.instance);
-  if (entry || !day || !lastInstance) return entry;
-
-  const status = getInstanceStatus(lastInstance, day);
-  // One that is gone although it could be submitted was removed by a parent.
-  return isSubmittable(status) ? undefined : { instance: lastInstance, status };
-}
+import { isSubmittable, isSubmitted } from '../../utils/instanceStatus';
 
 export function TaskDetailScreen({ navigation, route }: ChildScreenProps<'TaskDetail'>): ReactElement {
   const { t } = useTranslation();
   const { instanceId } = route.params;
   const query = useChildDay();
-  const entry = useShownEntry(query.data, instanceId);
+  const entry = useDayEntry(query.data, instanceId);
   const header = <ScreenHeader onBack={navigation.goBack} />;
   const backAction = { label: t('child.task.backToToday'), onPress: navigation.goBack };
 

@@ -1,0 +1,88 @@
+import { act, screen } from '@testing-library/react-native';
+
+import * as statusBadge from '../../components/features/instance/StatusBadge';
+import { invalidateTopics } from '../../services/queryClient';
+import { recordRefusal } from '../../stores/submissionQueueStore';
+import { apiStub, buildChildToday, buildInstance, buildToday, pressButton } from '../../testing';
+import { renderApp } from '../../testing/renderApp';
+
+const TODAY = 'GET /families/family-1/today';
+
+function stubToday(child, today = {}) {
+  apiStub.respond(TODAY, buildToday({ children: [buildChildToday(child)], ...today }));
+}
+
+afterEach(() => jest.restoreAllMocks());
+
+it('shows the stars, the level, the streak and the tasks from one request', async () => {
+  stubToday({ starBalance: 128, xp: 364, level: 4, currentStreak: 6, instances: [buildInstance()] });
+
+  await renderApp();
+
+  expect(await screen.findByRole('button', { name: /Brush teeth.*To do/ })).toBeOnTheScreen();
+  for (const text of ['128', '36 more to level 5', '6 days', 'Tuesday, January 12', '0 of 1 done']) {
+    expect(screen.getByText(text)).toBeOnTheScreen();
+  }
+  expect(apiStub.getRequests(TODAY)).toHaveLength(1);
+});
+
+it.each([
+  ['Ask a parent to add tasks', { hasTasks: false }],
+  ['Nothing to do today', { hasTasks: true }],
+  ['All done for today!', { instances: [buildInstance({ state: 'pending' })] }],
+  ['Coming up', { comingUp: [buildInstance({ date: '2027-01-15', firstSubmitDate: '2027-01-12' })] }],
+])('shows "%s"', async (expected, child) => {
+  stubToday(child);
+
+  await renderApp();
+
+  expect(await screen.findByText(expected)).toBeOnTheScreen();
+});
+
+it('re-renders only the row that changed', async () => {
+  const unchanged = buildInstance();
+  const changing = buildInstance({ id: 'instance-2', state: 'pending' });
+  const renderBadge = jest.spyOn(statusBadge, 'StatusBadge');
+  stubToday({ instances: [unchanged, changing] });
+  await renderApp();
+  await screen.findByText('Waiting for a parent');
+  renderBadge.mockClear();
+
+  stubToday({ starBalance: 5, instances: [{ ...unchanged }, { ...changing, state: 'approved' }] });
+  await act(() => invalidateTopics(['instances']));
+
+  await screen.findByText('Approved');
+  expect(renderBadge.mock.calls.map(([{ status }]) => status)).toEqual(['approved']);
+});
+
+it('refetches when the day ends', async () => {
+  stubToday({}, { now: '2027-01-13T04:59:00Z' });
+  await renderApp();
+  await screen.findByText('Tuesday, January 12');
+
+  stubToday({}, { date: '2027-01-13', now: '2027-01-13T05:00:00Z', dayEndsAt: '2027-01-14T05:00:00Z' });
+  jest.spyOn(Date, 'now').mockReturnValue(Date.now() + 60_000);
+
+  expect(await screen.findByText('Wednesday, January 13')).toBeOnTheScreen();
+});
+
+it('shows a refusal until the child dismisses it', async () => {
+  stubToday({});
+  await recordRefusal({ instance: buildInstance(), code: 'not_found' });
+  await renderApp();
+  await screen.findByText('A parent took it off your list.');
+
+  await pressButton('OK');
+
+  expect(screen.queryByText('A parent took it off your list.')).toBeNull();
+});
+
+it("hides a sibling's refusal", async () => {
+  stubToday({});
+  await recordRefusal({ instance: buildInstance({ childId: 'leo' }), code: 'not_found' });
+
+  await renderApp();
+
+  await screen.findByText('My stars');
+  expect(screen.queryByText('A parent took it off your list.')).toBeNull();
+});
