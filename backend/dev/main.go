@@ -36,9 +36,8 @@ const (
 
 type settings struct {
 	// Host is empty for all interfaces, so that a phone on the same network can connect.
-	Host           string `env:"HOST"`
-	Port           string `env:"PORT" envDefault:"8080"`
-	PhotoDirectory string `env:"PHOTO_DIRECTORY" envDefault:".data/photos"`
+	Host string `env:"HOST"`
+	Port string `env:"PORT" envDefault:"8080"`
 }
 
 func main() {
@@ -79,7 +78,7 @@ func runServer() error {
 		DB:                db,
 		Clock:             routes.clock,
 		Logger:            logger,
-		PhotoStore:        fake.NewPhotoStore(settings.PhotoDirectory),
+		PhotoStore:        fake.NewPhotoStore(devdb.GetPhotoDirectory()),
 		MailSender:        routes.mailSender,
 		PushSender:        routes.pushSender,
 		Queue:             routes.queue,

@@ -26,6 +26,11 @@ func GetURL() string {
 	return cmp.Or(os.Getenv("DATABASE_URL"), defaultURL)
 }
 
+// GetPhotoDirectory returns PHOTO_DIRECTORY or its default, which holds the photos that the database refers to.
+func GetPhotoDirectory() string {
+	return cmp.Or(os.Getenv("PHOTO_DIRECTORY"), ".data/photos")
+}
+
 // Open connects to the database that GetURL names, creating it if it is missing, and migrates it.
 func Open(ctx context.Context) (*gorm.DB, error) {
 	config, err := pgx.ParseConfig(GetURL())
