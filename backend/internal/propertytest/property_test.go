@@ -1,0 +1,151 @@
+// Package propertytest runs random sequences of actions against both the API and a reference model, and
+// compares them after each. To add an action, give the reference its rule, give machine a method that does
+// it on both, and list that method in the test.
+//
+// The run is seeded. To explore further: go test ./internal/propertytest -rapid.seed=0 -rapid.checks=500
+package propertytest
+
+import (
+	"flag"
+	"log"
+	"net/http"
+	"slices"
+	"testing"
+	"time"
+
+	"github.com/stretchr/testify/require"
+	"pgregory.net/rapid"
+
+	"tidystar/backend/internal/apitest"
+	"tidystar/backend/internal/model"
+	"tidystar/backend/internal/openapi"
+)
+
+func TestMain(m *testing.M) {
+	// The command line is parsed later, and overrides these.
+	defaults := map[string]string{"rapid.seed": "1", "rapid.checks": "16", "rapid.steps": "40", "rapid.nofailfile": "true"}
+	for name, value := range defaults {
+		if err := flag.Set(name, value); err != nil {
+			log.Fatalf("set the flag %s: %v", name, err)
+		}
+	}
+	m.Run()
+}
+
+// machine holds one family, in the server and in the reference.
+type machine struct {
+	reference
+	server *apitest.Server
+	family *apitest.Family
+}
+
+type childState struct {
+	Balance, LedgerSum, XP       int
+	CurrentStreak, LongestStreak int
+	TodayCount, PendingCount     int
+	Medals                       []string
+}
+
+func TestServerMatchesTheReferenceModel(t *testing.T) {
+	server := apitest.NewServer(t)
+	rapid.Check(t, func(t *rapid.T) {
+		m := startMachine(t, server)
+		t.Repeat(map[string]func(*rapid.T){
+			"":                 m.compareStates,
+			"submit":           m.submitAny,
+			"submit late":      m.submitLate,
+			"review":           m.reviewAny,
+			"play days":        m.playDays,
+			"advance clock":    m.advanceClock,
+			"change the tasks": m.changeTasks,
+			"buy":              m.buyReward,
+			"refund":           m.refundPurchase,
+			"adjust":           m.adjustStars,
+			"edit reward":      m.editReward,
+		})
+	})
+}
+
+func startMachine(t *rapid.T, server *apitest.Server) *machine {
+	location, err := time.LoadLocation(apitest.Timezone)
+	require.NoError(t, err)
+	m := &machine{reference: reference{location: location, hour: firstHour}, server: server}
+	m.setServerClock()
+	m.family = server.CreateFamily()
+	m.children = []*child{{id: m.family.ChildID}, {id: m.family.AddChild("Leo")}}
+	m.createTask(t)
+	m.rewards = []*reward{
+		{id: m.family.CreateReward(nil).ID, cost: 20},
+		{id: m.family.CreateReward(apitest.Object{"stock": 1}).ID, cost: 20, stock: new(1)},
+	}
+	return m
+}
+
+func (m *machine) setServerClock() {
+	m.server.SetTime(m.getTime(m.today, m.hour).Format(time.RFC3339))
+}
+
+// requireOutcome requires the server to accept exactly what the reference allows.
+func requireOutcome(t *rapid.T, isAllowed bool, response *apitest.Response) {
+	if isAllowed {
+		require.Less(t, response.Status, http.StatusMultipleChoices, "body: %s", response.Body)
+	} else {
+		require.Equal(t, http.StatusConflict, response.Status, "body: %s", response.Body)
+	}
+}
+
+// drawOne skips the action if there is nothing to choose from.
+func drawOne[Item any](t *rapid.T, items []Item, label string) Item {
+	if len(items) == 0 {
+		t.Skip("no " + label)
+	}
+	return items[rapid.IntRange(0, len(items)-1).Draw(t, label)]
+}
+
+func (m *machine) compareStates(t *rapid.T) {
+	m.updateProgress()
+	for index, day := range m.family.GetToday().Children {
+		child := m.children[index]
+		actual := m.readChildState(t, day)
+		require.GreaterOrEqual(t, actual.Balance, 0)
+		require.Equal(t, m.computeChildState(child), actual, "child %d with the days %s", index, m.formatDays(child))
+	}
+	for _, reward := range m.rewards {
+		stored := model.Reward{ID: reward.id}
+		require.NoError(t, m.server.DB.Take(&stored).Error)
+		require.True(t, stored.Stock == nil || *stored.Stock >= 0, "stock is negative")
+		require.Equal(t, reward.stock, stored.Stock)
+	}
+}
+
+func (m *machine) computeChildState(child *child) childState {
+	return childState{
+		Balance:       child.balance,
+		LedgerSum:     child.balance,
+		XP:            child.xp,
+		CurrentStreak: m.getCurrentStreak(child),
+		LongestStreak: child.longestStreak,
+		TodayCount:    len(m.filterInstances(func(i *instance) bool { return i.child == child && i.day == m.today })),
+		PendingCount:  len(m.filterInstances(func(i *instance) bool { return i.child == child && i.state == "pending" })),
+		Medals:        child.medals,
+	}
+}
+
+func (m *machine) readChildState(t *rapid.T, day openapi.ChildToday) childState {
+	state := childState{
+		Balance:       day.StarBalance,
+		XP:            day.Xp,
+		CurrentStreak: day.CurrentStreak,
+		LongestStreak: day.LongestStreak,
+		TodayCount:    day.TotalCount,
+		PendingCount:  day.PendingCount,
+	}
+	// No action marks a celebration as seen, so the celebrations hold every earned medal.
+	for _, medalID := range day.Celebrations.AchievementIds {
+		state.Medals = append(state.Medals, string(medalID))
+	}
+	slices.Sort(state.Medals)
+	const sumQuery = "SELECT coalesce(sum(amount), 0) FROM star_transactions WHERE child_id = ?"
+	require.NoError(t, m.server.DB.Raw(sumQuery, day.ID).Scan(&state.LedgerSum).Error)
+	return state
+}

@@ -1,0 +1,150 @@
+package propertytest
+
+import (
+	"fmt"
+	"slices"
+	"time"
+
+	"github.com/stretchr/testify/require"
+	"pgregory.net/rapid"
+
+	"tidystar/backend/internal/apitest"
+	"tidystar/backend/internal/model"
+)
+
+const (
+	firstHour    = 8
+	lastHour     = 22
+	maxTaskCount = 3
+	// maxDay keeps a run within the lifetime of a session token.
+	maxDay = 150
+)
+
+var weekdayChoices = [][]int{{1, 2, 3, 4, 5, 6, 7}, {1, 2, 3, 4, 5}, {1, 3, 5}, {2, 4, 6, 7}}
+
+// drawTaskInput gives task random values, and returns them as a request body.
+func (m *machine) drawTaskInput(t *rapid.T, task *task) apitest.Object {
+	task.stars = rapid.IntRange(1, 100).Draw(t, "stars")
+	task.dueHour = rapid.IntRange(firstHour-1, lastHour+1).Draw(t, "due hour")
+	task.weekdays = drawOne(t, weekdayChoices, "weekdays")
+	task.assignees = drawOne(t, [][]*child{m.children, m.children[:1], m.children[1:]}, "assignees")
+
+	var assigneeIDs []string
+	for _, child := range task.assignees {
+		assigneeIDs = append(assigneeIDs, child.id)
+	}
+	return m.family.NewTaskInput(apitest.Object{
+		"stars":       task.stars,
+		"dueTime":     fmt.Sprintf("%02d:00", task.dueHour),
+		"repeat":      "weekly",
+		"repeatDays":  task.weekdays,
+		"assigneeIds": assigneeIDs,
+	})
+}
+
+func (m *machine) changeTasks(t *rapid.T) {
+	drawOne(t, []func(*rapid.T){m.editTask, m.createTask, m.editTask, m.removeTask}, "change")(t)
+}
+
+func (m *machine) createTask(t *rapid.T) {
+	if len(m.tasks) == maxTaskCount {
+		t.Skip("the family has maxTaskCount tasks")
+	}
+	created := &task{}
+	created.id = m.family.CreateTask(m.drawTaskInput(t, created)).ID
+	m.tasks = append(m.tasks, created)
+	m.addTodaysInstances(created)
+}
+
+func (m *machine) editTask(t *rapid.T) {
+	task := drawOne(t, m.tasks, "task")
+	requireOutcome(t, true, m.family.Parent().Put("/tasks/"+task.id, m.drawTaskInput(t, task)))
+	m.applyEdit(task)
+}
+
+func (m *machine) removeTask(t *rapid.T) {
+	task := drawOne(t, m.tasks, "task")
+	requireOutcome(t, true, m.family.Parent().Delete("/tasks/"+task.id))
+	m.deleteTask(task)
+}
+
+func (m *machine) findInstancePath(t *rapid.T, instance *instance) string {
+	var stored model.Instance
+	date := m.getTime(instance.day, 0).Format(time.DateOnly)
+	query := m.server.DB.Select("id").Where("task_id = ? AND child_id = ? AND date = ?", instance.task.id, instance.child.id, date)
+	require.NoError(t, query.Take(&stored).Error, "the instance of %s", date)
+	return "/instances/" + stored.ID
+}
+
+// drawInstance mostly draws an instance in one of states, and otherwise any. It favors recent ones.
+func (m *machine) drawInstance(t *rapid.T, states ...string) *instance {
+	isAny := rapid.IntRange(0, 4).Draw(t, "any state if 4") == 4
+	candidates := m.filterInstances(func(i *instance) bool { return isAny || slices.Contains(states, i.state) })
+	slices.Reverse(candidates)
+	return drawOne(t, candidates, "instance")
+}
+
+func (m *machine) sendSubmission(t *rapid.T, instance *instance, completedAt *time.Time) {
+	response := m.family.Child().Post(m.findInstancePath(t, instance)+"/submit", apitest.Object{"completedAt": completedAt})
+	requireOutcome(t, m.submit(instance, completedAt), response)
+}
+
+func (m *machine) sendReview(t *rapid.T, instance *instance, decision string) {
+	response := m.family.Parent().Post(m.findInstancePath(t, instance)+"/review", apitest.Object{"decision": decision})
+	requireOutcome(t, m.review(instance, decision), response)
+}
+
+func (m *machine) submitAny(t *rapid.T) {
+	m.sendSubmission(t, m.drawInstance(t, "open", "rejected"), nil)
+}
+
+func (m *machine) submitLate(t *rapid.T) {
+	instance := m.drawInstance(t, "missed", "rejected")
+	m.sendSubmission(t, instance, new(m.getTime(instance.lastSubmitDay, lastHour+1)))
+}
+
+func (m *machine) reviewAny(t *rapid.T) {
+	m.sendReview(t, m.drawInstance(t, "pending"), drawOne(t, []string{"approve", "reject"}, "decision"))
+}
+
+// playDays has the children do everything for some days, because single actions would rarely build a streak.
+func (m *machine) playDays(t *rapid.T) {
+	m.skipAfterMaxDay(t)
+	for range rapid.IntRange(1, 3).Draw(t, "day count") {
+		isReviewed := rapid.IntRange(0, 3).Draw(t, "left pending if 3") != 3
+		for _, instance := range m.filterInstances(func(i *instance) bool { return i.state == "open" }) {
+			m.sendSubmission(t, instance, nil)
+			if isReviewed {
+				m.sendReview(t, instance, "approve")
+			}
+		}
+		m.advanceDays(1)
+	}
+}
+
+func (m *machine) advanceClock(t *rapid.T) {
+	m.skipAfterMaxDay(t)
+	dayCount := drawOne(t, []int{1, 0, 0, 2, 8}, "day count")
+	if dayCount == 0 {
+		m.hour = rapid.IntRange(m.hour, lastHour).Draw(t, "hour")
+		m.setServerClock()
+	} else {
+		m.advanceDays(dayCount)
+	}
+}
+
+func (m *machine) advanceDays(dayCount int) {
+	for range dayCount {
+		m.closeDay()
+	}
+	m.hour = firstHour
+	m.setServerClock()
+	// The first request closes the days, after which findInstancePath finds the new instances.
+	m.family.GetToday()
+}
+
+func (m *machine) skipAfterMaxDay(t *rapid.T) {
+	if m.today > maxDay {
+		t.Skip("the clock has passed maxDay")
+	}
+}
