@@ -35,6 +35,30 @@ var accessCases = map[string]accessCase{
 	"createChild":          {level: parentOnly, arrange: withBody(memberInput)},
 	"updateMember":         {level: parentOnly, arrange: withChildID(memberInput)},
 
+	"requestPasswordReset":       {level: public},
+	"confirmPasswordReset":       {level: public},
+	"getAccount":                 {level: parentOnly},
+	"updateNotificationSettings": {level: parentOnly, arrange: withBody(apitest.Object{"reviewEmails": false})},
+	"changePin":                  {level: parentOnly, arrange: withBody(apitest.Object{"pin": "1357"})},
+	"changePassword": {
+		level: parentOnly, arrange: withBody(apitest.Object{"currentPassword": apitest.Password, "newPassword": "another one"}),
+	},
+
+	"deleteMember":  {level: parentOnly, arrange: withChildID(nil)},
+	"deleteAccount": {level: parentOnly, arrange: withBody(apitest.Object{"password": apitest.Password})},
+	"deleteFamily":  {level: parentOnly, arrange: withFamilyID(apitest.Object{"password": apitest.Password})},
+
+	"joinFamily":         {level: public},
+	"listJoinRequests":   {level: parentOnly},
+	"approveJoinRequest": {level: parentOnly, arrange: arrangeJoinRequest},
+	"deleteJoinRequest":  {level: parentOnly, arrange: arrangeJoinRequest},
+
+	"listDevices":          {level: parentOnly},
+	"updateDevice":         {level: parentOnly, arrange: arrangeDevice},
+	"revokeDevice":         {level: parentOnly, arrange: arrangeDevice},
+	"chooseDeviceChildren": {level: sessionOnly, arrange: withBody(apitest.Object{"allowedChildIds": nil})},
+	"registerDeviceToken":  {level: sessionOnly, arrange: arrangeDeviceToken, isAboutChild: true},
+
 	"listTasks": {level: parentOnly, arrange: func(_ *apitest.Server, family *apitest.Family) accessRequest {
 		family.CreateTask(nil)
 		return accessRequest{}
@@ -133,4 +157,17 @@ func arrangePurchase(_ *apitest.Server, family *apitest.Family) accessRequest {
 
 func arrangeOpenInstance(_ *apitest.Server, family *apitest.Family) accessRequest {
 	return accessRequest{ownedID: family.CreateInstance(nil).ID}
+}
+
+func arrangeJoinRequest(server *apitest.Server, family *apitest.Family) accessRequest {
+	return accessRequest{ownedID: family.RequestToJoin(server.SignUp())}
+}
+
+func arrangeDevice(_ *apitest.Server, family *apitest.Family) accessRequest {
+	return accessRequest{ownedID: family.JoinByCode().GetMe().Device.ID, body: apitest.Object{"allowedChildIds": nil}}
+}
+
+func arrangeDeviceToken(_ *apitest.Server, family *apitest.Family) accessRequest {
+	body := apitest.Object{"memberId": family.ChildID, "token": "push-token", "platform": "android"}
+	return accessRequest{ownedID: family.ChildID, body: body}
 }

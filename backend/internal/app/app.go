@@ -55,11 +55,12 @@ type Dependencies struct {
 // components holds the dependencies, and the services that features share.
 type components struct {
 	Dependencies
-	signer      *token.Signer
-	runner      *familytx.Runner
-	limiter     *ratelimit.Limiter
-	sessions    *session.Service
-	credentials *credential.Service
+	signer       *token.Signer
+	runner       *familytx.Runner
+	limiter      *ratelimit.Limiter
+	sessions     *session.Service
+	credentials  *credential.Service
+	deviceTokens *push.DeviceTokenRegistry
 }
 
 // New returns the API's handler, and registers the background jobs in dependencies.Registry.
@@ -67,7 +68,9 @@ func New(dependencies Dependencies) (http.Handler, error) {
 	c := &components{Dependencies: dependencies}
 	c.HourlySignUpLimit = cmp.Or(c.HourlySignUpLimit, defaultHourlySignUpLimit)
 	c.signer = token.NewSigner(c.JWTSecret, c.Clock)
-	c.runner = familytx.NewRunner(c.DB, c.Clock, c.Publisher)
+	c.deviceTokens = push.NewDeviceTokenRegistry(c.DB)
+	notifier := &push.Notifier{Registry: c.deviceTokens, Sender: c.PushSender, Logger: c.Logger}
+	c.runner = familytx.NewRunner(c.DB, c.Clock, c.Publisher, notifier)
 	c.limiter = ratelimit.NewLimiter(c.DB, c.Clock, c.signer)
 	c.sessions = session.NewService(c.DB, c.Clock, c.signer, c.runner)
 	c.credentials = credential.NewService(c.DB, c.limiter, cmp.Or(c.BcryptCost, bcrypt.DefaultCost))

@@ -1,12 +1,16 @@
 package app
 
 import (
+	"tidystar/backend/internal/account"
 	"tidystar/backend/internal/achievement"
 	"tidystar/backend/internal/adjustment"
 	"tidystar/backend/internal/auth"
+	"tidystar/backend/internal/deletion"
+	"tidystar/backend/internal/device"
 	"tidystar/backend/internal/family"
 	"tidystar/backend/internal/feed"
 	"tidystar/backend/internal/health"
+	"tidystar/backend/internal/membership"
 	"tidystar/backend/internal/photo"
 	"tidystar/backend/internal/review"
 	"tidystar/backend/internal/reward"
@@ -17,12 +21,16 @@ import (
 
 // The aliases give the embedded fields of handlers distinct names.
 type (
+	accountHandler     = account.Handler
 	achievementHandler = achievement.Handler
 	adjustmentHandler  = adjustment.Handler
 	authHandler        = auth.Handler
+	deletionHandler    = deletion.Handler
+	deviceHandler      = device.Handler
 	familyHandler      = family.Handler
 	feedHandler        = feed.Handler
 	healthHandler      = health.Handler
+	membershipHandler  = membership.Handler
 	reviewHandler      = review.Handler
 	rewardHandler      = reward.Handler
 	statsHandler       = stats.Handler
@@ -32,12 +40,16 @@ type (
 
 // handlers implements openapi.StrictServerInterface with one handler per tag of the contract.
 type handlers struct {
+	*accountHandler
 	*achievementHandler
 	*adjustmentHandler
 	*authHandler
+	*deletionHandler
+	*deviceHandler
 	*familyHandler
 	*feedHandler
 	*healthHandler
+	*membershipHandler
 	*reviewHandler
 	*rewardHandler
 	*statsHandler
@@ -47,6 +59,7 @@ type handlers struct {
 
 func newHandlers(c *components) *handlers {
 	return &handlers{
+		accountHandler:     account.NewHandler(newAccountService(c)),
 		achievementHandler: achievement.NewHandler(&achievement.Service{DB: c.DB, Runner: c.runner}),
 		adjustmentHandler:  adjustment.NewHandler(&adjustment.Service{DB: c.DB, Runner: c.runner}),
 		authHandler: auth.NewHandler(&auth.Service{
@@ -60,9 +73,19 @@ func newHandlers(c *components) *handlers {
 			Limiter:           c.limiter,
 			HourlySignUpLimit: c.HourlySignUpLimit,
 		}),
-		familyHandler: family.NewHandler(&family.Service{Runner: c.runner, Credentials: c.credentials}),
-		feedHandler:   feed.NewHandler(&feed.Service{DB: c.DB}),
-		healthHandler: health.NewHandler(c.DB),
+		deletionHandler: deletion.NewHandler(newDeletionService(c)),
+		deviceHandler:   device.NewHandler(&device.Service{DB: c.DB, Runner: c.runner, Registry: c.deviceTokens}),
+		familyHandler:   family.NewHandler(&family.Service{Runner: c.runner, Credentials: c.credentials}),
+		feedHandler:     feed.NewHandler(&feed.Service{DB: c.DB}),
+		healthHandler:   health.NewHandler(c.DB),
+		membershipHandler: membership.NewHandler(&membership.Service{
+			DB:          c.DB,
+			Clock:       c.Clock,
+			Runner:      c.runner,
+			Signer:      c.signer,
+			Credentials: c.credentials,
+			Limiter:     c.limiter,
+		}),
 		reviewHandler: review.NewHandler(&review.Service{
 			DB:             c.DB,
 			Clock:          c.Clock,
@@ -74,5 +97,33 @@ func newHandlers(c *components) *handlers {
 		statsHandler:  stats.NewHandler(&stats.Service{DB: c.DB}),
 		taskHandler:   task.NewHandler(&task.Service{DB: c.DB, Runner: c.runner}),
 		todayHandler:  today.NewHandler(&today.Service{DB: c.DB, Clock: c.Clock}),
+	}
+}
+
+func newAccountService(c *components) *account.Service {
+	return &account.Service{
+		DB:               c.DB,
+		Clock:            c.Clock,
+		Runner:           c.runner,
+		Signer:           c.signer,
+		Sessions:         c.sessions,
+		Credentials:      c.credentials,
+		Limiter:          c.limiter,
+		Queue:            c.Queue,
+		MailSender:       c.MailSender,
+		HourlyResetLimit: c.HourlySignUpLimit,
+	}
+}
+
+func newDeletionService(c *components) *deletion.Service {
+	return &deletion.Service{
+		DB:          c.DB,
+		Clock:       c.Clock,
+		Logger:      c.Logger,
+		Runner:      c.runner,
+		Credentials: c.credentials,
+		PhotoStore:  c.PhotoStore,
+		Queue:       c.Queue,
+		MailSender:  c.MailSender,
 	}
 }

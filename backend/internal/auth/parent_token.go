@@ -10,6 +10,7 @@ import (
 	"tidystar/backend/internal/familytx"
 	"tidystar/backend/internal/model"
 	"tidystar/backend/internal/openapi"
+	"tidystar/backend/internal/push"
 	"tidystar/backend/internal/requestcontext"
 )
 
@@ -71,7 +72,11 @@ func countPinAttempt(tx *familytx.Tx, parent *model.Member, sessionID string) er
 }
 
 func announcePinLockout(tx *familytx.Tx) error {
-	tx.PublishToParents(openapi.LiveEventTypePinLocked)
+	tx.NotifyParents(push.Notice{
+		Type:  openapi.LiveEventTypePinLocked,
+		Title: "A parent PIN was locked",
+		Body:  "Someone entered a wrong PIN five times in a row.",
+	})
 	return nil
 }
 

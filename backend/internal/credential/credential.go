@@ -8,6 +8,7 @@ import (
 	"fmt"
 	"strings"
 	"time"
+	"unicode"
 
 	"golang.org/x/crypto/bcrypt"
 	"gorm.io/gorm"
@@ -42,6 +43,12 @@ func NewService(db *gorm.DB, limiter *ratelimit.Limiter, bcryptCost int) *Servic
 // NormalizeEmail returns the form in which an e-mail address is stored and compared.
 func NormalizeEmail(email string) string {
 	return strings.ToLower(email)
+}
+
+// NormalizeCode returns a typed invite or reset code in uppercase, without spaces and dashes.
+func NormalizeCode(code string) string {
+	isSeparator := func(character rune) bool { return unicode.IsSpace(character) || unicode.Is(unicode.Dash, character) }
+	return strings.ToUpper(strings.Join(strings.FieldsFunc(code, isSeparator), ""))
 }
 
 // HashSecret hashes a password or a PIN. field names it in the error if it exceeds 72 bytes.

@@ -12,6 +12,7 @@ import (
 	"tidystar/backend/internal/model"
 	"tidystar/backend/internal/openapi"
 	"tidystar/backend/internal/requestcontext"
+	"tidystar/backend/internal/roster"
 	"tidystar/backend/internal/schedule"
 )
 
@@ -37,7 +38,13 @@ func (s *Service) CreateFamily(ctx context.Context, input openapi.FamilyCreation
 		if err := insertFamily(tx, input.Name, location); err != nil {
 			return openapi.FamilyWithMembers{}, err
 		}
-		owner, err := insertOwner(tx, accountID, input.Parent, pinHash)
+		owner, err := roster.InsertParent(tx, model.Member{
+			AccountID:   &accountID,
+			DisplayName: input.Parent.DisplayName,
+			Avatar:      input.Parent.Avatar,
+			PinHash:     pinHash,
+			IsOwner:     true,
+		})
 		if err != nil {
 			return openapi.FamilyWithMembers{}, err
 		}

@@ -6,6 +6,7 @@ import (
 	"github.com/jonboulle/clockwork"
 	"gorm.io/gorm"
 
+	"tidystar/backend/internal/push"
 	"tidystar/backend/internal/realtime"
 	"tidystar/backend/internal/requestcontext"
 )
@@ -15,11 +16,12 @@ type Runner struct {
 	db        *gorm.DB
 	clock     clockwork.Clock
 	publisher realtime.Publisher
+	notifier  *push.Notifier
 }
 
 // NewRunner returns a Runner.
-func NewRunner(db *gorm.DB, clock clockwork.Clock, publisher realtime.Publisher) *Runner {
-	return &Runner{db: db, clock: clock, publisher: publisher}
+func NewRunner(db *gorm.DB, clock clockwork.Clock, publisher realtime.Publisher, notifier *push.Notifier) *Runner {
+	return &Runner{db: db, clock: clock, publisher: publisher, notifier: notifier}
 }
 
 // Write runs change on the caller's family. If the request has an Idempotency-Key, the result is recorded
@@ -48,6 +50,11 @@ func (r *Runner) Run(ctx context.Context, familyID string, change func(*Tx) erro
 	return r.runInScope(ctx, scope{id: familyID}, change)
 }
 
+// RunOnAccount is Run for a change that starts from an account, as in WriteAccount.
+func (r *Runner) RunOnAccount(ctx context.Context, accountID string, change func(*Tx) error) error {
+	return r.runInScope(ctx, scope{id: accountID, isAccount: true}, change)
+}
+
 // scope is the row that a transaction locks first.
 type scope struct {
 	id        string
@@ -58,7 +65,7 @@ func (r *Runner) runInScope(ctx context.Context, scope scope, change func(*Tx) e
 	tx := &Tx{runner: r}
 	lock := tx.LockFamily
 	if scope.isAccount {
-		lock = tx.lockAccount
+		lock = tx.LockAccount
 	}
 	err := r.db.WithContext(ctx).Transaction(func(db *gorm.DB) error {
 		tx.DB = db

@@ -15,6 +15,7 @@ import (
 	"tidystar/backend/internal/model"
 	"tidystar/backend/internal/openapi"
 	"tidystar/backend/internal/progress"
+	"tidystar/backend/internal/push"
 	"tidystar/backend/internal/realtime"
 	"tidystar/backend/internal/schedule"
 )
@@ -86,6 +87,12 @@ func (tx *Tx) PublishToParents(eventType openapi.LiveEventType) {
 	tx.PublishEvent(realtime.Event{FamilyID: tx.Family.ID, Type: string(eventType), ParentsOnly: true})
 }
 
+// NotifyParents sends notice to the parents after the commit, as a live event and as a push.
+func (tx *Tx) NotifyParents(notice push.Notice) {
+	tx.PublishToParents(notice.Type)
+	tx.AfterCommit(func(ctx context.Context) { tx.runner.notifier.NotifyParents(ctx, tx.Family.ID, notice) })
+}
+
 // PublishEvent sends event after the commit, once.
 func (tx *Tx) PublishEvent(event realtime.Event) {
 	if !slices.Contains(tx.events, event) {
@@ -99,7 +106,8 @@ func (tx *Tx) AfterCommit(effect func(context.Context)) {
 	tx.effects = append(tx.effects, effect)
 }
 
-func (tx *Tx) lockAccount(accountID string) error {
+// LockAccount locks an account. While a family is locked, it is safe only for an account that is no parent there.
+func (tx *Tx) LockAccount(accountID string) error {
 	err := tx.DB.Raw("SELECT id FROM accounts WHERE id = ? FOR NO KEY UPDATE", accountID).Take(&model.Account{}).Error
 	if err != nil {
 		return fmt.Errorf("lock account: %w", err)

@@ -9,15 +9,5 @@ compatibility:
 output-options:
   name-normalizer: ToCamelCaseWithInitialisms
   skip-prune: true
-  include-tags:
-    - achievement
-    - adjustment
-    - auth
-    - family
-    - feed
-    - health
-    - review
-    - reward
-    - stats
-    - task
-    - today
+  # The WebSocket is served by package realtime, outside the strict server.
+  exclude-tags: [realtime]

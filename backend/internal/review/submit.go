@@ -9,6 +9,7 @@ import (
 	"tidystar/backend/internal/familytx"
 	"tidystar/backend/internal/model"
 	"tidystar/backend/internal/openapi"
+	"tidystar/backend/internal/push"
 	"tidystar/backend/internal/requestcontext"
 )
 
@@ -47,7 +48,12 @@ func (s *Service) SubmitInstance(ctx context.Context, instanceID string, complet
 
 		tx.SetChild(instance.ChildID)
 		tx.Publish(openapi.LiveEventTypeInstances)
-		tx.PublishToParents(openapi.LiveEventTypeReviewPending)
+		tx.NotifyParents(push.Notice{
+			Type:  openapi.LiveEventTypeReviewPending,
+			Title: "A task is ready to review",
+			Body:  instance.Title,
+			Data:  map[string]string{"instanceId": instance.ID},
+		})
 		return dto.ToInstance(instance, caller), nil
 	})
 }

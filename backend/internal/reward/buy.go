@@ -9,6 +9,7 @@ import (
 	"tidystar/backend/internal/ledger"
 	"tidystar/backend/internal/model"
 	"tidystar/backend/internal/openapi"
+	"tidystar/backend/internal/push"
 	"tidystar/backend/internal/requestcontext"
 )
 
@@ -53,7 +54,12 @@ func (s *Service) CreatePurchase(ctx context.Context, input openapi.PurchaseInpu
 		}
 		if offer.Handover {
 			purchase.State = model.PurchaseBought
-			tx.PublishToParents(openapi.LiveEventTypePurchaseToDeliver)
+			tx.NotifyParents(push.Notice{
+				Type:  openapi.LiveEventTypePurchaseToDeliver,
+				Title: "A reward to hand over",
+				Body:  purchase.Title,
+				Data:  map[string]string{"purchaseId": purchase.ID},
+			})
 		}
 		entry := buildEntry(&purchase, model.TransactionPurchase, -purchase.Cost)
 		if _, err := ledger.PostEntry(tx.DB, tx.Now, entry); err != nil {

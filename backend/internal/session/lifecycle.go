@@ -2,25 +2,24 @@ package session
 
 import (
 	"context"
-	"errors"
 	"fmt"
 
-	"gorm.io/gorm"
+	"gorm.io/gorm/clause"
 
+	"tidystar/backend/internal/dto"
 	"tidystar/backend/internal/familytx"
 	"tidystar/backend/internal/model"
 	"tidystar/backend/internal/openapi"
 	"tidystar/backend/internal/realtime"
+	"tidystar/backend/internal/roster"
 	"tidystar/backend/internal/token"
 )
 
-// evictStatement ends the sessions beyond a count: the account's own first, least recently seen first.
-const evictStatement = `
-	DELETE FROM sessions WHERE id IN (
-		SELECT id FROM sessions WHERE family_id = ?
-		ORDER BY account_id IS NOT DISTINCT FROM ?, last_seen_at DESC, id DESC OFFSET ?
-	)
-	RETURNING id`
+// isBeyondLimit selects the sessions beyond a count: the account's own first, least recently seen first.
+const isBeyondLimit = `id IN (
+	SELECT id FROM sessions WHERE family_id = ?
+	ORDER BY account_id IS NOT DISTINCT FROM ?, last_seen_at DESC, id DESC OFFSET ?
+)`
 
 // StartSession signs a device in to an account whose password has been verified.
 func (s *Service) StartSession(ctx context.Context, accountID, deviceName string) (openapi.Tokens, error) {
@@ -56,22 +55,20 @@ func (s *Service) StartSession(ctx context.Context, accountID, deviceName string
 // prepareFamily locks the account's family, if it has one, and frees a device slot in it. Refusing at the
 // limit instead would lock out the parent, who needs a session in order to revoke devices.
 func prepareFamily(tx *familytx.Tx, accountID string) error {
-	var parent model.Member
-	err := tx.DB.Take(&parent, "account_id = ?", accountID).Error
-	if errors.Is(err, gorm.ErrRecordNotFound) {
-		return nil
-	}
-	if err != nil {
+	parent, err := roster.LockOwnFamily(tx, accountID)
+	if err != nil || parent == nil {
 		return err
 	}
-	if err := tx.LockFamily(parent.FamilyID); err != nil {
-		return err
-	}
+	return EndSessions(tx, isBeyondLimit, parent.FamilyID, accountID, model.MaxDeviceCount-1)
+}
 
-	var evictedIDs []string
-	err = tx.DB.Raw(evictStatement, parent.FamilyID, accountID, model.MaxDeviceCount-1).Find(&evictedIDs).Error
-	for _, sessionID := range evictedIDs {
-		tx.PublishEvent(realtime.Event{FamilyID: parent.FamilyID, SessionID: sessionID, Type: realtime.TypeSessionEnded})
+// EndSessions deletes the sessions that match the SQL condition, with their push tokens, and disconnects them.
+func EndSessions(tx *familytx.Tx, condition string, arguments ...any) error {
+	var endedSessions []model.Session
+	err := tx.DB.Clauses(clause.Returning{}).Where(condition, arguments...).Delete(&endedSessions).Error
+	for _, ended := range endedSessions {
+		familyID := dto.GetOrDefault(ended.FamilyID, "")
+		tx.PublishEvent(realtime.Event{FamilyID: familyID, SessionID: ended.ID, Type: realtime.TypeSessionEnded})
 	}
 	return err
 }
