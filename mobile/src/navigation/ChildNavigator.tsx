@@ -3,7 +3,9 @@ import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { ProgressCelebration } from '../components/features/celebration/ProgressCelebration';
 import { createTabIcon, TabBar } from '../components/layout';
+import { usePreloadChildTabs } from '../hooks/usePreloadChildTabs';
 import { usePushRegistration } from '../hooks/usePushRegistration';
 import { ChildHomeScreen } from '../screens/child/ChildHomeScreen';
 import { MedalsScreen } from '../screens/child/MedalsScreen';
@@ -47,11 +49,16 @@ function ChildTabs(): ReactElement {
 
 export function ChildNavigator(): ReactElement {
   usePushRegistration();
+  usePreloadChildTabs();
+
   return (
-    <Stack.Navigator screenOptions={{ headerShown: false }}>
-      <Stack.Screen name="ChildTabs" component={ChildTabs} />
-      <Stack.Screen name="TaskDetail" component={TaskDetailScreen} />
-      <Stack.Screen name="StarHistory" component={StarHistoryScreen} />
-    </Stack.Navigator>
+    <>
+      <Stack.Navigator screenOptions={{ headerShown: false }}>
+        <Stack.Screen name="ChildTabs" component={ChildTabs} />
+        <Stack.Screen name="TaskDetail" component={TaskDetailScreen} />
+        <Stack.Screen name="StarHistory" component={StarHistoryScreen} />
+      </Stack.Navigator>
+      <ProgressCelebration />
+    </>
   );
 }

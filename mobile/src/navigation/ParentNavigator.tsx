@@ -12,6 +12,7 @@ import { FeedScreen } from '../screens/FeedScreen';
 import { AddChildScreen } from '../screens/parent/AddChildScreen';
 import { ChildDayScreen } from '../screens/parent/ChildDayScreen';
 import { ParentHomeScreen } from '../screens/parent/ParentHomeScreen';
+import { RewardEditorScreen } from '../screens/parent/RewardEditorScreen';
 import { RewardsScreen } from '../screens/parent/RewardsScreen';
 import { SettingsScreen } from '../screens/parent/SettingsScreen';
 import { StatsScreen } from '../screens/parent/StatsScreen';
@@ -93,6 +94,7 @@ export function ParentNavigator(): ReactElement {
     >
       <Stack.Screen name="ParentTabs" component={ParentTabs} />
       <Stack.Screen name="StarHistory" component={StarHistoryScreen} />
+      <Stack.Screen name="RewardEditor" component={RewardEditorScreen} options={{ animation: 'slide_from_bottom' }} />
       <Stack.Screen name="FamilyCreated" component={FamilyCreatedScreen} />
       <Stack.Screen name="ChildDay" component={ChildDayScreen} />
       <Stack.Screen name="TaskEditor" component={TaskEditorScreen} options={{ animation: 'slide_from_bottom' }} />

@@ -2,7 +2,7 @@ import type { BottomTabScreenProps } from '@react-navigation/bottom-tabs';
 import type { CompositeScreenProps, NavigatorScreenParams } from '@react-navigation/native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 
-import type { Device, Member, Task } from '../types';
+import type { Device, Member, Reward, Task } from '../types';
 
 export type AuthStackParams = {
   Welcome: undefined;
@@ -34,7 +34,7 @@ export type ChildStackParams = {
 export type ParentTabParams = {
   Review: undefined;
   Tasks: undefined;
-  Rewards: undefined;
+  Rewards: { section: 'prizes' | 'handover' | 'history' } | undefined;
   Feed: undefined;
   Stats: undefined;
   Settings: undefined;
@@ -42,6 +42,7 @@ export type ParentTabParams = {
 
 export type ParentStackParams = {
   ParentTabs: NavigatorScreenParams<ParentTabParams> | undefined;
+  RewardEditor: { reward: Reward } | undefined;
   StarHistory: { childId: string };
   FamilyCreated: undefined;
   Members: undefined;

@@ -4,6 +4,7 @@ import { isAxiosError, isCancel } from 'axios';
 import { AppState } from 'react-native';
 
 import type { Connectivity, DeviceServices, SecureStorage } from '../device/types';
+import { useCelebrationStore } from '../stores/celebrationStore';
 import { usePreferencesStore } from '../stores/preferencesStore';
 import { useReminderStore } from '../stores/reminderStore';
 import { useSessionStore } from '../stores/sessionStore';
@@ -23,6 +24,7 @@ export async function restoreStoredState(secureStorage: SecureStorage): Promise<
     usePreferencesStore.persist.rehydrate(),
     useReminderStore.persist.rehydrate(),
     useSubmissionQueueStore.persist.rehydrate(),
+    useCelebrationStore.persist.rehydrate(),
     persistQueryClientRestore(persistOptions),
   ]);
   await queryClient.invalidateQueries({ refetchType: 'none' });

@@ -1,16 +1,73 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 
 import { ConnectionBanner } from '../../components/features/ConnectionBanner';
-import { ProfileButton } from '../../components/features/ProfileButton';
+import { MedalGrid } from '../../components/features/medal/MedalGrid';
+import { QueryView } from '../../components/features/QueryView';
 import { Screen, ScreenHeader } from '../../components/layout';
+import { Art, HeroCard, Skeleton, SkeletonGroup, Text } from '../../components/ui';
+import { useAchievements } from '../../hooks/useAchievements';
+import { useActiveProfile } from '../../hooks/useActiveProfile';
+import { invalidateTopics } from '../../services/queryClient';
+import type { ArtKey } from '../../theme';
+
+const MEDAL_COUNT = 9;
+
+function RecordCard({ art, value, caption }: { art: ArtKey; value: string; caption: string }): ReactElement {
+  return (
+    <HeroCard className="flex-1">
+      <Art name={art} size={48} />
+      <Text variant="heading" className="mt-1 text-[24px] leading-[32px] text-on-hero">
+        {value}
+      </Text>
+      <Text variant="caption" className="text-on-hero-muted">
+        {caption}
+      </Text>
+    </HeroCard>
+  );
+}
+
+function MedalSkeleton(): ReactElement {
+  return (
+    <SkeletonGroup className="flex-row flex-wrap gap-2.5">
+      {Array.from({ length: MEDAL_COUNT }, (_, index) => (
+        <Skeleton key={index} className="h-36 grow basis-1/4 rounded-card" />
+      ))}
+    </SkeletonGroup>
+  );
+}
 
 export function MedalsScreen(): ReactElement {
   const { t } = useTranslation();
+  const { id, level, xp, longestStreak } = useActiveProfile();
+  const medalsQuery = useAchievements(id);
+  const earnedSummary = medalsQuery.data && (
+    <Text variant="captionStrong">
+      {t('medals.progress', {
+        current: medalsQuery.data.filter(({ earnedAt }) => earnedAt).length,
+        total: medalsQuery.data.length,
+      })}
+    </Text>
+  );
 
   return (
-    <Screen header={<ScreenHeader title={t('shell.tabs.medals')} right={<ProfileButton />} />}>
+    <Screen
+      header={<ScreenHeader title={t('medals.title')} right={earnedSummary} />}
+      onRefresh={() => invalidateTopics(['stars'])}
+    >
       <ConnectionBanner />
+      <View className="flex-row gap-2.5">
+        <RecordCard
+          art="rocket"
+          value={t('medals.level', { level })}
+          caption={t('medals.starsEarned', { count: xp })}
+        />
+        <RecordCard art="fire" value={t('medals.days', { count: longestStreak })} caption={t('medals.longestStreak')} />
+      </View>
+      <QueryView query={medalsQuery} skeleton={<MedalSkeleton />} size="compact">
+        {(medals) => <MedalGrid medals={medals} />}
+      </QueryView>
     </Screen>
   );
 }

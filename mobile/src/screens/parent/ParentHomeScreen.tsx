@@ -10,6 +10,7 @@ import { ProfileButton } from '../../components/features/ProfileButton';
 import { QueryView } from '../../components/features/QueryView';
 import { RejectSheet } from '../../components/features/review/RejectSheet';
 import { ReviewQueue } from '../../components/features/review/ReviewQueue';
+import { HandoverLink } from '../../components/features/reward/HandoverLink';
 import { Screen, ScreenHeader } from '../../components/layout';
 import { SkeletonList } from '../../components/ui';
 import { useFamily } from '../../hooks/useActiveProfile';
@@ -67,6 +68,7 @@ export function ParentHomeScreen({ navigation }: ParentTabProps<'Review'>): Reac
                   onAddChild={() => navigation.navigate('AddChild')}
                 />
                 <InviteCodeCard />
+                <HandoverLink />
               </>
             }
           />

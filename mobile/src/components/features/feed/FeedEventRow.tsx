@@ -23,11 +23,7 @@ function getPresentation({ type, icon, amount = 0 }: FeedEvent): { sentenceKey: 
 
 /** Takes a user's text as a prop, so that the translation's markup parser never reads it. */
 function Emphasis({ text }: { text?: string }): ReactElement {
-  return (
-    <Text variant="strong">
-      {text}
-    </Text>
-  );
+  return <Text variant="strong">{text}</Text>;
 }
 
 function MedalEventCard({ event, medalId }: { event: FeedEvent; medalId: AchievementId }): ReactElement {

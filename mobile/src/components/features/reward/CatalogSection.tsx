@@ -1,0 +1,65 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { useRewards } from '../../../hooks/useRewards';
+import { invalidateTopics } from '../../../services/queryClient';
+import { resolveArtKey } from '../../../theme';
+import type { Reward } from '../../../types';
+import { ArtTile, Badge, Card, EmptyState, StarCount, Text } from '../../ui';
+import { QueryView } from '../QueryView';
+import { formatStock } from './formatStock';
+import { HandoverLink } from './HandoverLink';
+import { RewardList } from './RewardList';
+
+function RewardRow({ reward, onPress }: { reward: Reward; onPress: () => void }): ReactElement {
+  const { t } = useTranslation();
+  const { icon, title, cost, stock, handover } = reward;
+
+  return (
+    <Card onPress={onPress} className="mb-2.5 flex-row items-center gap-3">
+      <ArtTile name={resolveArtKey(icon, 'reward')} muted={stock === 0} />
+      <View className="flex-1 gap-1">
+        <Text variant="rowTitle">{title}</Text>
+        <View className="flex-row flex-wrap gap-1.5">
+          <Badge
+            label={stock === null ? t('rewards.noStockLimit') : formatStock(stock)}
+            tone={stock === 0 ? 'error' : 'neutral'}
+          />
+          {handover && <Badge icon="hand-left-outline" label={t('rewards.needsHandover')} />}
+        </View>
+      </View>
+      <StarCount count={cost} />
+    </Card>
+  );
+}
+
+export function CatalogSection(): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const rewardsQuery = useRewards();
+
+  return (
+    <QueryView query={rewardsQuery}>
+      {(rewards) => (
+        <RewardList
+          data={rewards}
+          onRefresh={() => invalidateTopics(['rewards'])}
+          renderItem={({ item: reward }) => (
+            <RewardRow reward={reward} onPress={() => navigation.navigate('RewardEditor', { reward })} />
+          )}
+          ListHeaderComponent={<HandoverLink className="mb-3" />}
+          ListEmptyComponent={
+            <EmptyState
+              art="gift"
+              title={t('rewards.emptyTitle')}
+              message={t('rewards.emptyMessage')}
+              action={{ label: t('rewards.addFirst'), icon: 'add', onPress: () => navigation.navigate('RewardEditor') }}
+            />
+          }
+        />
+      )}
+    </QueryView>
+  );
+}

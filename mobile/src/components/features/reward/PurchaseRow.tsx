@@ -1,0 +1,40 @@
+import type { ReactElement, ReactNode } from 'react';
+
+import { resolveArtKey } from '../../../theme';
+import type { Purchase, PurchaseState } from '../../../types';
+import { formatTime } from '../../../utils/format';
+import { Badge, StarCount, Text, type BadgeTone, type IconName } from '../../ui';
+import { TimelineRow } from '../timeline/TimelineRow';
+
+const stateBadges: Record<PurchaseState, { tone: BadgeTone; icon: IconName }> = {
+  bought: { tone: 'pending', icon: 'hourglass-outline' },
+  delivered: { tone: 'success', icon: 'checkmark-circle' },
+  refunded: { tone: 'neutral', icon: 'arrow-undo-outline' },
+};
+
+interface PurchaseRowProps {
+  purchase: Purchase;
+  childName?: string;
+  /** The text of the state badge. Without it there is no badge. */
+  stateLabel?: string;
+  /** A TextButton below the cost. */
+  action?: ReactNode;
+}
+
+export function PurchaseRow({ purchase, childName, stateLabel, action }: PurchaseRowProps): ReactElement {
+  return (
+    <TimelineRow
+      art={resolveArtKey(purchase.icon, 'reward')}
+      title={<Text variant="label">{purchase.title}</Text>}
+      details={[childName, formatTime(purchase.time)]}
+      trailing={
+        <>
+          <StarCount count={purchase.cost} />
+          {action}
+        </>
+      }
+    >
+      {stateLabel && <Badge label={stateLabel} className="mt-1" {...stateBadges[purchase.state]} />}
+    </TimelineRow>
+  );
+}

@@ -1,0 +1,71 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { useActiveProfile } from '../../../hooks/useActiveProfile';
+import { resolveArtKey } from '../../../theme';
+import type { Reward } from '../../../types';
+import { Art, HeroCard, ProgressBar, Text } from '../../ui';
+
+export interface PinnedGoal {
+  reward: Reward;
+  progressPercent: number;
+}
+
+function GoalProgress({ goal: { reward, progressPercent } }: { goal: PinnedGoal }): ReactElement {
+  const { t } = useTranslation();
+  const missingStars = reward.cost - useActiveProfile().starBalance;
+  const progressText = missingStars > 0 ? t('shop.goal.missingStars', { count: missingStars }) : t('shop.goal.reached');
+
+  return (
+    <View className="gap-1.5">
+      <View className="flex-row items-end gap-2">
+        <Text variant="rowTitle" className="flex-1 text-on-hero">
+          {reward.title}
+        </Text>
+        <Text variant="label" className="text-on-hero">
+          {t('shop.goal.percent', { percent: progressPercent })}
+        </Text>
+      </View>
+      <ProgressBar
+        surface="hero"
+        label={t('shop.goal.progressLabel', { title: reward.title })}
+        value={progressPercent}
+        max={100}
+      />
+      <Text variant="caption" className="text-on-hero-muted">
+        {reward.stock === 0 ? t('rewards.soldOut') : progressText}
+      </Text>
+    </View>
+  );
+}
+
+/** The summary above the prizes. */
+export function GoalBanner({ goal }: { goal: PinnedGoal }): ReactElement {
+  return (
+    <HeroCard hasSpecks={false} className="flex-row items-center gap-3 rounded-card p-3.5">
+      <Art name={resolveArtKey(goal.reward.icon, 'reward')} size={58} />
+      <View className="flex-1">
+        <GoalProgress goal={goal} />
+      </View>
+    </HeroCard>
+  );
+}
+
+export function GoalCard({ goal }: { goal: PinnedGoal }): ReactElement {
+  const { t } = useTranslation();
+  const { cost, icon } = goal.reward;
+  const balance = Math.min(useActiveProfile().starBalance, cost);
+
+  return (
+    <HeroCard className="gap-3">
+      <View className="items-center gap-1">
+        <Art name={resolveArtKey(icon, 'reward')} size={112} />
+        <Text variant="heading" className="text-center text-on-hero">
+          {t('shop.goal.saved', { balance, cost })}
+        </Text>
+      </View>
+      <GoalProgress goal={goal} />
+    </HeroCard>
+  );
+}

@@ -1,0 +1,102 @@
+import type { FlashListRef } from '@shopify/flash-list';
+import { useRef, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { useDevice } from '../../../device/DeviceContext';
+import { useActiveProfile } from '../../../hooks/useActiveProfile';
+import { useChangeGoal } from '../../../hooks/useRewards';
+import { resolveArtKey } from '../../../theme';
+import type { Reward } from '../../../types';
+import { getErrorMessage } from '../../../utils/errors';
+import { ArtTile, Button, Card, EmptyState, SectionHeader, StarCount, Text, TextButton, useToast } from '../../ui';
+import { RewardList } from '../reward/RewardList';
+import { BuyButton } from './BuyButton';
+import { GoalCard } from './GoalCard';
+import type { ShopSectionProps } from './PrizeSection';
+
+interface GoalOptionProps {
+  reward: Reward;
+  isBusy: boolean;
+  onPin: () => void;
+}
+
+function GoalOption({ reward, isBusy, onPin }: GoalOptionProps): ReactElement {
+  const { t } = useTranslation();
+
+  return (
+    <Card className="mb-2.5 flex-row items-center gap-3">
+      <ArtTile name={resolveArtKey(reward.icon, 'reward')} />
+      <View className="flex-1 items-start gap-0.5">
+        <Text variant="label" className="max-w-full">
+          {reward.title}
+        </Text>
+        <StarCount count={reward.cost} size="small" />
+      </View>
+      <Button
+        size="compact"
+        variant="secondary"
+        icon="flag-outline"
+        label={t('shop.goal.pin')}
+        aria-label={t('shop.goal.pinLabel', { title: reward.title })}
+        busy={isBusy}
+        onPress={onPin}
+      />
+    </Card>
+  );
+}
+
+export function GoalSection({ rewards, goal, purchaseFlow, onRefresh }: ShopSectionProps): ReactElement {
+  const { t } = useTranslation();
+  const { haptics } = useDevice();
+  const showToast = useToast();
+  const listRef = useRef<FlashListRef<Reward>>(null);
+  const { mutate, isPending, variables: pendingRewardId } = useChangeGoal(useActiveProfile().id);
+  const options = rewards.filter(({ id, stock }) => id !== goal?.reward.id && stock !== 0);
+
+  function changeGoal(rewardId: string | null): void {
+    haptics.playTap();
+    mutate(rewardId, {
+      onSuccess: () => listRef.current?.scrollToTop({ animated: true }),
+      onError: (error) => showToast(getErrorMessage(error), 'error'),
+    });
+  }
+
+  const header = (
+    <View className="gap-3 pb-3">
+      {goal ? (
+        <>
+          <GoalCard goal={goal} />
+          <View>
+            <BuyButton reward={goal.reward} purchaseFlow={purchaseFlow} />
+            <TextButton
+              label={t('shop.goal.unpin')}
+              busy={isPending && pendingRewardId === null}
+              onPress={() => changeGoal(null)}
+            />
+          </View>
+        </>
+      ) : (
+        <EmptyState
+          size="compact"
+          art="target"
+          title={t('shop.goal.emptyTitle')}
+          message={t(options.length > 0 ? 'shop.goal.emptyMessage' : 'shop.emptyMessage')}
+        />
+      )}
+      {options.length > 0 && <SectionHeader title={t(goal ? 'shop.goal.pickAnother' : 'shop.goal.pick')} />}
+    </View>
+  );
+
+  return (
+    <RewardList
+      ref={listRef}
+      data={options}
+      onRefresh={onRefresh}
+      ListHeaderComponent={header}
+      renderItem={({ item }) => (
+        <GoalOption reward={item} isBusy={isPending && pendingRewardId === item.id} onPin={() => changeGoal(item.id)} />
+      )}
+    />
+  );
+}

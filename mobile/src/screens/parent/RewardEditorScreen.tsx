@@ -1,0 +1,81 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { ConnectionBanner } from '../../components/features/ConnectionBanner';
+import { FormSubmit } from '../../components/features/form';
+import { buildRewardInput, RewardFields, useRewardForm } from '../../components/features/reward/RewardForm';
+import { FormScreen, ScreenHeader } from '../../components/layout';
+import { TextButton, useConfirm, useToast } from '../../components/ui';
+import { useDiscardGuard } from '../../hooks/useDiscardGuard';
+import { useDeleteReward, useSaveReward } from '../../hooks/useRewards';
+import type { ParentScreenProps } from '../../navigation/types';
+import type { Reward } from '../../types';
+import { showServerError } from '../../utils/errors';
+
+export function RewardEditorScreen({ navigation, route }: ParentScreenProps<'RewardEditor'>): ReactElement {
+  const { t } = useTranslation();
+  const confirm = useConfirm();
+  const showToast = useToast();
+  const reward = route.params?.reward;
+  const form = useRewardForm(reward);
+  const goBackAfterSave = useDiscardGuard(form.formState.isDirty);
+  const saveMutation = useSaveReward(reward?.id);
+  const deleteMutation = useDeleteReward();
+
+  function closeWithMessage(message: string): void {
+    showToast(message);
+    goBackAfterSave();
+  }
+
+  const submitForm = form.handleSubmit((values) =>
+    saveMutation.mutate(buildRewardInput(values, reward), {
+      onSuccess: () => closeWithMessage(t('rewards.editor.saved')),
+      onError: (error) => showServerError(form, error),
+    }),
+  );
+
+  async function confirmDelete({ id, title }: Reward): Promise<void> {
+    const isConfirmed = await confirm({
+      title: t('rewards.editor.deleteTitle', { title }),
+      message: t('rewards.editor.deleteMessage'),
+      confirmLabel: t('common.delete'),
+      destructive: true,
+    });
+    if (!isConfirmed) return;
+    deleteMutation.mutate(id, {
+      onSuccess: () => closeWithMessage(t('rewards.editor.deleted')),
+      onError: (error) => showServerError(form, error),
+    });
+  }
+
+  return (
+    <FormScreen
+      header={
+        <ScreenHeader
+          title={t(reward ? 'rewards.editor.editTitle' : 'rewards.editor.newTitle')}
+          onClose={navigation.goBack}
+        />
+      }
+      footer={
+        <FormSubmit
+          control={form.control}
+          label={t('rewards.editor.save')}
+          busy={saveMutation.isPending}
+          onPress={submitForm}
+        />
+      }
+    >
+      <ConnectionBanner message={t('rewards.editor.offline')} />
+      <RewardFields form={form} />
+      {reward && (
+        <TextButton
+          color="error"
+          icon="trash-outline"
+          label={t('rewards.editor.delete')}
+          busy={deleteMutation.isPending}
+          onPress={() => confirmDelete(reward)}
+        />
+      )}
+    </FormScreen>
+  );
+}
