@@ -34,7 +34,7 @@ type Config struct {
 	SMTPHost     string         `env:"SMTP_HOST"     validate:"required,hostname_rfc1123|ip"`
 	SMTPPort     uint16         `env:"SMTP_PORT"     envDefault:"587"      validate:"min=1"`
 	SMTPTLS      mail.TLSPolicy `env:"SMTP_TLS"      envDefault:"starttls" validate:"oneof=starttls implicit none"`
-	SMTPUsername string         `env:"SMTP_USERNAME" validate:"required_with=SMTPPassword"`
+	SMTPUsername string         `env:"SMTP_USERNAME" validate:"required_with=SMTPPassword,excluded_if=SMTPTLS none"`
 	SMTPPassword string         `env:"SMTP_PASSWORD" validate:"required_with=SMTPUsername"`
 	MailFrom     string         `env:"MAIL_FROM"     validate:"required,mail_address"`
 }

@@ -83,6 +83,15 @@ func TestInvalidSettingIsNamed(t *testing.T) {
 	}
 }
 
+func TestSMTPCredentialsRequireTLS(t *testing.T) {
+	environment := buildRequiredSettings()
+	environment["SMTP_TLS"], environment["SMTP_USERNAME"], environment["SMTP_PASSWORD"] = "none", "tidystar", "password"
+
+	_, err := config.Load(environment)
+
+	assert.ErrorContains(t, err, "SMTP_USERNAME cannot be used with SMTP_TLS=none")
+}
+
 func TestErrorDoesNotRepeatAPassword(t *testing.T) {
 	_, err := loadWith("DATABASE_URL", "postgres://tidystar:hunter2@127.0.0.1:invalid-port/tidystar")
 

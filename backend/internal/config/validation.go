@@ -32,6 +32,7 @@ var customRules = map[string]func(value string) bool{
 var messagesByRule = map[string]string{
 	"required":            "is required",
 	"required_with":       "is required, because a user name and a password are set together",
+	"excluded_if":         "cannot be used with SMTP_TLS=none, which would expose the password",
 	"min":                 "must be at least",
 	"oneof":               "must be one of:",
 	"ip|cidr":             "must be an IP address or a CIDR range",
