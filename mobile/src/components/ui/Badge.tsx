@@ -10,6 +10,7 @@ const tones = {
   success: { background: 'bg-success-soft', text: 'text-success', icon: 'success' },
   error: { background: 'bg-error-soft', text: 'text-error', icon: 'error' },
   pending: { background: 'bg-pending-soft', text: 'text-pending', icon: 'pending' },
+  warning: { background: 'bg-tint-yellow', text: 'text-star', icon: 'star' },
   accent: { background: 'bg-primary-soft', text: 'text-accent', icon: 'accent' },
 } as const;
 

@@ -42,7 +42,7 @@ export const child = {
     aParent: 'A parent',
     gone: { title: "This task isn't on your list", message: 'Its day is over, or a parent changed it.' },
     overdue: { title: "There's still time", message: 'You have until the end of today' },
-    queued: { title: 'Nice work!', message: "It's saved, and goes to a parent as soon as it can." },
+    queued: { title: 'Nice work!', message: "It's saved. We'll send it for you." },
     pending: {
       title: 'Nice work!',
       message_one: '{{count}} star is yours once a parent says yes.',

@@ -1,5 +1,6 @@
 import { useCallback, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useWindowDimensions } from 'react-native';
 
 import { DaySections } from '../../components/features/child/DaySections';
 import { RefusalNotices } from '../../components/features/child/RefusalNotices';
@@ -20,6 +21,8 @@ import type { Instance } from '../../types';
 import type { ChildDay } from '../../utils/childDay';
 import { formatDate } from '../../utils/format';
 
+const MIN_LONG_DATE_WIDTH = 375;
+
 function hasReminders(day: ChildDay): boolean {
   return [...day.today, ...day.comingUp].some(({ instance }) => instance.reminderAt !== undefined);
 }
@@ -30,6 +33,7 @@ export function ChildHomeScreen({ navigation }: ChildTabProps<'Today'>): ReactEl
   const query = useChildDay();
   const isOnline = useIsOnline();
   const offersReminders = useReminderStore((state) => !state.isPromptAnswered && state.isEnabledByChildId[profile.id]);
+  const dateStyle = useWindowDimensions().width < MIN_LONG_DATE_WIDTH ? 'medium' : 'long';
   const streak = (query.data?.child ?? profile).currentStreak;
 
   const openTask = useCallback(
@@ -45,7 +49,7 @@ export function ChildHomeScreen({ navigation }: ChildTabProps<'Today'>): ReactEl
       header={
         <ScreenHeader
           left={<ProfileButton />}
-          caption={query.data && formatDate(query.data.date, 'long')}
+          caption={query.data && formatDate(query.data.date, dateStyle)}
           title={t('child.home.greeting', { name: profile.displayName })}
           right={
             <Pill

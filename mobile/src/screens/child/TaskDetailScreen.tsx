@@ -1,11 +1,12 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useWindowDimensions } from 'react-native';
 
 import { RefusalNotices } from '../../components/features/child/RefusalNotices';
 import { TaskActions } from '../../components/features/child/TaskActions';
 import { TaskPicture } from '../../components/features/child/TaskPicture';
 import { TaskStatusCard } from '../../components/features/child/TaskStatusCard';
-import { TaskBackground, TaskSummary } from '../../components/features/child/TaskSummary';
+import { TaskBackground, TaskFacts, TaskHeading } from '../../components/features/child/TaskSummary';
 import { ConnectionBanner } from '../../components/features/ConnectionBanner';
 import { QueryView } from '../../components/features/QueryView';
 import { Screen, ScreenHeader } from '../../components/layout';
@@ -15,11 +16,15 @@ import { useDayEntry } from '../../hooks/useDayEntry';
 import type { ChildScreenProps } from '../../navigation/types';
 import { isSubmittable, isSubmitted } from '../../utils/instanceStatus';
 
+const MIN_REGULAR_HEIGHT = 760;
+
 export function TaskDetailScreen({ navigation, route }: ChildScreenProps<'TaskDetail'>): ReactElement {
   const { t } = useTranslation();
   const { instanceId } = route.params;
   const query = useChildDay();
   const entry = useDayEntry(query.data, instanceId);
+  // On a short screen the picture shrinks and the facts move down, so that a parent's note needs no scrolling.
+  const isCompact = useWindowDimensions().height < MIN_REGULAR_HEIGHT;
   const header = <ScreenHeader onBack={navigation.goBack} />;
   const backAction = { label: t('child.task.backToToday'), onPress: navigation.goBack };
 
@@ -51,10 +56,12 @@ export function TaskDetailScreen({ navigation, route }: ChildScreenProps<'TaskDe
         isSubmittable(status) ? <TaskActions instance={instance} /> : <Button variant="secondary" {...backAction} />
       }
     >
-      <TaskPicture icon={instance.icon} isDone={isSubmitted(status)} />
-      <TaskSummary instance={instance} today={today} />
+      <TaskPicture icon={instance.icon} size={isCompact ? 80 : 184} isDone={isSubmitted(status)} />
+      <TaskHeading instance={instance} isCompact={isCompact} />
+      {!isCompact && <TaskFacts instance={instance} today={today} />}
       <RefusalNotices instanceId={instanceId} />
       {status !== 'open' && <TaskStatusCard instance={instance} status={status} today={today} />}
+      {isCompact && <TaskFacts instance={instance} today={today} />}
       {isSubmittable(status) && <ConnectionBanner />}
     </Screen>
   );

@@ -27,7 +27,9 @@ export function StarHero({ child, onPress }: { child: ChildToday; onPress: () =>
             className="text-on-hero"
           />
         </View>
-        <Art name="glowing-star" size={98} />
+        <View className="rotate-12">
+          <Art name="glowing-star" size={98} />
+        </View>
       </View>
       <View className="mb-1.5 mt-1 flex-row flex-wrap items-center justify-between gap-x-3">
         <Text variant="label" className="text-on-hero">

@@ -1,5 +1,5 @@
 import { useEffect, type ReactElement } from 'react';
-import { useWindowDimensions, View } from 'react-native';
+import { View } from 'react-native';
 import Animated, {
   interpolate,
   useAnimatedStyle,
@@ -12,17 +12,13 @@ import { resolveArtKey } from '../../../theme';
 import { Art } from '../../ui';
 
 const BURST_DURATION_MS = 650;
-const MAX_PICTURE_SIZE = 240;
-const PICTURE_TO_WINDOW_RATIO = 0.21;
-const COMPACT_PICTURE_SIZE = 72;
-const COMPACT_WINDOW_HEIGHT = 640;
 
 // Resting positions and sizes, as fractions of the picture's size.
 const stars = [
   { x: -0.72, y: -0.3, scale: 0.2 },
   { x: -0.62, y: 0.3, scale: 0.13 },
-  { x: -0.3, y: -0.55, scale: 0.1 },
-  { x: 0.42, y: -0.5, scale: 0.15 },
+  { x: -0.3, y: -0.5, scale: 0.1 },
+  { x: 0.46, y: -0.46, scale: 0.15 },
   { x: 0.76, y: -0.08, scale: 0.22 },
   { x: 0.6, y: 0.38, scale: 0.11 },
 ];
@@ -53,12 +49,7 @@ function BurstStar({ star, pictureSize, progress }: BurstStarProps): ReactElemen
 }
 
 /** The task's picture, from which stars burst when `isDone` becomes true. Reanimated honors Reduce Motion. */
-export function TaskPicture({ icon, isDone }: { icon: string; isDone: boolean }): ReactElement {
-  const { height } = useWindowDimensions();
-  const size =
-    height < COMPACT_WINDOW_HEIGHT
-      ? COMPACT_PICTURE_SIZE
-      : Math.min(height * PICTURE_TO_WINDOW_RATIO, MAX_PICTURE_SIZE);
+export function TaskPicture({ icon, size, isDone }: { icon: string; size: number; isDone: boolean }): ReactElement {
   const progress = useSharedValue(isDone ? 1 : 0);
   const popStyle = useAnimatedStyle(() => ({
     transform: [{ scale: interpolate(progress.get(), [0, 0.2, 0.6, 1], [1, 0.85, 1.15, 1]) }],

@@ -14,7 +14,7 @@ type ShownStatus = Exclude<InstanceStatus, 'open'>;
 
 /** `art` is replaced by the reviewer's avatar where `isReview`. */
 const appearances: Record<ShownStatus, { frame?: string; caption?: string; art: ArtKey; isReview?: true }> = {
-  overdue: { frame: 'border-info-border bg-info-soft', caption: 'text-accent', art: 'bell' },
+  overdue: { caption: 'text-star', art: 'bell' },
   queued: { art: 'cloud' },
   pending: { frame: 'bg-pending-soft', caption: 'text-pending', art: 'hourglass' },
   approved: { frame: 'bg-success-soft', caption: 'text-success', art: 'party', isReview: true },

@@ -36,38 +36,39 @@ function FactTile({ icon, value, caption }: { icon: ReactNode; value: string; ca
   );
 }
 
+export function TaskHeading({ instance, isCompact }: { instance: Instance; isCompact: boolean }): ReactElement {
+  return (
+    <View className="items-center gap-1">
+      <Text role="heading" variant={isCompact ? 'heading' : 'title'} className="text-center">
+        {instance.title}
+      </Text>
+      {instance.description ? <Text className="px-6 text-center text-muted">{instance.description}</Text> : null}
+    </View>
+  );
+}
+
 /** `today` is the family's current date. */
-export function TaskSummary({ instance, today }: { instance: Instance; today: string }): ReactElement {
+export function TaskFacts({ instance, today }: { instance: Instance; today: string }): ReactElement {
   const { t } = useTranslation();
-  const { title, description, stars, date, dueTime, photoRequired } = instance;
+  const { stars, date, dueTime, photoRequired } = instance;
 
   return (
-    <>
-      <View className="items-center gap-1">
-        <Text role="heading" variant="title" className="text-center">
-          {title}
-        </Text>
-        {description ? <Text className="px-3 text-center text-muted">{description}</Text> : null}
-      </View>
-      <View className="flex-row gap-2.5">
-        <FactTile
-          icon={<Art name="star" size={24} />}
-          value={formatNumber(stars)}
-          caption={t('child.task.stars', { count: stars })}
-        />
-        <FactTile
-          icon={<Icon name="time" size={24} color="pending-bright" />}
-          value={formatTime(dueTime)}
-          caption={
-            date === today ? t('child.task.dueToday') : t('child.task.dueOn', { date: formatDate(date, 'short') })
-          }
-        />
-        <FactTile
-          icon={<Icon name="camera" size={24} color={photoRequired ? 'switch-on' : 'locked'} />}
-          value={t(photoRequired ? 'child.task.photo' : 'child.task.noPhoto')}
-          caption={t('child.task.needed')}
-        />
-      </View>
-    </>
+    <View className="flex-row gap-2.5">
+      <FactTile
+        icon={<Art name="star" size={24} />}
+        value={formatNumber(stars)}
+        caption={t('child.task.stars', { count: stars })}
+      />
+      <FactTile
+        icon={<Icon name="time" size={24} color="pending-bright" />}
+        value={formatTime(dueTime)}
+        caption={date === today ? t('child.task.dueToday') : t('child.task.dueOn', { date: formatDate(date, 'short') })}
+      />
+      <FactTile
+        icon={<Icon name="camera" size={24} color={photoRequired ? 'switch-on' : 'locked'} />}
+        value={t(photoRequired ? 'child.task.photo' : 'child.task.noPhoto')}
+        caption={t('child.task.needed')}
+      />
+    </View>
   );
 }

@@ -6,7 +6,7 @@ import { Badge, type BadgeTone, type IconName } from '../../ui';
 
 const appearances: Record<InstanceStatus, { tone: BadgeTone; icon: IconName }> = {
   open: { tone: 'neutral', icon: 'ellipse-outline' },
-  overdue: { tone: 'accent', icon: 'alarm-outline' },
+  overdue: { tone: 'warning', icon: 'alarm-outline' },
   queued: { tone: 'neutral', icon: 'cloud-offline-outline' },
   pending: { tone: 'pending', icon: 'hourglass-outline' },
   approved: { tone: 'success', icon: 'checkmark-circle' },
