@@ -38,6 +38,16 @@ const deleteUnusedTasksStatement = `
 	DELETE FROM tasks WHERE family_id = ? AND assignee_ids = '[]'
 	AND NOT EXISTS (SELECT FROM instances WHERE task_id = tasks.id)`
 
+// deleteMentionsStatement deletes the idempotency records whose response holds a member's ID or name.
+const deleteMentionsStatement = `
+	DELETE FROM idempotency_records USING members
+	WHERE members.id = ? AND idempotency_records.family_id = members.family_id AND jsonb_path_exists(
+		convert_from(response, 'UTF8')::jsonb, ?, jsonb_build_object('id', members.id, 'name', members.display_name)
+	)`
+
+// mentionPath is a parameter of the statement, because GORM would take its question mark for a placeholder.
+const mentionPath = "$.** ? (@ == $id || @ == $name)"
+
 // DeleteMember deletes a child, or removes another parent from the family.
 func (s *Service) DeleteMember(ctx context.Context, memberID string) error {
 	caller := requestcontext.GetCaller(ctx)
@@ -92,10 +102,7 @@ func deleteChild(tx *familytx.Tx, childID string) error {
 
 // deleteMemberRow also deletes the recorded responses that mention the member.
 func deleteMemberRow(tx *familytx.Tx, memberID string) error {
-	err := tx.DB.Delete(
-		&model.IdempotencyRecord{}, "family_id = ? AND strpos(convert_from(response, 'UTF8'), ?) > 0", tx.Family.ID, memberID,
-	).Error
-	if err != nil {
+	if err := tx.DB.Exec(deleteMentionsStatement, memberID, mentionPath).Error; err != nil {
 		return err
 	}
 	tx.Publish(openapi.LiveEventTypeFamily)

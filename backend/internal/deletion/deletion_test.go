@@ -1,0 +1,245 @@
+package deletion_test
+
+import (
+	"net/http"
+	"slices"
+	"strings"
+	"testing"
+
+	"github.com/stretchr/testify/assert"
+	"github.com/stretchr/testify/require"
+	"gorm.io/gorm"
+
+	"tidystar/backend/internal/apitest"
+	"tidystar/backend/internal/model"
+	"tidystar/backend/internal/openapi"
+)
+
+var confirmation = apitest.Object{"password": apitest.Password}
+
+// addHistory gives Mia a row in every table that can hold one, with requests that leave idempotency records.
+func addHistory(family *apitest.Family) {
+	family.Parent().WithKey("task").Post("/tasks", family.NewTaskInput(nil)).RequireSuccess()
+	instance := family.GetChildToday().Instances[0]
+	family.Child().UploadPhoto(instance.ID).RequireSuccess()
+	family.Child().WithKey("submit").Post("/instances/"+instance.ID+"/submit", nil).RequireSuccess()
+	family.Parent().WithKey("review").Post("/instances/"+instance.ID+"/review", apitest.Object{"decision": "approve"}).RequireSuccess()
+	family.Parent().WithKey("bonus").Post("/adjustments", family.NewAdjustmentInput("bonus", 100)).RequireSuccess()
+
+	reward := family.CreateReward(nil)
+	family.Parent().WithKey("refund").Post("/purchases/"+family.Buy(reward).ID+"/refund", nil).RequireSuccess()
+	family.Child().Put("/members/"+family.ChildID+"/goal", apitest.Object{"rewardId": reward.ID}).RequireSuccess()
+	family.Child().Put("/device-tokens", apitest.Object{"memberId": family.ChildID, "token": "push-token", "platform": "ios"}).RequireSuccess()
+}
+
+// listStoredPhotos returns the keys that remain after the periodic jobs have run.
+func listStoredPhotos(t *testing.T, server *apitest.Server) []string {
+	server.RunJobs()
+	keys, err := server.PhotoStore.ListKeys()
+	require.NoError(t, err)
+	return keys
+}
+
+// listTablesContaining searches every column of every table for pattern, apart from the migration log and
+// the rate limits, which hold HMACs only.
+func listTablesContaining(t *testing.T, server *apitest.Server, pattern string) []string {
+	tables, err := server.DB.Migrator().GetTables()
+	require.NoError(t, err)
+	slices.Sort(tables)
+	return slices.DeleteFunc(tables, func(table string) bool {
+		var rowCount int64
+		require.NoError(t, server.DB.Transaction(func(db *gorm.DB) error {
+			// The escape format shows the text inside bytea columns.
+			require.NoError(t, db.Exec("SET LOCAL bytea_output = 'escape'").Error)
+			return db.Table(table).Where("("+table+".*)::text ~ ?", `\m(`+pattern+")").Count(&rowCount).Error
+		}))
+		return rowCount == 0 || table == "goose_db_version" || table == "rate_limits"
+	})
+}
+
+func TestDeletedChildLeavesNoRowAndNoPhoto(t *testing.T) {
+	t.Parallel()
+	server := apitest.NewServer(t)
+	family := server.CreateFamily()
+	addHistory(family)
+	family.AddChildDevice(family.ChildID)
+
+	family.Parent().Delete("/members/" + family.ChildID).RequireSuccess()
+
+	assert.Empty(t, listStoredPhotos(t, server))
+	assert.Empty(t, listTablesContaining(t, server, family.ChildID+"|Mia|Brush teeth|photos/"))
+}
+
+func TestDeletingAChildKeepsTheSiblingsTaskAndPhoto(t *testing.T) {
+	t.Parallel()
+	server := apitest.NewServer(t)
+	family := server.CreateFamily()
+	siblingID := family.AddChild("Leo")
+	family.CreateTask(apitest.Object{"assigneeIds": []string{family.ChildID, siblingID}})
+	family.Child().UploadPhoto(family.ListInstances("childId=" + siblingID)[0].ID).RequireSuccess()
+
+	family.Parent().Delete("/members/" + family.ChildID).RequireSuccess()
+
+	tasks := apitest.Decode[openapi.TaskList](family.Parent().Get("/tasks")).Items
+	require.Len(t, tasks, 1)
+	assert.Equal(t, []string{siblingID}, tasks[0].AssigneeIds)
+	assert.Len(t, listStoredPhotos(t, server), 1)
+}
+
+func TestDeviceOfADeletedChildGainsNoSibling(t *testing.T) {
+	t.Parallel()
+	family := apitest.NewServer(t).CreateFamily()
+	siblingID := family.AddChild("Leo")
+	device := family.AddChildDevice(family.ChildID)
+
+	family.Parent().Delete("/members/" + family.ChildID).RequireSuccess()
+
+	device.Get("/members/"+siblingID+"/transactions").RequireProblem(http.StatusNotFound, openapi.ErrorCodeNotFound)
+}
+
+func TestOnlyTheOtherParentIsToldOfADeletedChild(t *testing.T) {
+	t.Parallel()
+	server := apitest.NewServer(t)
+	family := server.CreateFamily()
+	second := family.AddParent()
+	family.RegisterPushToken("first-token")
+	second.RegisterPushToken("second-token")
+
+	family.Parent().Delete("/members/" + family.ChildID).RequireSuccess()
+
+	server.Queue.WaitUntilIdle()
+	pushes, messages := server.PushSender.ListPushes(), server.MailSender.ListMessages()
+	require.Len(t, pushes, 1)
+	require.Len(t, messages, 1)
+	assert.Equal(t, "second-token", pushes[0].Token)
+	assert.Equal(t, second.Email, messages[0].To)
+}
+
+func TestDeletedFamilyLeavesOnlyItsAccountsAndTheirSessions(t *testing.T) {
+	t.Parallel()
+	server := apitest.NewServer(t)
+	family := server.CreateFamily()
+	addHistory(family)
+	family.JoinByCode()
+	family.RequestToJoin(server.SignUp())
+
+	family.Parent().Post("/families/"+family.ID+"/delete", confirmation).RequireSuccess()
+
+	assert.Empty(t, listStoredPhotos(t, server))
+	assert.Equal(t, []string{"accounts", "sessions"}, listTablesContaining(t, server, "."))
+	assert.Empty(t, listTablesContaining(t, server, family.ID))
+}
+
+func TestOwnerCanCreateANewFamilyAfterDeletingOne(t *testing.T) {
+	t.Parallel()
+	family := apitest.NewServer(t).CreateFamily()
+	family.Parent().Post("/families/"+family.ID+"/delete", confirmation).RequireSuccess()
+
+	family.Parent().Post("/families", apitest.NewFamilyInput()).RequireSuccess()
+}
+
+func TestLastParentsAccountTakesEverythingWithIt(t *testing.T) {
+	t.Parallel()
+	server := apitest.NewServer(t)
+	family := server.CreateFamily()
+	addHistory(family)
+	family.JoinByCode()
+
+	family.Parent().Post("/account/delete", confirmation).RequireSuccess()
+
+	assert.Empty(t, listStoredPhotos(t, server))
+	assert.Empty(t, listTablesContaining(t, server, "."))
+}
+
+func TestDeletedAccountOfASecondParentLeavesNoRow(t *testing.T) {
+	t.Parallel()
+	server := apitest.NewServer(t)
+	family := server.CreateFamily()
+	second := family.AddParent()
+	addHistory(second)
+	var account model.Account
+	require.NoError(t, server.DB.Take(&account, "email = ?", second.Email).Error)
+
+	second.Parent().Post("/account/delete", confirmation).RequireSuccess()
+
+	assert.Empty(t, listTablesContaining(t, server, strings.Join([]string{account.ID, account.Email, second.ParentID, "Sam"}, "|")))
+	assert.Positive(t, family.GetChildToday().StarBalance)
+}
+
+func TestLongestStandingParentTakesOverFromTheOwner(t *testing.T) {
+	t.Parallel()
+	server := apitest.NewServer(t)
+	family := server.CreateFamily()
+	second := family.AddParent()
+	server.AdvanceDays(1)
+	third := family.AddParent()
+
+	family.Parent().Post("/account/delete", confirmation).RequireSuccess()
+
+	second.Parent().Delete("/members/" + third.ParentID).RequireSuccess()
+}
+
+func TestDeletionNeedsThePassword(t *testing.T) {
+	t.Parallel()
+	family := apitest.NewServer(t).CreateFamily()
+	for _, path := range []string{"/account/delete", "/families/" + family.ID + "/delete"} {
+		family.Parent().Post(path, apitest.Object{"password": "not the password"}).RequireProblem(http.StatusForbidden, openapi.ErrorCodeWrongPassword)
+	}
+}
+
+func TestOnlyTheOwnerDeletesTheFamily(t *testing.T) {
+	t.Parallel()
+	family := apitest.NewServer(t).CreateFamily()
+	response := family.AddParent().Parent().Post("/families/"+family.ID+"/delete", confirmation)
+
+	response.RequireProblem(http.StatusForbidden, openapi.ErrorCodeOwnerRequired)
+}
+
+func TestOnlyTheOwnerRemovesAParent(t *testing.T) {
+	t.Parallel()
+	family := apitest.NewServer(t).CreateFamily()
+	family.AddParent().Parent().Delete("/members/"+family.ParentID).RequireProblem(http.StatusForbidden, openapi.ErrorCodeOwnerRequired)
+}
+
+func TestOwnerCannotRemoveThemselves(t *testing.T) {
+	t.Parallel()
+	family := apitest.NewServer(t).CreateFamily()
+	family.Parent().Delete("/members/"+family.ParentID).RequireProblem(http.StatusConflict, openapi.ErrorCodeInvalidState)
+}
+
+func TestRemovedParentIsSignedOutAndKeepsTheAccount(t *testing.T) {
+	t.Parallel()
+	family := apitest.NewServer(t).CreateFamily()
+	second := family.AddParent()
+
+	family.Parent().Delete("/members/" + second.ParentID).RequireSuccess()
+
+	second.Child().RequireSessionEnded()
+	assert.Nil(t, second.LogIn().Parent().GetMe().Family)
+}
+
+func TestPhotoRemovalFinishesAfterAnOutageOfTheStore(t *testing.T) {
+	t.Parallel()
+	server := apitest.NewServer(t)
+	family := server.CreateFamily()
+	addHistory(family)
+	family.Parent().Delete("/members/" + family.ChildID).RequireSuccess()
+	server.PhotoStore.SetUnavailable(true)
+	require.Error(t, server.Queue.RunPeriodicJobs(t.Context()))
+
+	server.PhotoStore.SetUnavailable(false)
+
+	assert.Empty(t, listStoredPhotos(t, server))
+}
+
+func TestReplacedPhotoIsRemoved(t *testing.T) {
+	t.Parallel()
+	server := apitest.NewServer(t)
+	family := server.CreateFamily()
+	instance := family.CreateInstance(nil)
+
+	family.Child().UploadPhoto(instance.ID).RequireSuccess()
+	family.Child().UploadPhoto(instance.ID).RequireSuccess()
+
+	assert.Len(t, listStoredPhotos(t, server), 1)
+}

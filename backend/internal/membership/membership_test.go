@@ -1,0 +1,206 @@
+package membership_test
+
+import (
+	"net/http"
+	"strings"
+	"testing"
+
+	"github.com/stretchr/testify/assert"
+	"github.com/stretchr/testify/require"
+
+	"tidystar/backend/internal/apitest"
+	"tidystar/backend/internal/model"
+	"tidystar/backend/internal/openapi"
+)
+
+func joinWithCode(client *apitest.Client, code string) *apitest.Response {
+	return client.Post("/families/join", apitest.Object{"code": code})
+}
+
+func TestCodeAloneGivesAChildDevice(t *testing.T) {
+	t.Parallel()
+	family := apitest.NewServer(t).CreateFamily()
+	device := family.JoinByCode()
+
+	me := device.GetMe()
+
+	assert.Equal(t, family.ID, me.Family.ID)
+	assert.Nil(t, me.Family.InviteCode)
+	assert.True(t, me.Device.NeedsChildChoice)
+	device.Get("/tasks").RequireProblem(http.StatusForbidden, openapi.ErrorCodeParentRequired)
+}
+
+func TestCodeIgnoresCaseSpacesAndHyphens(t *testing.T) {
+	t.Parallel()
+	server := apitest.NewServer(t)
+	family := server.CreateFamily()
+	code := strings.ToLower(family.InviteCode)
+
+	for _, separator := range []string{" ", "-", " – "} {
+		joinWithCode(server.NewClient(""), " "+code[:3]+separator+code[3:]).RequireSuccess()
+	}
+}
+
+func TestCodeExpiresAfterSevenDays(t *testing.T) {
+	t.Parallel()
+	server := apitest.NewServer(t)
+	family := server.CreateFamily()
+	server.AdvanceDays(7)
+
+	joinWithCode(server.NewClient(""), family.InviteCode).RequireProblem(http.StatusNotFound, openapi.ErrorCodeInvalidInviteCode)
+}
+
+func TestRegeneratingEndsTheOldCode(t *testing.T) {
+	t.Parallel()
+	server := apitest.NewServer(t)
+	family := server.CreateFamily()
+	family.Parent().Post("/families/"+family.ID+"/invite-code", nil).RequireSuccess()
+
+	joinWithCode(server.NewClient(""), family.InviteCode).RequireProblem(http.StatusNotFound, openapi.ErrorCodeInvalidInviteCode)
+}
+
+func TestTenWrongCodesBlockThatAddressOnly(t *testing.T) {
+	t.Parallel()
+	server := apitest.NewServer(t)
+	family := server.CreateFamily()
+	client := server.NewClient("")
+	for range 10 {
+		joinWithCode(client, "000000").RequireProblem(http.StatusNotFound, openapi.ErrorCodeInvalidInviteCode)
+	}
+
+	joinWithCode(client, family.InviteCode).RequireProblem(http.StatusTooManyRequests, openapi.ErrorCodeRateLimited)
+	joinWithCode(client.WithAddress("192.0.2.2"), family.InviteCode).RequireSuccess()
+}
+
+func TestRetriedJoinAddsOneDevice(t *testing.T) {
+	t.Parallel()
+	server := apitest.NewServer(t)
+	family := server.CreateFamily()
+	client := server.NewClient("").WithKey("join")
+
+	joinWithCode(client, family.InviteCode).RequireSuccess()
+	joinWithCode(client, family.InviteCode).RequireSuccess()
+
+	assert.Equal(t, 2, server.CountRows("sessions"))
+}
+
+func TestDeviceBeyondTheLimitIsRefused(t *testing.T) {
+	t.Parallel()
+	server := apitest.NewServer(t)
+	family := server.CreateFamily()
+	for range model.MaxDeviceCount - 1 {
+		family.JoinByCode()
+	}
+
+	joinWithCode(server.NewClient(""), family.InviteCode).RequireProblem(http.StatusConflict, openapi.ErrorCodeLimitReached)
+	assert.Equal(t, model.MaxDeviceCount, server.CountRows("sessions"))
+}
+
+func TestSecondParentHasNoAccessBeforeApproval(t *testing.T) {
+	t.Parallel()
+	server := apitest.NewServer(t)
+	family := server.CreateFamily()
+	account := server.SignUp()
+
+	joinRequestID := family.RequestToJoin(account)
+
+	me := account.Parent().GetMe()
+	assert.Nil(t, me.Family)
+	assert.Equal(t, &openapi.OwnJoinRequest{ID: joinRequestID, FamilyName: "The Parkers"}, me.JoinRequest)
+	account.Parent().Get("/families/"+family.ID+"/today").RequireProblem(http.StatusNotFound, openapi.ErrorCodeNotFound)
+}
+
+func TestRequesterCannotApproveTheirOwnRequest(t *testing.T) {
+	t.Parallel()
+	server := apitest.NewServer(t)
+	family := server.CreateFamily()
+	account := server.SignUp()
+
+	response := account.Parent().Post("/join-requests/"+family.RequestToJoin(account)+"/approve", nil)
+
+	response.RequireProblem(http.StatusNotFound, openapi.ErrorCodeNotFound)
+}
+
+func TestJoiningAsAParentNeedsAParentToken(t *testing.T) {
+	t.Parallel()
+	server := apitest.NewServer(t)
+	family := server.CreateFamily()
+	server.NewClient("").Post("/families/join", family.NewJoinInput()).RequireProblem(http.StatusUnauthorized, openapi.ErrorCodeSessionExpired)
+	server.SignUp().Child().Post("/families/join", family.NewJoinInput()).RequireProblem(http.StatusForbidden, openapi.ErrorCodeParentRequired)
+}
+
+func TestParentSeesWhoAsksToJoin(t *testing.T) {
+	t.Parallel()
+	server := apitest.NewServer(t)
+	family := server.CreateFamily()
+	account := server.SignUp()
+	family.RequestToJoin(account)
+
+	actual := apitest.Decode[openapi.JoinRequestList](family.Parent().Get("/join-requests")).Items
+
+	require.Len(t, actual, 1)
+	assert.Equal(t, account.Email, actual[0].Email)
+}
+
+func TestApprovedParentKeepsTheirTokenAndPin(t *testing.T) {
+	t.Parallel()
+	family := apitest.NewServer(t).CreateFamily()
+	second := family.AddParent()
+
+	assert.Equal(t, family.ID, second.Parent().GetMe().Family.ID)
+	family.Child().Post("/members/"+second.ParentID+"/pin-check", apitest.Object{"pin": apitest.Pin}).RequireSuccess()
+}
+
+func TestConcurrentApprovalsAdmitTheParentOnce(t *testing.T) {
+	t.Parallel()
+	server := apitest.NewServer(t)
+	family := server.CreateFamily()
+	path := "/join-requests/" + family.RequestToJoin(server.SignUp()) + "/approve"
+
+	responses := apitest.SendConcurrently(4, func(int) *apitest.Response { return family.Parent().Post(path, nil) })
+
+	assert.Equal(t, map[int]int{http.StatusOK: 1, http.StatusNotFound: 3}, apitest.CountStatuses(responses))
+}
+
+func TestDeclinedRequestIsGone(t *testing.T) {
+	t.Parallel()
+	server := apitest.NewServer(t)
+	family := server.CreateFamily()
+	account := server.SignUp()
+
+	family.Parent().Delete("/join-requests/" + family.RequestToJoin(account)).RequireSuccess()
+
+	assert.Nil(t, account.Parent().GetMe().JoinRequest)
+}
+
+func TestRequesterCanWithdraw(t *testing.T) {
+	t.Parallel()
+	server := apitest.NewServer(t)
+	family := server.CreateFamily()
+	account := server.SignUp()
+
+	account.Parent().Delete("/join-requests/" + family.RequestToJoin(account)).RequireSuccess()
+
+	assert.Zero(t, server.CountRows("join_requests"))
+}
+
+func TestNewRequestReplacesTheEarlierOne(t *testing.T) {
+	t.Parallel()
+	server := apitest.NewServer(t)
+	family := server.CreateFamily()
+	account := server.SignUp()
+	family.RequestToJoin(account)
+
+	expected := server.CreateFamily().RequestToJoin(account)
+
+	assert.Equal(t, expected, account.Parent().GetMe().JoinRequest.ID)
+}
+
+func TestParentOfAnotherFamilyCannotAskToJoin(t *testing.T) {
+	t.Parallel()
+	server := apitest.NewServer(t)
+	family := server.CreateFamily()
+	response := server.CreateFamily().Parent().Post("/families/join", family.NewJoinInput())
+
+	response.RequireProblem(http.StatusConflict, openapi.ErrorCodeInvalidState)
+}
