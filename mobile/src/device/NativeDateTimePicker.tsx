@@ -9,7 +9,14 @@ import { useThemeColors, useThemeScheme } from '../theme';
 import type { DateTimePickerProps } from './types';
 
 /** iOS has only an inline picker, which reports every movement, so a sheet holds it and confirms the value. */
-function IosPickerSheet({ mode, title, value, minimumDate, onSelect, onCancel }: DateTimePickerProps): ReactElement {
+export function IosPickerSheet({
+  mode,
+  title,
+  value,
+  minimumDate,
+  onSelect,
+  onCancel,
+}: DateTimePickerProps): ReactElement {
   const { t } = useTranslation();
   const themeScheme = useThemeScheme();
   const colors = useThemeColors();
@@ -38,7 +45,7 @@ function IosPickerSheet({ mode, title, value, minimumDate, onSelect, onCancel }:
 }
 
 /** Uses the imperative API, because the library's component reopens the dialog whenever a callback changes. */
-function AndroidPickerDialog({ mode, value, minimumDate, onSelect, onCancel }: DateTimePickerProps): null {
+export function AndroidPickerDialog({ mode, value, minimumDate, onSelect, onCancel }: DateTimePickerProps): null {
   const openDialog = useEffectEvent(() =>
     DateTimePickerAndroid.open({
       mode,

@@ -6,7 +6,7 @@ import { View } from 'react-native';
 import { useRegenerateInviteCode } from '../../../hooks/useInviteCode';
 import { useInviteCodeActions } from '../../../hooks/useInviteCodeActions';
 import { useParentFamily } from '../../../hooks/useMe';
-import { useNow } from '../../../hooks/useNow';
+import { useServerMinute } from '../../../hooks/useServerMinute';
 import { Card, Icon, IconButton, Pressable, Skeleton, Text, TextButton } from '../../ui';
 
 function InviteCode({ inviteCode }: { inviteCode: string }): ReactElement {
@@ -40,7 +40,7 @@ export function InviteCodeCard(): ReactElement {
   const { t } = useTranslation();
   const { data: family, isFetching, refetch } = useParentFamily();
   const regeneration = useRegenerateInviteCode();
-  const now = useNow();
+  const now = useServerMinute();
   const isExpired = family?.inviteCodeExpiresAt !== undefined && isBefore(family.inviteCodeExpiresAt, now);
 
   function renderAction(): ReactElement {

@@ -4,7 +4,7 @@ import { View } from 'react-native';
 
 import { useDevice } from '../../../device/DeviceContext';
 import { useIsOnline } from '../../../hooks/useIsOnline';
-import { useNow } from '../../../hooks/useNow';
+import { useServerMinute } from '../../../hooks/useServerMinute';
 import { useReviewInstance } from '../../../hooks/useReviews';
 import type { Instance, Member } from '../../../types';
 import { formatDate, formatRelativeTime } from '../../../utils/format';
@@ -42,7 +42,7 @@ export function ReviewCard({ instance, child, today, onReject }: ReviewCardProps
   const { haptics } = useDevice();
   const showToast = useToast();
   const isOnline = useIsOnline();
-  const now = useNow();
+  const now = useServerMinute();
   const { title, stars, photoUrl, submittedAt = instance.dueAt } = instance;
   const name = child.displayName;
 

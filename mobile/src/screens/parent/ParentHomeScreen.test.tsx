@@ -1,0 +1,172 @@
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+
+import { ParentNavigator } from '../../navigation/ParentNavigator';
+import {
+  apiStub,
+  buildChildToday,
+  buildFamily,
+  buildInstance,
+  buildMe,
+  buildPage,
+  buildToday,
+  fillField,
+  pressButton,
+  renderWithProviders,
+  setOnline,
+} from '../../testing';
+
+const REVIEW_ROUTE = 'POST /instances/instance-1/review';
+const APPROVE_BUTTON = 'Approve Brush teeth for Mia';
+const REJECT_BUTTON = 'Reject Brush teeth for Mia';
+const SUBMITTED_AT = '2027-01-12T14:29:00.123456Z';
+
+async function renderHome({ instance: overrides = {}, family = {} } = {}) {
+  const instance = buildInstance({ state: 'pending', submittedAt: SUBMITTED_AT, ...overrides });
+  apiStub.respond(
+    'GET /families/family-1/today',
+    buildToday({ children: [buildChildToday({ instances: [instance] })] }),
+  );
+  apiStub.respond('GET /instances', buildPage([instance]));
+  apiStub.respond(REVIEW_ROUTE, instance);
+  const me = buildMe({
+    family: buildFamily({ inviteCode: 'K7M4QX', inviteCodeExpiresAt: '2027-01-19T00:00:00Z', ...family }),
+  });
+  const result = await renderWithProviders(<ParentNavigator />, { profile: 'parent', me });
+  await screen.findByRole('button', { name: APPROVE_BUTTON });
+  return result;
+}
+
+function getReviewBodies() {
+  return apiStub.getRequests(REVIEW_ROUTE).map(({ body }) => body);
+}
+
+describe('Review Queue', () => {
+  it('counts the pending reviews on the tab', async () => {
+    await renderHome();
+
+    expect(screen.getByRole('tab', { name: /Review.*1/ })).toBeOnTheScreen();
+  });
+
+  it("measures a submission's age on the server's clock", async () => {
+    await renderHome();
+
+    expect(screen.getByText('Mia · 11 min ago')).toBeOnTheScreen();
+  });
+
+  it.each([
+    ['Sent late', { sentLate: true }],
+    ['From the gallery', { photoSource: 'gallery' }],
+    ['For Mon, Jan 11', { date: '2027-01-11' }],
+  ])('shows the label "%s"', async (label, instance) => {
+    await renderHome({ instance });
+
+    expect(screen.getByText(label)).toBeOnTheScreen();
+  });
+
+  it('approves exactly the submission that is shown', async () => {
+    await renderHome();
+
+    await pressButton(APPROVE_BUTTON);
+
+    expect(getReviewBodies()).toEqual([{ decision: 'approve', expectedSubmittedAt: SUBMITTED_AT }]);
+  });
+
+  it('plays a haptic on approval', async () => {
+    const { device } = await renderHome();
+
+    await pressButton(APPROVE_BUTTON);
+
+    await waitFor(() => expect(device.haptics.playSuccess).toHaveBeenCalledTimes(1));
+  });
+
+  it('removes an approved card even if the refetch fails', async () => {
+    await renderHome();
+    apiStub.fail('GET /instances', 'timeout');
+
+    await pressButton(APPROVE_BUTTON);
+
+    expect(await screen.findByText('All caught up')).toBeOnTheScreen();
+  });
+
+  it('says so when another parent has already reviewed', async () => {
+    await renderHome();
+    apiStub.refuse(REVIEW_ROUTE, 409, 'invalid_state');
+
+    await pressButton(APPROVE_BUTTON);
+
+    expect(await screen.findByText('That one has already been reviewed.')).toBeOnTheScreen();
+  });
+
+  it('disables approval while offline', async () => {
+    await renderHome();
+
+    await setOnline(false);
+
+    expect(screen.getByRole('button', { name: APPROVE_BUTTON })).toBeDisabled();
+    expect(screen.getByText(/Reviewing needs a connection/)).toBeOnTheScreen();
+  });
+
+  it('rejects with a trimmed note', async () => {
+    await renderHome();
+
+    await pressButton(REJECT_BUTTON);
+    await fillField('Note (optional)', ' Missed back teeth ');
+    await pressButton('Send back');
+
+    expect(getReviewBodies()).toEqual([
+      { decision: 'reject', note: 'Missed back teeth', expectedSubmittedAt: SUBMITTED_AT },
+    ]);
+  });
+
+  it('refuses a note of 201 characters', async () => {
+    await renderHome();
+
+    await pressButton(REJECT_BUTTON);
+    await fillField('Note (optional)', 'a'.repeat(201));
+    await pressButton('Send back');
+
+    expect(await screen.findByText('Use 200 characters or fewer.')).toBeOnTheScreen();
+    expect(getReviewBodies()).toEqual([]);
+  });
+
+  it('keeps the note when sending fails', async () => {
+    await renderHome();
+    apiStub.fail(REVIEW_ROUTE, 'timeout');
+
+    await pressButton(REJECT_BUTTON);
+    await fillField('Note (optional)', 'Missed back teeth');
+    await pressButton('Send back');
+
+    expect(await screen.findByText(/took too long/)).toBeOnTheScreen();
+    expect(screen.getByLabelText('Note (optional)')).toHaveDisplayValue('Missed back teeth');
+  });
+
+  it('loads the next page at the end of the list', async () => {
+    const firstPage = buildPage([buildInstance({ state: 'pending' })], 'next');
+    const secondPage = buildPage([buildInstance({ id: 'instance-2', state: 'pending', title: 'Feed Biscuit' })]);
+    apiStub.respond('GET /families/family-1/today', buildToday());
+    apiStub.respond('GET /instances', ({ params }) => (params.cursor === 'next' ? secondPage : firstPage));
+    await renderWithProviders(<ParentNavigator />, { profile: 'parent' });
+
+    await fireEvent(await screen.findByText('Brush teeth'), 'endReached');
+
+    expect(await screen.findByText('Feed Biscuit')).toBeOnTheScreen();
+  });
+});
+
+describe('invite code', () => {
+  it('is shared through the share sheet', async () => {
+    const { device } = await renderHome();
+
+    await pressButton('Share invite code');
+
+    expect(device.sharing.shareText).toHaveBeenCalledWith(expect.stringContaining('K7M4QX'));
+  });
+
+  it('is replaced by an offer once it has expired', async () => {
+    await renderHome({ family: { inviteCodeExpiresAt: '2027-01-11T00:00:00Z' } });
+
+    expect(await screen.findByRole('button', { name: 'Get a new one' })).toBeOnTheScreen();
+    expect(screen.queryByText('K7M4QX')).toBeNull();
+  });
+});

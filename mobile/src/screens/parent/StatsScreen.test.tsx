@@ -1,0 +1,84 @@
+import { screen, userEvent } from '@testing-library/react-native';
+
+import { apiStub, buildChild, buildMe, buildParent, pressButton, renderWithProviders } from '../../testing';
+import { StatsScreen } from './StatsScreen';
+
+const STATS = {
+  completionRate: 94,
+  previousCompletionRate: 76,
+  starsEarned: 164,
+  starsSpent: 60,
+  starsPenalized: 7,
+  currentStreak: 6,
+  daily: [
+    { date: '2027-01-11', approvedCount: 3, totalCount: 5, completionRate: 60, starsEarned: 13, starsSpent: 21 },
+    { date: '2027-01-12', approvedCount: 0, totalCount: 5, completionRate: null, starsEarned: 0, starsSpent: 0 },
+  ],
+  insights: [],
+};
+
+async function renderStats(overrides = {}) {
+  apiStub.respond('GET /stats', { ...STATS, ...overrides });
+  const me = buildMe({ members: [buildParent(), buildChild(), buildChild({ id: 'leo', displayName: 'Leo' })] });
+  await renderWithProviders(<StatsScreen />, { profile: 'parent', me });
+  await screen.findByText('Tasks completed');
+}
+
+it.each([
+  [76, 'Up from 76%'],
+  [100, 'Down from 100%'],
+  [94, 'Same as before'],
+])('compares 94 with a previous rate of %i as "%s"', async (previousCompletionRate, expected) => {
+  await renderStats({ previousCompletionRate });
+
+  expect(screen.getByText(expected)).toBeOnTheScreen();
+});
+
+it("shows a day's completion rate when its bar is pressed", async () => {
+  await renderStats();
+
+  await pressButton('Monday, January 11: 3 of 5 done');
+
+  expect(screen.getByText('60%')).toBeOnTheScreen();
+});
+
+it('does not show an undecided day as 0%', async () => {
+  await renderStats();
+
+  await pressButton('Tuesday, January 12: 0 of 5 done');
+
+  expect(screen.getByText('–')).toBeOnTheScreen();
+});
+
+it("shows a day's stars when its bars are pressed", async () => {
+  await renderStats();
+
+  await pressButton('Monday, January 11: 13 earned, 21 spent');
+
+  expect(screen.getByText('21')).toBeOnTheScreen();
+});
+
+it('shows penalties apart from spending', async () => {
+  await renderStats();
+
+  expect(screen.getByText('Penalties').parent.parent).toHaveTextContent('Penalties7');
+});
+
+it('requests the selected child and window', async () => {
+  await renderStats();
+
+  await userEvent.press(screen.getByRole('radio', { name: 'Leo' }));
+  await userEvent.press(screen.getByRole('radio', { name: '30 days' }));
+
+  expect(apiStub.getRequests('GET /stats').at(-1).params).toEqual({ childId: 'leo', days: 30 });
+});
+
+it.each([
+  [{ kind: 'rate_up', percentagePoints: 18 }, 'Mia finished more than last week'],
+  [{ kind: 'most_missed', taskTitle: 'Feed Biscuit' }, '“Feed Biscuit” is missed most often'],
+  [{ kind: 'best_weekday', weekday: 7 }, "Sunday is Mia's best day"],
+])('words the insight %j as "%s"', async (insight, expected) => {
+  await renderStats({ insights: [insight] });
+
+  expect(screen.getByText(expected)).toBeOnTheScreen();
+});
