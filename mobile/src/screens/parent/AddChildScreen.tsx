@@ -2,10 +2,10 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { ConnectionBanner } from '../../components/features/ConnectionBanner';
-import { FormError } from '../../components/features/form';
+import { FormSubmit } from '../../components/features/form';
 import { ChildFields, useChildForm } from '../../components/features/member/ChildForm';
 import { FormScreen, ScreenHeader } from '../../components/layout';
-import { Button, useToast } from '../../components/ui';
+import { useToast } from '../../components/ui';
 import { useApiMutation } from '../../hooks/useApiMutation';
 import { useDiscardGuard } from '../../hooks/useDiscardGuard';
 import type { ParentScreenProps } from '../../navigation/types';
@@ -33,10 +33,12 @@ export function AddChildScreen({ navigation }: ParentScreenProps<'AddChild'>): R
     <FormScreen
       header={<ScreenHeader title={t('parentHome.newChild')} onClose={navigation.goBack} />}
       footer={
-        <>
-          <FormError control={form.control} />
-          <Button label={t('parentHome.saveChild')} busy={creation.isPending} onPress={submit} />
-        </>
+        <FormSubmit
+          control={form.control}
+          label={t('parentHome.saveChild')}
+          busy={creation.isPending}
+          onPress={submit}
+        />
       }
     >
       <ConnectionBanner message={t('parentHome.offlineForm')} />

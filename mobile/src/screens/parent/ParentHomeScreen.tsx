@@ -3,7 +3,12 @@ import { useTranslation } from 'react-i18next';
 
 import { AdjustStarsButton } from '../../components/features/adjustment/AdjustStarsButton';
 import { ConnectionBanner } from '../../components/features/ConnectionBanner';
-import { ChildCards, ChildCardsSkeleton } from '../../components/features/home/ChildCards';
+import {
+  AddChildButton,
+  ChildCards,
+  ChildCardsSkeleton,
+  useHasFreeChildCell,
+} from '../../components/features/home/ChildCards';
 import { InviteCodeCard } from '../../components/features/home/InviteCodeCard';
 import { JoinRequestCards } from '../../components/features/join/JoinRequestCards';
 import { ProfileButton } from '../../components/features/ProfileButton';
@@ -28,6 +33,8 @@ export function ParentHomeScreen({ navigation }: ParentTabProps<'Review'>): Reac
   const date = todayQuery.data?.date;
   // A copy, so that a refetch cannot change which submission the open sheet rejects.
   const [rejection, setRejection] = useState<{ instance: Instance; childName: string } | null>(null);
+  const hasFreeChildCell = useHasFreeChildCell(todayQuery.data?.children.length ?? 0);
+  const addChildButton = <AddChildButton onPress={() => navigation.navigate('AddChild')} />;
 
   return (
     <Screen
@@ -58,6 +65,7 @@ export function ParentHomeScreen({ navigation }: ParentTabProps<'Review'>): Reac
           <ReviewQueue
             today={today}
             onReject={(instance, childName) => setRejection({ instance, childName })}
+            footer={!hasFreeChildCell && addChildButton}
             header={
               <>
                 <ConnectionBanner message={t('review.offline')} />
@@ -65,7 +73,7 @@ export function ParentHomeScreen({ navigation }: ParentTabProps<'Review'>): Reac
                 <ChildCards
                   summaries={today.children}
                   onOpenChild={(childId) => navigation.navigate('ChildDay', { childId })}
-                  onAddChild={() => navigation.navigate('AddChild')}
+                  lastCell={hasFreeChildCell && addChildButton}
                 />
                 <InviteCodeCard />
                 <HandoverLink />

@@ -64,6 +64,7 @@ export function TaskEditorScreen({ navigation, route }: ParentScreenProps<'TaskE
 
   return (
     <FormScreen
+      contentClassName="gap-2.5"
       header={
         <ScreenHeader
           title={t(task ? 'tasks.editor.editTask' : 'tasks.editor.newTask')}

@@ -12,7 +12,7 @@ export function ChildBalanceCard({ child, onPress }: { child: ChildToday; onPres
   const streak = t('stats.streak', { count: child.currentStreak });
 
   return (
-    <HeroCard onPress={onPress} className="gap-3 pb-3">
+    <HeroCard hasSpecks={false} onPress={onPress} className="gap-3 pb-3">
       <View className="flex-row items-center gap-3">
         <View className="flex-1">
           <View

@@ -1,5 +1,5 @@
 import { cn } from '@gluestack-ui/utils/nativewind-utils';
-import type { ReactElement } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useWindowDimensions, View } from 'react-native';
 
@@ -11,20 +11,19 @@ const MAX_TWO_COLUMN_FONT_SCALE = 1.3;
 
 interface ChildCardProps {
   child: ChildToday;
-  className: string;
   onPress: () => void;
 }
 
-function ChildCard({ child, className, onPress }: ChildCardProps): ReactElement {
+function ChildCard({ child, onPress }: ChildCardProps): ReactElement {
   const { t } = useTranslation();
   const { displayName, avatar, doneCount, totalCount, pendingCount, starBalance } = child;
   const isNarrow = useWindowDimensions().width < 360;
 
   return (
-    <Card onPress={onPress} className={cn('flex-row items-center', isNarrow ? 'gap-2 p-2' : 'gap-3', className)}>
+    <Card onPress={onPress} className={cn('grow flex-row items-center', isNarrow ? 'gap-1.5 px-1.5 py-2' : 'gap-3')}>
       <View aria-hidden>
-        <ProgressRing label={displayName} value={doneCount} max={totalCount} size={isNarrow ? 46 : 56}>
-          <Avatar avatar={avatar} size={isNarrow ? 34 : 42} />
+        <ProgressRing label={displayName} value={doneCount} max={totalCount} size={isNarrow ? 42 : 56}>
+          <Avatar avatar={avatar} size={isNarrow ? 30 : 42} />
         </ProgressRing>
       </View>
       <View className="flex-1">
@@ -51,33 +50,45 @@ function ChildCard({ child, className, onPress }: ChildCardProps): ReactElement 
 interface ChildCardsProps {
   summaries: ChildToday[];
   onOpenChild: (childId: string) => void;
-  onAddChild: () => void;
+  lastCell: ReactNode;
 }
 
-export function ChildCards({ summaries, onOpenChild, onAddChild }: ChildCardsProps): ReactElement {
+function useHasTwoColumns(): boolean {
+  return useWindowDimensions().fontScale <= MAX_TWO_COLUMN_FONT_SCALE;
+}
+
+/** True if the grid has an unused cell, which "Add child" can fill without pushing the Review Queue down. */
+export function useHasFreeChildCell(childCount: number): boolean {
+  return useHasTwoColumns() && childCount % 2 === 1;
+}
+
+export function AddChildButton({ onPress }: { onPress: () => void }): ReactElement {
   const { t } = useTranslation();
-  const hasTwoColumns = useWindowDimensions().fontScale <= MAX_TWO_COLUMN_FONT_SCALE;
-  const cellClasses = hasTwoColumns ? 'w-1/2 p-1.5' : 'w-full p-1.5';
-  const hasFreeCell = hasTwoColumns && summaries.length % 2 === 1;
+
+  return (
+    <Pressable
+      onPress={onPress}
+      className="min-h-12 grow flex-row items-center justify-center gap-1.5 rounded-card border-[1.5px] border-dashed border-locked px-3"
+    >
+      <Icon name="add" color="accent" />
+      <Text variant="label" className="shrink text-accent">
+        {t('parentHome.addChild')}
+      </Text>
+    </Pressable>
+  );
+}
+
+export function ChildCards({ summaries, onOpenChild, lastCell }: ChildCardsProps): ReactElement {
+  const cellClasses = useHasTwoColumns() ? 'w-1/2 p-1.5' : 'w-full p-1.5';
 
   return (
     <View className="-m-1.5 flex-row flex-wrap">
       {summaries.map((child) => (
         <View key={child.id} className={cellClasses}>
-          <ChildCard child={child} className="grow" onPress={() => onOpenChild(child.id)} />
+          <ChildCard child={child} onPress={() => onOpenChild(child.id)} />
         </View>
       ))}
-      <View className={hasFreeCell ? cellClasses : 'w-full p-1.5'}>
-        <Pressable
-          onPress={onAddChild}
-          className="min-h-11 grow flex-row items-center justify-center gap-1.5 rounded-card border-[1.5px] border-dashed border-locked px-3"
-        >
-          <Icon name="add" color="accent" />
-          <Text variant="label" className="shrink text-accent">
-            {t('parentHome.addChild')}
-          </Text>
-        </Pressable>
-      </View>
+      {lastCell && <View className={cellClasses}>{lastCell}</View>}
     </View>
   );
 }

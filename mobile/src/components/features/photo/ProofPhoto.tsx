@@ -20,7 +20,6 @@ function buildImageProps(photoUrl: string): ImageProps {
     // The disk cache would keep a child's photo on the device after signing out.
     cachePolicy: 'memory',
     style: StyleSheet.absoluteFill,
-    alt: '',
   };
 }
 
@@ -40,7 +39,13 @@ function PhotoLoader({ photoUrl, label, onError }: ProofPhotoProps & { onError: 
         className="aspect-[17/9] items-center justify-center overflow-hidden rounded-field bg-input"
       >
         {!isLoaded && <ActivityIndicator aria-hidden color={colors.muted} />}
-        <Image {...imageProps} contentFit="cover" onLoad={() => setIsLoaded(true)} onError={onError} />
+        <Image
+          {...imageProps}
+          accessibilityLabel=""
+          contentFit="cover"
+          onLoad={() => setIsLoaded(true)}
+          onError={onError}
+        />
         <View className="absolute bottom-2 right-2 max-w-[90%] flex-row items-center gap-1 rounded-full bg-photo-caption px-2.5 py-1">
           <Icon name="expand-outline" size={13} color="on-fill" />
           <Text variant="small" numberOfLines={1} className="shrink text-on-fill">
@@ -50,7 +55,7 @@ function PhotoLoader({ photoUrl, label, onError }: ProofPhotoProps & { onError: 
       </Pressable>
       {isViewerOpen && (
         <PhotoViewer title={label} onClose={() => setIsViewerOpen(false)}>
-          <Image {...imageProps} contentFit="contain" allowDownscaling={false} />
+          <Image {...imageProps} accessible accessibilityLabel={label} contentFit="contain" allowDownscaling={false} />
         </PhotoViewer>
       )}
     </>

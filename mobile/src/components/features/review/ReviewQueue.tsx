@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FlatList, View } from 'react-native';
 
@@ -15,10 +15,12 @@ interface ReviewQueueProps {
   today: Today;
   /** Scrolls with the queue, above its heading. */
   header: ReactElement;
+  /** Follows the last page. */
+  footer: ReactNode;
   onReject: (instance: Instance, childName: string) => void;
 }
 
-export function ReviewQueue({ today, header, onReject }: ReviewQueueProps): ReactElement {
+export function ReviewQueue({ today, header, footer, onReject }: ReviewQueueProps): ReactElement {
   const { t } = useTranslation();
   const queue = useReviewQueue();
   const hasTasks = today.children.some((child) => child.hasTasks);
@@ -37,9 +39,9 @@ export function ReviewQueue({ today, header, onReject }: ReviewQueueProps): Reac
     );
   }
 
-  function renderFooter(): ReactElement | undefined {
+  function renderFooter(): ReactElement {
     if (queue.isFetchNextPageError) return <ErrorState size="compact" onRetry={queue.fetchNextPage} />;
-    return queue.hasNextPage && !queue.isPaused ? <SkeletonList rowCount={1} /> : undefined;
+    return queue.hasNextPage && !queue.isPaused ? <SkeletonList rowCount={1} /> : <>{footer}</>;
   }
 
   return (

@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { useController } from 'react-hook-form';
+import { useController, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
@@ -11,6 +11,7 @@ import type { TaskForm } from './taskForm';
 export function TaskTextFields({ form: { control } }: { form: TaskForm }): ReactElement {
   const { t } = useTranslation();
   const icon = useController({ control, name: 'icon' }).field;
+  const description = useWatch({ control, name: 'description' });
 
   return (
     <Card className="gap-2">
@@ -35,6 +36,8 @@ export function TaskTextFields({ form: { control } }: { form: TaskForm }): React
         placeholder={t('tasks.editor.descriptionPlaceholder')}
         characterLimit={LIMITS.taskDescription.max}
         multiline
+        rows={description === '' ? 1 : undefined}
+        inputClassName="min-h-[46px]"
       />
     </Card>
   );
