@@ -7,6 +7,8 @@ import { expect, type Page } from '@playwright/test';
 const OUTPUT_DIRECTORY = path.join(__dirname, '../../screenshots');
 const TARGET_DIRECTORY = path.join(__dirname, '../screenshots/targets');
 const SETTLE_MS = 400;
+// After a resize, a chart is redrawn by software WebGL.
+const CANVAS_SETTLE_MS = 2500;
 const SHEET_HEIGHT = 844;
 
 // The last variant is the default, so that the page is left as it was found.
@@ -46,10 +48,11 @@ async function listSeriousViolations(page: Page): Promise<string[]> {
 
 /** Saves the visible screen in each variant and checks its accessibility. */
 export async function captureScreen(page: Page, screenName: string): Promise<void> {
+  const hasCanvas = (await page.locator('canvas:visible').count()) > 0;
   for (const { name, colorScheme, viewport } of VARIANTS) {
     await page.setViewportSize(viewport);
     await page.emulateMedia({ colorScheme });
-    await page.waitForTimeout(SETTLE_MS);
+    await page.waitForTimeout(hasCanvas ? CANVAS_SETTLE_MS : SETTLE_MS);
     await page.screenshot({ path: path.join(OUTPUT_DIRECTORY, name, `${screenName}.png`) });
   }
   await writeSheet(page, screenName);

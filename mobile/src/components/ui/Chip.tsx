@@ -45,6 +45,8 @@ export function Chip({
         selected ? 'border-2 border-selection bg-primary-soft' : 'border border-border bg-card',
         // The padding offsets the thicker border, so that selection does not change the width.
         isPill && (selected ? 'px-[13px]' : 'px-3.5'),
+        // A long name would otherwise take a whole row.
+        avatar !== undefined && 'max-w-44',
         disabled && 'opacity-40',
       )}
     >

@@ -3,7 +3,6 @@ import { useTranslation } from 'react-i18next';
 import { FlatList } from 'react-native';
 
 import { ConnectionBanner } from '../../components/features/ConnectionBanner';
-import { ProfileButton } from '../../components/features/ProfileButton';
 import { QueryView } from '../../components/features/QueryView';
 import { NoTasksState } from '../../components/features/task/NoTasksState';
 import { TaskRow } from '../../components/features/task/TaskRow';
@@ -42,20 +41,7 @@ export function TasksScreen({ navigation }: ParentTabProps<'Tasks'>): ReactEleme
   );
 
   return (
-    <Screen
-      scrollable={false}
-      header={
-        <ScreenHeader
-          title={t('shell.tabs.tasks')}
-          right={
-            <>
-              {addButton}
-              <ProfileButton />
-            </>
-          }
-        />
-      }
-    >
+    <Screen scrollable={false} header={<ScreenHeader title={t('shell.tabs.tasks')} right={addButton} />}>
       {tasksQuery.data && <ConnectionBanner message={t('tasks.offline')} />}
       <FlatList
         data={tasks}

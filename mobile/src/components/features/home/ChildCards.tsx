@@ -3,11 +3,11 @@ import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useWindowDimensions, View } from 'react-native';
 
+import { useColumnCount } from '../../../hooks/useColumnCount';
 import type { ChildToday } from '../../../types';
 import { Avatar, Card, Icon, Pressable, ProgressRing, Skeleton, SkeletonGroup, Text } from '../../ui';
 
-// Above this font scale, half of a phone's width is too narrow for a card's text.
-const MAX_TWO_COLUMN_FONT_SCALE = 1.3;
+const MIN_CELL_WIDTH = 150;
 
 interface ChildCardProps {
   child: ChildToday;
@@ -54,7 +54,7 @@ interface ChildCardsProps {
 }
 
 function useHasTwoColumns(): boolean {
-  return useWindowDimensions().fontScale <= MAX_TWO_COLUMN_FONT_SCALE;
+  return useColumnCount(MIN_CELL_WIDTH, 2) === 2;
 }
 
 /** True if the grid has an unused cell, which "Add child" can fill without pushing the Review Queue down. */

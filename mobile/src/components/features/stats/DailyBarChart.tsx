@@ -69,9 +69,15 @@ function DateAxis({ daily }: { daily: DailyStats[] }): ReactElement {
 
 function Bars({ daily, series, maxValue }: Pick<DailyBarChartProps, 'daily' | 'series' | 'maxValue'>): ReactElement {
   const colors = useThemeColors();
+
+  // victory-native rounds the y domain, which would move the bars off the labeled lines; [0, 1] is already round.
+  function normalizeValue(value: number | null): number | null {
+    return value === null ? null : value / maxValue;
+  }
+
   const data: ChartDatum[] = daily.map((day, index) => ({
     index,
-    ...Object.fromEntries(series.map(({ key, getValue }) => [key, getValue(day)])),
+    ...Object.fromEntries(series.map(({ key, getValue }) => [key, normalizeValue(getValue(day))])),
   }));
 
   return (
@@ -80,7 +86,7 @@ function Bars({ daily, series, maxValue }: Pick<DailyBarChartProps, 'daily' | 's
       xKey="index"
       yKeys={series.map(({ key }) => key)}
       // The half steps center each day's bars in its column.
-      domain={{ x: [-0.5, daily.length - 0.5], y: [0, maxValue] }}
+      domain={{ x: [-0.5, daily.length - 0.5], y: [0, 1] }}
       xAxis={NO_AXIS}
       yAxis={[NO_AXIS]}
     >
