@@ -10,7 +10,7 @@ import { Screen, ScreenHeader } from '../../components/layout';
 import { EmptyState, ListGroup, SectionHeader, TextButton, useConfirm } from '../../components/ui';
 import { useRegenerateInviteCode } from '../../hooks/useInviteCode';
 import { useParentFamily } from '../../hooks/useMe';
-import { useNow } from '../../hooks/useNow';
+import { useServerMinute } from '../../hooks/useServerMinute';
 import type { ParentScreenProps } from '../../navigation/types';
 
 const DAY_MS = 24 * 60 * 60 * 1000;
@@ -19,7 +19,7 @@ function InviteCodeDetails({ inviteCode, expiresAt }: { inviteCode: string; expi
   const { t } = useTranslation();
   const confirm = useConfirm();
   const regeneration = useRegenerateInviteCode();
-  const now = useNow();
+  const now = useServerMinute();
   const remainingDays = Math.round((Date.parse(expiresAt) - Number(now)) / DAY_MS);
 
   async function confirmRegeneration(): Promise<void> {
