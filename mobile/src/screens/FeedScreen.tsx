@@ -8,11 +8,12 @@ import { Timeline } from '../components/features/timeline/Timeline';
 import { Screen, ScreenHeader } from '../components/layout';
 import { Chip, EmptyState } from '../components/ui';
 import { useFeed } from '../hooks/useHistory';
-import { useChildren } from '../hooks/useMe';
+import { useMembers } from '../hooks/useMe';
 
 export function FeedScreen(): ReactElement {
   const { t } = useTranslation();
-  const children = useChildren();
+  // The feed covers every child, also on a device that is limited to some.
+  const children = useMembers().filter(({ role }) => role === 'child');
   const [selectedId, setSelectedId] = useState<string>();
   // The filter falls back to everyone when the selected child is deleted.
   const selectedChild = children.find(({ id }) => id === selectedId);

@@ -4,3 +4,4 @@ export * from './fakeDevice';
 export * from './FakeWebSocket';
 export * from './fixtures';
 export * from './render';
+export * from './rewardFixtures';

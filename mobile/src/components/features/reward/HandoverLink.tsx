@@ -13,14 +13,17 @@ export function HandoverLink({ className }: { className?: string }): ReactElemen
   const { data: purchases = [], hasNextPage } = usePurchases({ state: 'bought' });
   if (purchases.length === 0) return null;
 
+  const label = t(hasNextPage ? 'rewards.handover.linkOverflow' : 'rewards.handover.link', { count: purchases.length });
+
   return (
     <Card
+      aria-label={label}
       onPress={() => navigation.navigate('ParentTabs', { screen: 'Rewards', params: { section: 'handover' } })}
       className={cn('min-h-12 flex-row items-center gap-2.5 border-info-border bg-info-soft px-3.5 py-2', className)}
     >
       <Art name="gift" size={24} />
       <Text variant="label" className="flex-1">
-        {t(hasNextPage ? 'rewards.handover.linkOverflow' : 'rewards.handover.link', { count: purchases.length })}
+        {label}
       </Text>
       <Icon name="chevron-forward" size={16} color="muted" />
     </Card>

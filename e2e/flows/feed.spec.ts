@@ -1,0 +1,43 @@
+import { openChildTab, openParentTab, selectOption } from '../support/rewards';
+import { expect, test } from '../support/test';
+
+const MORE_THAN_TWO_PAGES = 120;
+
+test('the feed filters by child', async ({ family, openPhone }) => {
+  const leo = await family.addChild('Leo', 'panda');
+  await family.grantStars(5);
+  await family.grantStars(5, leo.id);
+  const { page } = await openPhone();
+  await openParentTab(page, 'Feed');
+  await expect(page.getByText('Mia got a bonus')).toBeVisible();
+
+  await selectOption(page, 'Leo');
+
+  await expect(page.getByText('Leo got a bonus')).toBeVisible();
+  await expect(page.getByText('Mia got a bonus')).toBeHidden();
+});
+
+test('scrolling loads the feed down to its oldest event', async ({ family, openPhone }) => {
+  const body = { childId: family.childId, kind: 'bonus', amount: 1, reason: 'The oldest event' } as const;
+  await family.api.POST('/adjustments', { body });
+  for (let index = 0; index < MORE_THAN_TWO_PAGES; index += 1) await family.grantStars(1);
+  const { page } = await openPhone();
+  await openParentTab(page, 'Feed');
+  await page.getByText('Mia got a bonus').first().hover();
+
+  await expect(async () => {
+    await page.mouse.wheel(0, 3000);
+    await expect(page.getByText(body.reason)).toBeInViewport({ timeout: 500 });
+  }).toPass();
+});
+
+test('a new event appears at the top of an open feed', async ({ family, openPhone }) => {
+  for (let index = 0; index < 20; index += 1) await family.grantStars(1);
+  const { page } = await openPhone();
+  await openChildTab(page, 'Family');
+  await expect(page.getByText('Mia got a bonus').first()).toBeVisible();
+
+  await family.grantStars(7);
+
+  await expect(page.getByText('+7')).toBeInViewport();
+});
