@@ -6,6 +6,7 @@ import { View } from 'react-native';
 import { z } from 'zod';
 
 import { useApiMutation } from '../../../hooks/useApiMutation';
+import { useMe } from '../../../hooks/useMe';
 import { checkPassword, signOut } from '../../../services/auth';
 import type { Member } from '../../../types';
 import { showServerError } from '../../../utils/errors';
@@ -14,6 +15,17 @@ import { Button, Notice, Text, TextButton } from '../../ui';
 import { FormError, FormTextField, passwordInputProps } from '../form';
 
 const passwordSchema = z.object({ password: passwordRule });
+
+/** A child's own device offers no sign-out here, because anyone holding the device can reach this notice. */
+function PasswordResetHelp(): ReactElement {
+  const { t } = useTranslation();
+  const isChildDevice = useMe().data?.device.joinedByCode;
+
+  if (isChildDevice) return <Notice message={t('auth.pin.resetHelpOnChildDevice')} />;
+  return (
+    <Notice message={t('auth.pin.resetHelp')} action={<TextButton label={t('shell.signOut')} onPress={signOut} />} />
+  );
+}
 
 interface PasswordCheckProps {
   /** Omitted for an account that has no family yet. */
@@ -56,10 +68,7 @@ export function PasswordCheck({ parent, message, onVerified }: PasswordCheckProp
       <FormError control={form.control} />
       <Button label={t('common.continue')} busy={passwordCheck.isPending} onPress={submitForm} />
       {isResetHelpVisible ? (
-        <Notice
-          message={t('auth.pin.resetHelp')}
-          action={<TextButton label={t('shell.signOut')} onPress={signOut} />}
-        />
+        <PasswordResetHelp />
       ) : (
         <TextButton label={t('auth.forgotPassword')} onPress={() => setIsResetHelpVisible(true)} />
       )}

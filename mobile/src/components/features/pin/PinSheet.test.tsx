@@ -4,6 +4,8 @@ import { clearPinLockout } from '../../../hooks/usePinLockout';
 import { useSessionStore } from '../../../stores/sessionStore';
 import {
   apiStub,
+  buildDevice,
+  buildMe,
   buildParent,
   enterPin,
   fillField,
@@ -16,9 +18,9 @@ import { PinSheet } from './PinSheet';
 const PIN_ROUTE = 'POST /members/mom/pin-check';
 const mom = buildParent();
 
-async function renderSheet(parents = [mom]) {
+async function renderSheet(parents = [mom], me = buildMe()) {
   const onVerified = jest.fn();
-  await renderWithProviders(<PinSheet isOpen parents={parents} onClose={jest.fn()} onVerified={onVerified} />);
+  await renderWithProviders(<PinSheet isOpen parents={parents} onClose={jest.fn()} onVerified={onVerified} />, { me });
   return onVerified;
 }
 
@@ -102,6 +104,21 @@ it('reports a wrong password', async () => {
 
   expect(await screen.findByText("That password isn't right.")).toBeOnTheScreen();
 });
+
+it.each([
+  { joinedByCode: false, expectedCount: 1 },
+  { joinedByCode: true, expectedCount: 0 },
+])(
+  'offers $expectedCount sign-out buttons for a forgotten password when joinedByCode is $joinedByCode',
+  async ({ joinedByCode, expectedCount }) => {
+    await renderSheet([mom], buildMe({ device: buildDevice({ joinedByCode }) }));
+
+    await pressButton('Forgot PIN?');
+    await pressButton('Forgot password?');
+
+    expect(screen.queryAllByRole('button', { name: 'Sign out' })).toHaveLength(expectedCount);
+  },
+);
 
 it('explains that the PIN needs a connection', async () => {
   await renderSheet();
