@@ -40,8 +40,8 @@ type event struct {
 	run  func()
 }
 
-// playHistory sets clock back by historyDayCount days, and plays until the time at which it stood.
-func playHistory(ctx context.Context, handler http.Handler, clock *clockwork.FakeClock) error {
+// playHistory sets clock back by dayCount days, and plays until the time at which it stood.
+func playHistory(ctx context.Context, handler http.Handler, clock *clockwork.FakeClock, dayCount int) error {
 	location, err := calendar.LoadLocation(timezone)
 	if err != nil {
 		return err
@@ -52,7 +52,7 @@ func playHistory(ctx context.Context, handler http.Handler, clock *clockwork.Fak
 		random:          rand.New(rand.NewPCG(randomSeed, randomSeed)), //nolint:gosec // The history must be repeatable.
 		location:        location,
 		endTime:         clock.Now().In(location),
-		daysAgo:         historyDayCount,
+		daysAgo:         dayCount,
 		memberIDByName:  map[string]string{},
 		rewardIDByTitle: map[string]string{},
 	}

@@ -43,7 +43,7 @@ func runSeed(ctx context.Context) error {
 	}
 	defer func() { _ = database.Close(db) }()
 
-	isCreated, err := seedFamily(ctx, db, fake.NewPhotoStore(devdb.GetPhotoDirectory()), time.Now())
+	isCreated, err := seedFamily(ctx, db, fake.NewPhotoStore(devdb.GetPhotoDirectory()), time.Now(), historyDayCount)
 	if err != nil {
 		return fmt.Errorf("seed the demo family: %w", err)
 	}
@@ -56,8 +56,10 @@ func runSeed(ctx context.Context) error {
 	return nil
 }
 
-// seedFamily creates the family with a history that ends at now, unless its account exists.
-func seedFamily(ctx context.Context, db *gorm.DB, photoStore photo.Store, now time.Time) (isCreated bool, err error) {
+// seedFamily creates the family with dayCount days of history that end at now, unless its account exists.
+func seedFamily(
+	ctx context.Context, db *gorm.DB, photoStore photo.Store, now time.Time, dayCount int,
+) (isCreated bool, err error) {
 	var accountCount int64
 	err = db.WithContext(ctx).Model(&model.Account{}).Where("email = ?", email).Count(&accountCount).Error
 	if err != nil || accountCount > 0 {
@@ -71,7 +73,8 @@ func seedFamily(ctx context.Context, db *gorm.DB, photoStore photo.Store, now ti
 		defer hub.Close()
 		logger := slog.New(slog.NewTextHandler(os.Stderr, &slog.HandlerOptions{Level: slog.LevelError}))
 		handler, err := app.New(app.Dependencies{
-			DB:         tx,
+			// Thousands of savepoints would slow the transaction down, and any refusal ends the run anyway.
+			DB:         tx.Session(&gorm.Session{DisableNestedTransaction: true}),
 			Clock:      clock,
 			Logger:     logger,
 			PhotoStore: photoStore,
@@ -87,6 +90,6 @@ func seedFamily(ctx context.Context, db *gorm.DB, photoStore photo.Store, now ti
 		if err != nil {
 			return err
 		}
-		return playHistory(ctx, handler, clock)
+		return playHistory(ctx, handler, clock, dayCount)
 	})
 }

@@ -25,10 +25,11 @@ import (
 const IsFailedCondition = `(state = 'missed' OR (state = 'rejected' AND last_submit_date < @today))`
 
 // changedDaysQuery returns the days whose stored status is out of date, oldest first. A day without a row is empty.
+// The subquery around @dates hides the length of the array, so that PostgreSQL reuses one plan for all executions.
 const changedDaysQuery = `
 	SELECT members.id AS child_id, day.date, computed.status,
 		(computed.status = 'empty') <> (stored.status = 'empty') AS shifts_ordinals
-	FROM members, unnest(CAST(@dates AS date[])) AS day (date),
+	FROM members, unnest((SELECT CAST(@dates AS date[]))) AS day (date),
 	LATERAL (
 		SELECT CASE
 			WHEN count(*) = 0 THEN 'empty'

@@ -31,9 +31,10 @@ type purchaseRow struct {
 func (s *Service) ListPurchases(ctx context.Context, params openapi.ListPurchasesParams) (openapi.PurchaseList, error) {
 	caller := requestcontext.GetCaller(ctx)
 	db := s.DB.WithContext(ctx)
-	query := db.Table("purchases").Select(purchaseColumns).Where("family_id = ?", caller.Family.ID)
-	query = caller.FilterVisibleChildren(query, "child_id")
-	if params.ChildID != nil {
+	query := db.Table("purchases").Select(purchaseColumns)
+	if params.ChildID == nil {
+		query = caller.FilterVisibleChildren(query.Where("family_id = ?", caller.Family.ID), "child_id")
+	} else {
 		if _, err := caller.FindChild(db, *params.ChildID); err != nil {
 			return openapi.PurchaseList{}, err
 		}
