@@ -60,7 +60,7 @@ export type ParentStackParams = {
   DeleteFamily: undefined;
   AddChild: undefined;
   ChildDay: { childId: string };
-  /** The editor gets a copy of `task`, so that a refetch or the lock cannot discard unsaved input. */
+  /** The editor gets a copy of `task`, so that a refetch cannot discard unsaved input. */
   TaskEditor: { task: Task } | undefined;
 };
 

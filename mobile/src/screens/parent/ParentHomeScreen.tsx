@@ -38,7 +38,7 @@ export function ParentHomeScreen({ navigation }: ParentTabProps<'Review'>): Reac
 
   return (
     <Screen
-      scrollable={false}
+      scrollable={!todayQuery.data}
       header={
         <ScreenHeader
           title={t('common.today')}

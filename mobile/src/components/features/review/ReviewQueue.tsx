@@ -10,6 +10,7 @@ import { EmptyState, ErrorState, SectionHeader, SkeletonList } from '../../ui';
 import { QueryView } from '../QueryView';
 import { NoTasksState } from '../task/NoTasksState';
 import { ReviewCard } from './ReviewCard';
+import { useHasJustShrunk } from './useHasJustShrunk';
 
 interface ReviewQueueProps {
   today: Today;
@@ -23,6 +24,8 @@ interface ReviewQueueProps {
 export function ReviewQueue({ today, header, footer, onReject }: ReviewQueueProps): ReactElement {
   const { t } = useTranslation();
   const queue = useReviewQueue();
+  // The next card moves under the finger, where the second tap of a double tap would approve it unseen.
+  const areCardsMoving = useHasJustShrunk(queue.data?.length ?? 0);
   const hasTasks = today.children.some((child) => child.hasTasks);
   const refreshControl = useRefreshControl(() => invalidateTopics(TOPICS));
 
@@ -30,12 +33,14 @@ export function ReviewQueue({ today, header, footer, onReject }: ReviewQueueProp
     const child = today.children.find(({ id }) => id === instance.childId);
     if (!child) return null;
     return (
-      <ReviewCard
-        instance={instance}
-        child={child}
-        today={today.date}
-        onReject={() => onReject(instance, child.displayName)}
-      />
+      <View pointerEvents={areCardsMoving ? 'none' : 'auto'}>
+        <ReviewCard
+          instance={instance}
+          child={child}
+          today={today.date}
+          onReject={() => onReject(instance, child.displayName)}
+        />
+      </View>
     );
   }
 

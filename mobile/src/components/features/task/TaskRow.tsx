@@ -33,10 +33,7 @@ export function TaskRow({ task, today, onPress }: TaskRowProps): ReactElement {
         <Text variant="caption">{describeSchedule(task, today)}</Text>
         <View className="mt-1.5 flex-row flex-wrap gap-1">
           {assignees.map(({ id, avatar, displayName }) => (
-            <View
-              key={id}
-              className="max-w-full flex-row items-center gap-1 rounded-full bg-input py-[3px] pl-1.5 pr-2"
-            >
+            <View key={id} className="max-w-44 flex-row items-center gap-1 rounded-full bg-input py-[3px] pl-1.5 pr-2">
               <Art name={resolveArtKey(avatar, 'avatar')} size={16} />
               <Text variant="small" numberOfLines={1} className="shrink">
                 {displayName}
