@@ -1,6 +1,11 @@
 import { buildTask } from '../../../testing';
 import { describeReminder, describeSchedule, hasEnded } from './taskText';
 
+jest.mock('expo-localization', () => ({
+  getLocales: () => [{ languageCode: 'en' }],
+  getCalendars: () => [{ uses24hourClock: false }],
+}));
+
 const TODAY = '2027-01-12';
 
 it.each([
