@@ -60,7 +60,7 @@ export function TaskEditorScreen({ navigation, route }: ParentScreenProps<'TaskE
     saving.mutate(buildTaskInput({ ...values, startsTomorrow }, today, task));
   });
   // A text field with an error is focused and scrolls into view; the other fields may be off screen.
-  const hasChoiceError = Boolean(errors.assigneeIds ?? errors.repeatDays ?? errors.deadlineDate);
+  const hasChoiceError = Object.keys(errors).some((name) => !['title', 'description', 'root'].includes(name));
 
   return (
     <FormScreen

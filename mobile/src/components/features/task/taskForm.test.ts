@@ -15,6 +15,12 @@ describe('getNewTaskValues', () => {
   });
 });
 
+describe('getTaskValues', () => {
+  it('replaces an empty icon with the default', () => {
+    expect(getTaskValues(buildTask({ icon: '' })).icon).toBe('sparkles');
+  });
+});
+
 describe('canStartTomorrow', () => {
   it.each([
     [{ repeat: 'daily' }, TUESDAY, true],

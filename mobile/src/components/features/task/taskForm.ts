@@ -53,9 +53,10 @@ export function getNewTaskValues(children: Member[]): TaskValues {
 }
 
 export function getTaskValues(task: Task): TaskValues {
-  const { icon, title, description, assigneeIds, repeat, repeatDays, stars, dueTime, photoRequired } = task;
+  const { title, description, assigneeIds, repeat, repeatDays, stars, dueTime, photoRequired } = task;
   return {
-    icon,
+    // A task that was created without an icon has an empty one, which the server refuses as input.
+    icon: task.icon || defaultArtKeys.task,
     title,
     description,
     assigneeIds,
