@@ -14,6 +14,7 @@ function toPermissionState({ granted, canAskAgain }: ExpoNotifications.Notificat
 async function createChannel(): Promise<void> {
   await ExpoNotifications.setNotificationChannelAsync(CHANNEL_ID, {
     name: i18n.t('child.reminders.channel'),
+    // eslint-disable-next-line import/namespace -- The rule misses this enum, which the package does export.
     importance: ExpoNotifications.AndroidImportance.HIGH,
   });
 }
