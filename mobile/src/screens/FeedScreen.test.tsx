@@ -1,3 +1,5 @@
+// Jest has no layout. This gives FlashList a list of 900 points and rows of 100.
+import '@shopify/flash-list/jestSetup';
 import { fireEvent, screen } from '@testing-library/react-native';
 
 import {
@@ -107,6 +109,7 @@ it('mounts only the visible rows of 5,000 events', async () => {
 
   const mountedRows = await screen.findAllByText('Mia finished Brush teeth');
 
+  expect(mountedRows.length).toBeGreaterThanOrEqual(8);
   expect(mountedRows.length).toBeLessThan(30);
 });
 

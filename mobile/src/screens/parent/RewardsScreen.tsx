@@ -15,7 +15,13 @@ export function RewardsScreen({ navigation, route }: ParentTabProps<'Rewards'>):
   const { t } = useTranslation();
   const section = route.params?.section ?? 'prizes';
   const addButton = (
-    <Button size="compact" icon="add" label={t('rewards.add')} onPress={() => navigation.navigate('RewardEditor')} />
+    <Button
+      size="compact"
+      icon="add"
+      label={t('rewards.add')}
+      aria-label={t('rewards.addLabel')}
+      onPress={() => navigation.navigate('RewardEditor')}
+    />
   );
 
   return (

@@ -4,25 +4,28 @@ import Animated, { useAnimatedStyle, type SharedValue } from 'react-native-reani
 
 import { useThemeColors, type ColorToken } from '../../../theme';
 
-const PIECE_COUNT = 44;
-// Steps of the golden angle spread the pieces evenly without a visible pattern.
-const GOLDEN_ANGLE = Math.PI * (3 - Math.sqrt(5));
+const PIECE_COUNT = 36;
+// The fan opens upward and leaves a gap below, where the text is.
+const FAN_ANGLE = 1.6 * Math.PI;
+const GOLDEN_RATIO = (1 + Math.sqrt(5)) / 2;
 const colorTokens: ColorToken[] = ['progress-start', 'confetti-pink', 'success-bright', 'confetti-blue'];
 
 interface ConfettiProps {
   /** 0 while the pieces are at the center, 1 when they have settled. */
   progress: SharedValue<number>;
-  /** The pieces settle between one and about two times this distance from the center. */
+  /** The pieces settle between 1.15 and 2.55 times this distance from the center. */
   radius: number;
 }
 
 function ConfettiPiece({ index, progress, radius }: ConfettiProps & { index: number }): ReactElement {
   const color = useThemeColors()[colorTokens[index % colorTokens.length] ?? 'gold'];
-  const distance = radius * (1.15 + (1.1 * index) / PIECE_COUNT);
-  const x = Math.cos(index * GOLDEN_ANGLE) * distance;
-  const sine = Math.sin(index * GOLDEN_ANGLE);
-  // The lower half stays near the center, clear of the text below.
-  const y = sine * (sine > 0 ? Math.min(distance, radius * 1.2) : distance);
+  // Multiples of the golden ratio scatter the distances like random numbers, but equally on every render.
+  const scatter = (index * index * GOLDEN_RATIO) % 1;
+  const angle = (index / (PIECE_COUNT - 1) - 0.5) * FAN_ANGLE;
+  const reach = 0.75 + 0.65 * Math.cos(angle);
+  const distance = radius * (1.15 + scatter * reach);
+  const x = Math.sin(angle) * distance;
+  const y = -Math.cos(angle) * distance;
   const degrees = 540 + index * 47;
 
   const flightStyle = useAnimatedStyle(() => ({

@@ -20,17 +20,19 @@ function RewardRow({ reward, onPress }: { reward: Reward; onPress: () => void })
   return (
     <Card onPress={onPress} className="mb-2.5 flex-row items-center gap-3">
       <ArtTile name={resolveArtKey(icon, 'reward')} muted={stock === 0} />
-      <View className="flex-1 gap-1">
-        <Text variant="rowTitle">{title}</Text>
-        <View className="flex-row flex-wrap gap-1.5">
-          <Badge
-            label={stock === null ? t('rewards.noStockLimit') : formatStock(stock)}
-            tone={stock === 0 ? 'error' : 'neutral'}
-          />
-          {handover && <Badge icon="hand-left-outline" label={t('rewards.needsHandover')} />}
+      <View className="flex-1 flex-row flex-wrap items-center gap-x-3 gap-y-1">
+        <View className="shrink grow basis-[120px] gap-1">
+          <Text variant="rowTitle">{title}</Text>
+          <View className="flex-row flex-wrap gap-1.5">
+            <Badge
+              label={stock === null ? t('rewards.noStockLimit') : formatStock(stock)}
+              tone={stock === 0 ? 'error' : 'neutral'}
+            />
+            {handover && <Badge icon="hand-left-outline" label={t('rewards.needsHandover')} />}
+          </View>
         </View>
+        <StarCount count={cost} className="ml-auto" />
       </View>
-      <StarCount count={cost} />
     </Card>
   );
 }

@@ -1,5 +1,5 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import type { ReactElement } from 'react';
+import type { ComponentProps, ReactElement } from 'react';
 import { useController, useForm, type UseFormReturn } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -9,7 +9,7 @@ import { defaultArtKeys } from '../../../theme';
 import type { Reward, RewardInput } from '../../../types';
 import { LIMITS } from '../../../utils/limits';
 import { nameRule } from '../../../utils/validation';
-import { ArtPicker, Card, ListGroup, ListRow, Stepper, Switch } from '../../ui';
+import { ArtPicker, Card, Icon, ListGroup, ListRow, Stepper, Switch, Text, type IconName } from '../../ui';
 import { FormTextField } from '../form';
 
 const DEFAULT_COST = 20;
@@ -44,6 +44,19 @@ export function buildRewardInput({ stock, ...values }: RewardValues, reward: Rew
   return stock === reward?.stock ? { ...values, keepStock: true } : { ...values, stock };
 }
 
+/** Unlike a ListRow, it moves a five-digit stepper to its own line when the label would break. */
+function StepperRow({ icon, ...props }: ComponentProps<typeof Stepper> & { icon: IconName }): ReactElement {
+  return (
+    <View className="flex-row flex-wrap items-center justify-end gap-x-3 py-1">
+      <View className="min-h-11 grow flex-row items-center gap-3">
+        <Icon name={icon} color="muted" />
+        <Text variant="label">{props.label}</Text>
+      </View>
+      <Stepper {...props} />
+    </View>
+  );
+}
+
 export function RewardFields({ form: { control, formState } }: { form: UseFormReturn<RewardValues> }): ReactElement {
   const { t } = useTranslation();
   const icon = useController({ control, name: 'icon' }).field;
@@ -69,18 +82,13 @@ export function RewardFields({ form: { control, formState } }: { form: UseFormRe
         </View>
       </Card>
       <ListGroup>
-        <ListRow
+        <StepperRow
+          hasStar
           icon="star-outline"
           label={t('rewards.editor.cost')}
-          trailing={
-            <Stepper
-              hasStar
-              label={t('rewards.editor.cost')}
-              {...LIMITS.rewardCost}
-              value={cost.value}
-              onChange={cost.onChange}
-            />
-          }
+          {...LIMITS.rewardCost}
+          value={cost.value}
+          onChange={cost.onChange}
         />
         <ListRow
           icon="layers-outline"
@@ -95,17 +103,12 @@ export function RewardFields({ form: { control, formState } }: { form: UseFormRe
           }
         />
         {stock.value !== null && (
-          <ListRow
+          <StepperRow
             icon="cube-outline"
             label={t('rewards.editor.stock')}
-            trailing={
-              <Stepper
-                label={t('rewards.editor.stock')}
-                {...LIMITS.rewardStock}
-                value={stock.value}
-                onChange={stock.onChange}
-              />
-            }
+            {...LIMITS.rewardStock}
+            value={stock.value}
+            onChange={stock.onChange}
           />
         )}
         <ListRow

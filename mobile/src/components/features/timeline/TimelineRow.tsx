@@ -22,12 +22,15 @@ export function TimelineRow({ art, title, details, trailing, children }: Timelin
   return (
     <View className="flex-row items-center gap-3 py-3">
       <ArtTile name={art} size={44} />
-      <View className="flex-1">
-        {title}
-        <Text variant="caption">{joinDetails(details)}</Text>
-        {children}
+      {/* A large amount or large text wraps to its own line instead of squeezing the title. */}
+      <View className="flex-1 flex-row flex-wrap items-center gap-x-3">
+        <View className="shrink grow basis-[120px]">
+          {title}
+          <Text variant="caption">{joinDetails(details)}</Text>
+          {children}
+        </View>
+        {trailing && <View className="ml-auto items-end">{trailing}</View>}
       </View>
-      {trailing && <View className="items-end">{trailing}</View>}
     </View>
   );
 }
