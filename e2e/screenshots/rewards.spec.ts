@@ -149,22 +149,22 @@ test('empty states', async ({ family: _family, openPhone }) => {
   await captureWhenVisible(parent.page, 'No rewards yet', 'rewards-empty');
 });
 
-test('loading and error states', async ({ family: _family, openPhone }) => {
-  const { page, apiUrl } = await openPhone();
-  const { promise: responsesReleased, resolve: releaseResponses } = Promise.withResolvers<void>();
-  await page.route(new RegExp(`^${apiUrl}/(rewards|feed|members/[^/]+/achievements)`), async (route) => {
-    await responsesReleased;
-    const headers = { 'Access-Control-Allow-Origin': '*' };
-    await route.fulfill({ status: 503, headers, json: { status: 503, code: 'service_unavailable' } });
+for (const { tab, screenName } of [
+  { tab: 'Shop', screenName: 'shop' },
+  { tab: 'Medals', screenName: 'medals' },
+  { tab: 'Family', screenName: 'feed' },
+]) {
+  test(`${screenName} is loading and fails`, async ({ family: _family, openPhone }) => {
+    const { page, apiUrl } = await openPhone();
+    const { promise: responsesReleased, resolve: releaseResponses } = Promise.withResolvers<void>();
+    await page.route(new RegExp(`^${apiUrl}/(rewards|feed|members/[^/]+/achievements)`), async (route) => {
+      await responsesReleased;
+      await route.fulfill({ status: 503, json: { code: 'service_unavailable' } });
+    });
+    await openChildTab(page, tab);
+    await expect(page.getByRole('progressbar', { name: 'Loading' })).toBeVisible();
+    await captureScreen(page, `${screenName}-loading`);
+    releaseResponses();
+    await captureWhenVisible(page, "That didn't load", `${screenName}-error`);
   });
-  await openChildTab(page, 'Shop');
-  await captureScreen(page, 'shop-loading');
-  await openTab(page, 'Medals');
-  await captureScreen(page, 'medals-loading');
-  releaseResponses();
-  await captureWhenVisible(page, "That didn't load", 'medals-error');
-  await openTab(page, 'Shop');
-  await captureWhenVisible(page, "That didn't load", 'shop-error');
-  await openTab(page, 'Family');
-  await captureWhenVisible(page, "That didn't load", 'feed-error');
-});
+}

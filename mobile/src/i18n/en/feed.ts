@@ -3,7 +3,7 @@ export const feed = {
   filter: 'Show the news of',
   everyone: 'Everyone',
   emptyTitle: 'No news yet',
-  emptyMessage: 'Finished tasks, medals and prizes will show up here.',
+  emptyMessage: 'Finished tasks, medals and prizes appear here.',
   nextPageError: "The older ones didn't load.",
   medalEarned: '{{name}} earned a medal',
   // <child/> is the child's name, and <subject/> the title of the task or the prize.

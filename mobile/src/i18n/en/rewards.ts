@@ -6,7 +6,7 @@ export const rewards = {
   addLabel: 'Add reward',
   addFirst: 'Add first reward',
   emptyTitle: 'No rewards yet',
-  emptyMessage: 'Give your children something to save up for: a treat, screen time or a day out.',
+  emptyMessage: 'Add a treat or a day out to save up for.',
   stockLeft: '{{count, number}} left',
   soldOut: 'Sold out',
   noStockLimit: 'No limit',

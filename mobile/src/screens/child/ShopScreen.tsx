@@ -26,6 +26,8 @@ export function ShopScreen(): ReactElement {
   const rewardsQuery = useRewards();
   const goalQuery = useGoal(child.id);
   const purchaseFlow = usePurchaseFlow();
+  // A list scrolls itself; the loading and error states that replace it do not.
+  const hasList = section === 'bought' || rewardsQuery.data !== undefined;
 
   function renderRewards(rewards: Reward[]): ReactElement {
     const goalReward = rewards.find(({ id }) => id === goalQuery.data?.rewardId);
@@ -50,7 +52,7 @@ export function ShopScreen(): ReactElement {
   );
 
   return (
-    <Screen scrollable={false} header={<ScreenHeader title={t('shop.title')} right={balancePill} />}>
+    <Screen scrollable={!hasList} header={<ScreenHeader title={t('shop.title')} right={balancePill} />}>
       <SegmentedControl
         label={t('shop.sectionsLabel')}
         options={SECTIONS.map((value) => ({ value, label: t(`shop.sections.${value}`) }))}

@@ -41,27 +41,24 @@ export function CatalogSection(): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const rewardsQuery = useRewards();
+  const emptyState = (
+    <EmptyState
+      art="gift"
+      title={t('rewards.emptyTitle')}
+      message={t('rewards.emptyMessage')}
+      action={{ label: t('rewards.addFirst'), icon: 'add', onPress: () => navigation.navigate('RewardEditor') }}
+    />
+  );
 
   return (
-    <QueryView query={rewardsQuery}>
-      {(rewards) => (
-        <RewardList
-          data={rewards}
-          onRefresh={() => invalidateTopics(['rewards'])}
-          renderItem={({ item: reward }) => (
-            <RewardRow reward={reward} onPress={() => navigation.navigate('RewardEditor', { reward })} />
-          )}
-          ListHeaderComponent={<HandoverLink className="mb-3" />}
-          ListEmptyComponent={
-            <EmptyState
-              art="gift"
-              title={t('rewards.emptyTitle')}
-              message={t('rewards.emptyMessage')}
-              action={{ label: t('rewards.addFirst'), icon: 'add', onPress: () => navigation.navigate('RewardEditor') }}
-            />
-          }
-        />
+    <RewardList
+      data={rewardsQuery.data}
+      onRefresh={() => invalidateTopics(['rewards'])}
+      renderItem={({ item: reward }) => (
+        <RewardRow reward={reward} onPress={() => navigation.navigate('RewardEditor', { reward })} />
       )}
-    </QueryView>
+      ListHeaderComponent={<HandoverLink className="mb-3" />}
+      ListEmptyComponent={<QueryView query={rewardsQuery}>{() => emptyState}</QueryView>}
+    />
   );
 }

@@ -16,6 +16,7 @@ export function RewardList({ onRefresh, ...props }: RewardListProps): ReactEleme
       keyExtractor={(reward) => reward.id}
       refreshControl={useRefreshControl(onRefresh)}
       maintainVisibleContentPosition={{ disabled: true }}
+      contentContainerStyle={{ flexGrow: props.data?.length ? 0 : 1 }}
       showsVerticalScrollIndicator={false}
       // Lets a hardware keyboard scroll the list while all of its buttons are disabled.
       tabIndex={0}

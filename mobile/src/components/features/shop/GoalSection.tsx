@@ -78,7 +78,7 @@ export function GoalSection({ rewards, goal, purchaseFlow, onRefresh }: ShopSect
         </>
       ) : (
         <EmptyState
-          size="compact"
+          size={options.length > 0 ? 'compact' : 'regular'}
           art="target"
           title={t('shop.goal.emptyTitle')}
           message={t(options.length > 0 ? 'shop.goal.emptyMessage' : 'shop.emptyMessage')}

@@ -2,7 +2,7 @@ import { cn } from '@gluestack-ui/utils/nativewind-utils';
 import { FlashList } from '@shopify/flash-list';
 import type { UseInfiniteQueryResult } from '@tanstack/react-query';
 import { isSameYear } from 'date-fns';
-import { useMemo, type ReactElement, type ReactNode } from 'react';
+import { useMemo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, View } from 'react-native';
 
@@ -54,7 +54,7 @@ export function Timeline<Item extends TimelineItem>({
   isStandalone,
   header,
   empty,
-}: TimelineProps<Item>): ReactNode {
+}: TimelineProps<Item>): ReactElement {
   const today = useToday().data?.date;
   const refreshControl = useRefreshControl(query.refetch);
   const entries = useMemo(() => groupByDay(query.data ?? [], isStandalone), [query.data, isStandalone]);
@@ -85,25 +85,22 @@ export function Timeline<Item extends TimelineItem>({
   }
 
   return (
-    <QueryView query={query}>
-      {() => (
-        <FlashList
-          data={entries}
-          renderItem={renderEntry}
-          keyExtractor={(entry) => entry.key}
-          getItemType={(entry) => entry.type}
-          onEndReached={() => query.hasNextPage && query.fetchNextPage()}
-          onEndReachedThreshold={1}
-          maintainVisibleContentPosition={{ autoscrollToTopThreshold: AUTOSCROLL_THRESHOLD }}
-          refreshControl={refreshControl}
-          showsVerticalScrollIndicator={false}
-          // Lets a hardware keyboard scroll a list whose rows are not controls.
-          tabIndex={0}
-          ListHeaderComponent={header}
-          ListEmptyComponent={empty}
-          ListFooterComponent={<NextPageStatus query={query} />}
-        />
-      )}
-    </QueryView>
+    <FlashList
+      data={entries}
+      renderItem={renderEntry}
+      keyExtractor={(entry) => entry.key}
+      getItemType={(entry) => entry.type}
+      onEndReached={() => query.hasNextPage && query.fetchNextPage()}
+      onEndReachedThreshold={1}
+      maintainVisibleContentPosition={{ autoscrollToTopThreshold: AUTOSCROLL_THRESHOLD }}
+      refreshControl={refreshControl}
+      showsVerticalScrollIndicator={false}
+      // Lets a hardware keyboard scroll a list whose rows are not controls.
+      tabIndex={0}
+      ListHeaderComponent={header}
+      ListEmptyComponent={<QueryView query={query}>{() => empty}</QueryView>}
+      contentContainerStyle={{ flexGrow: entries.length === 0 ? 1 : 0 }}
+      ListFooterComponent={<NextPageStatus query={query} />}
+    />
   );
 }
