@@ -11,4 +11,6 @@ export default defineConfig([
   },
   // Playwright reads a fixture's dependencies from its destructuring pattern, which may be empty.
   { files: ['e2e/support/test.ts'], rules: { 'no-empty-pattern': 'off' } },
+  // A test requests a fixture for its side effect by destructuring it as `family: _family`.
+  { files: ['e2e/**'], rules: { '@typescript-eslint/no-unused-vars': ['error', { argsIgnorePattern: '^_' }] } },
 ]);

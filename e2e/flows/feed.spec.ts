@@ -1,4 +1,5 @@
-import { openChildTab, openParentTab, selectOption } from '../support/rewards';
+import { openParentPhone } from '../support/parentPhone';
+import { openChildTab, selectOption } from '../support/rewards';
 import { expect, test } from '../support/test';
 
 const MORE_THAN_TWO_PAGES = 120;
@@ -7,8 +8,7 @@ test('the feed filters by child', async ({ family, openPhone }) => {
   const leo = await family.addChild('Leo', 'panda');
   await family.grantStars(5);
   await family.grantStars(5, leo.id);
-  const { page } = await openPhone();
-  await openParentTab(page, 'Feed');
+  const { page } = await openParentPhone(openPhone, 'Feed');
   await expect(page.getByText('Mia got a bonus')).toBeVisible();
 
   await selectOption(page, 'Leo');
@@ -21,8 +21,7 @@ test('scrolling loads the feed down to its oldest event', async ({ family, openP
   const body = { childId: family.childId, kind: 'bonus', amount: 1, reason: 'The oldest event' } as const;
   await family.api.POST('/adjustments', { body });
   for (let index = 0; index < MORE_THAN_TWO_PAGES; index += 1) await family.grantStars(1);
-  const { page } = await openPhone();
-  await openParentTab(page, 'Feed');
+  const { page } = await openParentPhone(openPhone, 'Feed');
   await page.getByText('Mia got a bonus').first().hover();
 
   await expect(async () => {

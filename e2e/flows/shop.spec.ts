@@ -1,6 +1,7 @@
 import type { Locator, Page } from '@playwright/test';
 
-import { buyReward, openChildTab, openParentTab, requirePurchasePin, selectOption } from '../support/rewards';
+import { openParentPhone } from '../support/parentPhone';
+import { buyReward, openChildTab, requirePurchasePin, selectOption } from '../support/rewards';
 import { enterPin, fillField, openTab, pressButton } from '../support/steps';
 import { expect, test } from '../support/test';
 
@@ -50,8 +51,7 @@ test('acceptance 7: buying a 20-star reward with 30 stars leaves 10 and shows in
 test("a reward that a parent saves appears in the child's open shop", async ({ family: _family, openPhone }) => {
   const child = await openPhone();
   await openChildTab(child.page, 'Shop');
-  const { page } = await openPhone();
-  await openParentTab(page, 'Rewards');
+  const { page } = await openParentPhone(openPhone, 'Rewards');
 
   await pressButton(page, 'Add first reward');
   await fillField(page, 'Title', 'Movie night');
@@ -65,8 +65,7 @@ test("a reward that a parent saves appears in the child's open shop", async ({ f
 test('an edit keeps the stock that a purchase used meanwhile', async ({ family, openPhone }) => {
   const reward = await family.addReward({ ...ICE_CREAM, stock: 3 });
   await family.grantStars(30);
-  const { page } = await openPhone();
-  await openParentTab(page, 'Rewards');
+  const { page } = await openParentPhone(openPhone, 'Rewards');
   await pressButton(page, /^Ice cream/);
 
   await buyReward(family, reward);
@@ -79,8 +78,7 @@ test('an edit keeps the stock that a purchase used meanwhile', async ({ family, 
 test('a parent hands a prize over from the link on Parent Home', async ({ family, openPhone }) => {
   await family.grantStars(30);
   await buyReward(family, await family.addReward({ ...ICE_CREAM, handover: true }));
-  const { page } = await openPhone();
-  await openParentTab(page, 'Review');
+  const { page } = await openParentPhone(openPhone, 'Review');
 
   await pressButton(page, /1 prize to hand over/);
   await pressButton(page, 'Handed over: Ice cream, Mia');
@@ -93,8 +91,7 @@ test("a refund returns the stars and shows in the child's history", async ({ fam
   await buyReward(family, await family.addReward(ICE_CREAM));
   const child = await openPhone();
   await openChildTab(child.page, 'Shop');
-  const { page } = await openPhone();
-  await openParentTab(page, 'Rewards');
+  const { page } = await openParentPhone(openPhone, 'Rewards');
 
   await selectOption(page, 'History');
   await pressButton(page, 'Refund: Ice cream, Mia');

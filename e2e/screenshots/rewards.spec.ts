@@ -3,7 +3,8 @@ import type { Page } from '@playwright/test';
 import type { Schemas } from '../support/api';
 import { captureScreen } from '../support/capture';
 import type { TestFamily } from '../support/family';
-import { buyReward, openChildTab, openParentTab, selectOption } from '../support/rewards';
+import { openParentPhone } from '../support/parentPhone';
+import { buyReward, openChildTab, selectOption } from '../support/rewards';
 import { fillField, openChildProfile, openTab, pressButton, signIn } from '../support/steps';
 import { expect, test } from '../support/test';
 
@@ -60,8 +61,7 @@ test('shop', async ({ family, openPhone }) => {
 
 test('rewards', async ({ family, openPhone }) => {
   await stockShop(family);
-  const { page } = await openPhone();
-  await openParentTab(page, 'Review');
+  const { page } = await openParentPhone(openPhone, 'Review');
   await captureWhenVisible(page, '1 prize to hand over', 'parent-home-handover');
   await openTab(page, 'Rewards');
   await captureWhenVisible(page, 'Pizza night', 'rewards');
@@ -92,8 +92,7 @@ test('long titles and large costs', async ({ family, openPhone }) => {
   await pressButton(page, /stars\. Open star history/);
   await captureWhenVisible(page, 'Total 2,500', 'star-history-long');
 
-  const parent = await openPhone();
-  await openParentTab(parent.page, 'Rewards');
+  const parent = await openParentPhone(openPhone, 'Rewards');
   await captureWhenVisible(parent.page, 'Sold out', 'rewards-long');
   await openTab(parent.page, 'Feed');
   await captureWhenVisible(parent.page, 'Mia bought', 'feed-long');
@@ -130,8 +129,7 @@ test('medals, feed and star history', async ({ family, clock, openPhone }) => {
   await pressButton(page, /stars\. Open star history/);
   await captureWhenVisible(page, 'Total 126', 'star-history');
 
-  const parent = await openPhone();
-  await openParentTab(parent.page, 'Feed');
+  const parent = await openParentPhone(openPhone, 'Feed');
   await captureWhenVisible(parent.page, 'Mia earned a medal', 'feed');
 });
 
@@ -144,8 +142,7 @@ test('empty states', async ({ family: _family, openPhone }) => {
   await openTab(page, 'Family');
   await captureWhenVisible(page, 'No news yet', 'feed-empty');
 
-  const parent = await openPhone();
-  await openParentTab(parent.page, 'Rewards');
+  const parent = await openParentPhone(openPhone, 'Rewards');
   await captureWhenVisible(parent.page, 'No rewards yet', 'rewards-empty');
 });
 

@@ -2,7 +2,7 @@ import type { Page } from '@playwright/test';
 
 import { readBody, type Schemas } from './api';
 import type { TestFamily } from './family';
-import { openChildProfile, openParentProfile, openTab, signIn } from './steps';
+import { openChildProfile, openTab, signIn } from './steps';
 
 export function buyReward(
   family: TestFamily,
@@ -21,13 +21,6 @@ export async function requirePurchasePin(family: TestFamily): Promise<void> {
 export async function openChildTab(page: Page, title: string): Promise<void> {
   await signIn(page);
   await openChildProfile(page);
-  await openTab(page, title);
-}
-
-/** From Welcome to one of the parent's tabs. */
-export async function openParentTab(page: Page, title: string): Promise<void> {
-  await signIn(page);
-  await openParentProfile(page);
   await openTab(page, title);
 }
 
