@@ -31,7 +31,7 @@ export function useRewardForm(reward: Reward | undefined): UseFormReturn<RewardV
     resolver: zodResolver(rewardSchema),
     defaultValues: {
       title: reward?.title ?? '',
-      icon: reward?.icon ?? defaultArtKeys.reward,
+      icon: reward?.icon || defaultArtKeys.reward,
       cost: reward?.cost ?? DEFAULT_COST,
       stock: reward?.stock ?? null,
       handover: reward?.handover ?? true,
