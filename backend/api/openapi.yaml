@@ -604,6 +604,73 @@ paths:
           content: { application/json: { schema: { $ref: '#/components/schemas/Instance' } } }
         default: { $ref: '#/components/responses/Problem' }
 
+  /instances/{id}/excuse:
+    parameters: [$ref: '#/components/parameters/PathId']
+    put:
+      operationId: excuseInstance
+      tags: [dayoff]
+      summary: Excuse an open, missed or rejected instance, up to 7 days back
+      security: [parentToken: []]
+      responses:
+        '200':
+          description: OK
+          content: { application/json: { schema: { $ref: '#/components/schemas/Instance' } } }
+        default: { $ref: '#/components/responses/Problem' }
+    delete:
+      operationId: revokeExcuse
+      tags: [dayoff]
+      summary: Take back the excuse of an instance, up to 7 days back
+      description: Refused from today on while a day off covers the instance.
+      security: [parentToken: []]
+      responses:
+        '200':
+          description: OK
+          content: { application/json: { schema: { $ref: '#/components/schemas/Instance' } } }
+        default: { $ref: '#/components/responses/Problem' }
+
+  /days-off:
+    get:
+      operationId: listDaysOff
+      tags: [dayoff]
+      summary: List the days off that repeat or did not end more than 7 days ago, by start date
+      security: [parentToken: []]
+      responses:
+        '200':
+          description: OK
+          content: { application/json: { schema: { $ref: '#/components/schemas/DayOffList' } } }
+        default: { $ref: '#/components/responses/Problem' }
+    post:
+      operationId: createDayOff
+      tags: [dayoff]
+      summary: Excuse a range of dates
+      security: [parentToken: []]
+      parameters:
+        - $ref: '#/components/parameters/IdempotencyKey'
+      requestBody:
+        required: true
+        content: { application/json: { schema: { $ref: '#/components/schemas/DayOffInput' } } }
+      responses:
+        '201':
+          description: Created
+          content: { application/json: { schema: { $ref: '#/components/schemas/DayOff' } } }
+        default: { $ref: '#/components/responses/Problem' }
+
+  /days-off/{id}:
+    parameters: [$ref: '#/components/parameters/PathId']
+    delete:
+      operationId: deleteDayOff
+      tags: [dayoff]
+      summary: Delete a day off, so that its instances count again from today on
+      security: [parentToken: []]
+      parameters:
+        - name: includePast
+          in: query
+          description: Also takes back the excuses of the last 7 days.
+          schema: { type: boolean, default: false }
+      responses:
+        '204': { description: Done }
+        default: { $ref: '#/components/responses/Problem' }
+
   /rewards:
     get:
       operationId: listRewards
@@ -943,6 +1010,7 @@ components:
           invalid_invite_code,
           email_taken,
           invalid_state,
+          already_claimed,
           insufficient_balance,
           out_of_stock,
           price_changed,
@@ -1251,7 +1319,10 @@ components:
         platform: { $ref: '#/components/schemas/DevicePlatform' }
     Repeat:
       type: string
-      enum: [none, daily, weekdays, weekly]
+      enum: [none, daily, weekdays, weekly, monthly]
+    AssignmentMode:
+      type: string
+      enum: [everyone, take_turns, first_to_finish]
 
     TaskInput:
       type: object
@@ -1277,6 +1348,21 @@ components:
         startDate: { $ref: '#/components/schemas/Date' }
         deadlineDate: { $ref: '#/components/schemas/Date' }
         reminderMinutes: { type: integer, minimum: 0, maximum: 1440 }
+        intervalWeeks:
+          type: integer
+          minimum: 1
+          maximum: 4
+          description: For `weekly`, counted from the week of the first occurrence. Omitted, it is kept, or 1.
+        monthDay:
+          type: integer
+          minimum: 1
+          maximum: 31
+          description: For `monthly`; a shorter month takes its last day. Omitted, it is kept, or the day of `startDate`.
+        assignmentMode:
+          allOf: [$ref: '#/components/schemas/AssignmentMode']
+          description: >-
+            Omitted, it is kept, or `everyone`, which a task with one child always has.
+            `take_turns` needs a repeating task, and starts with the first of `assigneeIds`.
 
     Task:
       type: object
@@ -1311,6 +1397,9 @@ components:
         startDate: { $ref: '#/components/schemas/Date' }
         deadlineDate: { $ref: '#/components/schemas/Date' }
         reminderMinutes: { type: integer }
+        intervalWeeks: { type: integer, description: 'Present for `weekly`.' }
+        monthDay: { type: integer, description: 'Present for `monthly`.' }
+        assignmentMode: { $ref: '#/components/schemas/AssignmentMode' }
         active: { type: boolean }
         createdBy: { $ref: '#/components/schemas/Id' }
 
@@ -1378,6 +1467,50 @@ components:
         sentLate: { type: boolean }
         reviewedBy: { $ref: '#/components/schemas/Id' }
         reviewNote: { type: string }
+        assignmentMode: { $ref: '#/components/schemas/AssignmentMode' }
+        excuse: { $ref: '#/components/schemas/Excuse' }
+        claimedBy:
+          allOf: [$ref: '#/components/schemas/Id']
+          description: With `first_to_finish`, the sibling whose instance is pending or approved.
+
+    Excuse:
+      type: string
+      description: >-
+        Why an instance need not be done: `single` if a parent excused it alone, otherwise the reason of a day off.
+        An excused instance keeps its `state`, can still be submitted, and counts only once it is approved.
+      enum: [single, sick, vacation, other_home]
+    DayOffReason:
+      type: string
+      enum: [sick, vacation, other_home]
+
+    DayOffInput:
+      type: object
+      required: [reason, startDate, endDate]
+      properties:
+        childId: { allOf: [$ref: '#/components/schemas/Id'], description: Omitted for all children. }
+        reason: { $ref: '#/components/schemas/DayOffReason' }
+        startDate: { allOf: [$ref: '#/components/schemas/Date'], description: At most 7 days back. }
+        endDate: { allOf: [$ref: '#/components/schemas/Date'], description: Inclusive. }
+        intervalWeeks:
+          { type: integer, minimum: 1, maximum: 2, description: 'Repeats the range, which must be shorter than this.' }
+
+    DayOff:
+      type: object
+      required: [id, reason, startDate, endDate]
+      properties:
+        id: { $ref: '#/components/schemas/Id' }
+        childId: { $ref: '#/components/schemas/Id' }
+        reason: { $ref: '#/components/schemas/DayOffReason' }
+        startDate: { $ref: '#/components/schemas/Date' }
+        endDate: { $ref: '#/components/schemas/Date' }
+        intervalWeeks: { type: integer }
+
+    DayOffList:
+      type: object
+      required: [items, nextCursor]
+      properties:
+        items: { type: array, items: { $ref: '#/components/schemas/DayOff' } }
+        nextCursor: { type: string, nullable: true }
 
     InstanceList:
       type: object
@@ -1403,7 +1536,8 @@ components:
           }
     ReviewDecision:
       type: string
-      enum: [approve, reject]
+      description: '`excuse` rejects the submission and excuses the instance.'
+      enum: [approve, reject, excuse]
 
     Review:
       type: object
@@ -1456,7 +1590,7 @@ components:
         currentStreak: { type: integer }
         longestStreak: { type: integer }
         doneCount: { type: integer }
-        totalCount: { type: integer }
+        totalCount: { type: integer, description: 'Leaves out excused and first-to-finish instances until submitted.' }
         pendingCount: { type: integer, description: 'Pending instances of any date.' }
         hasTasks: { type: boolean, description: 'Whether any active task is assigned to the child.' }
         instances:

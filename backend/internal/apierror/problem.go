@@ -29,6 +29,7 @@ var statusByCode = map[openapi.ErrorCode]int{
 	openapi.ErrorCodeInvalidInviteCode:   http.StatusNotFound,
 	openapi.ErrorCodeEmailTaken:          http.StatusConflict,
 	openapi.ErrorCodeInvalidState:        http.StatusConflict,
+	openapi.ErrorCodeAlreadyClaimed:      http.StatusConflict,
 	openapi.ErrorCodeInsufficientBalance: http.StatusConflict,
 	openapi.ErrorCodeOutOfStock:          http.StatusConflict,
 	openapi.ErrorCodePriceChanged:        http.StatusConflict,

@@ -69,6 +69,16 @@ var accessCases = map[string]accessCase{
 	"updateTask": {level: parentOnly, arrange: arrangeTask},
 	"deleteTask": {level: parentOnly, arrange: arrangeTask},
 
+	"excuseInstance": {level: parentOnly, arrange: arrangeOpenInstance},
+	"revokeExcuse":   {level: parentOnly, arrange: arrangeOpenInstance},
+	"listDaysOff":    {level: parentOnly},
+	"createDayOff": {level: parentOnly, arrange: func(_ *apitest.Server, family *apitest.Family) accessRequest {
+		return accessRequest{ownedID: family.ChildID, body: family.NewDayOffInput(nil)}
+	}},
+	"deleteDayOff": {level: parentOnly, arrange: func(_ *apitest.Server, family *apitest.Family) accessRequest {
+		return accessRequest{ownedID: family.CreateDayOff(nil).ID}
+	}},
+
 	"getToday":       {level: sessionOnly, arrange: withFamilyID(nil)},
 	"listDays":       {level: sessionOnly, arrange: withFamilyID(nil)},
 	"listInstances":  {level: sessionOnly, arrange: arrangeChildQuery, isAboutChild: true},

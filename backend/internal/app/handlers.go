@@ -5,6 +5,7 @@ import (
 	"tidystar/backend/internal/achievement"
 	"tidystar/backend/internal/adjustment"
 	"tidystar/backend/internal/auth"
+	"tidystar/backend/internal/dayoff"
 	"tidystar/backend/internal/deletion"
 	"tidystar/backend/internal/device"
 	"tidystar/backend/internal/family"
@@ -25,6 +26,7 @@ type (
 	achievementHandler = achievement.Handler
 	adjustmentHandler  = adjustment.Handler
 	authHandler        = auth.Handler
+	dayOffHandler      = dayoff.Handler
 	deletionHandler    = deletion.Handler
 	deviceHandler      = device.Handler
 	familyHandler      = family.Handler
@@ -44,6 +46,7 @@ type handlers struct {
 	*achievementHandler
 	*adjustmentHandler
 	*authHandler
+	*dayOffHandler
 	*deletionHandler
 	*deviceHandler
 	*familyHandler
@@ -73,6 +76,7 @@ func newHandlers(c *components) *handlers {
 			Limiter:           c.limiter,
 			HourlySignUpLimit: c.HourlySignUpLimit,
 		}),
+		dayOffHandler:   dayoff.NewHandler(&dayoff.Service{DB: c.DB, Runner: c.runner}),
 		deletionHandler: deletion.NewHandler(newDeletionService(c)),
 		deviceHandler:   device.NewHandler(&device.Service{DB: c.DB, Runner: c.runner, Registry: c.deviceTokens}),
 		familyHandler:   family.NewHandler(&family.Service{Runner: c.runner, Credentials: c.credentials}),

@@ -69,6 +69,11 @@ func (d Date) DaysUntil(other Date) int {
 	return int((other.toUTCMidnight().Unix() - d.toUTCMidnight().Unix()) / secondsPerDay)
 }
 
+// MonthDay returns the day of the month, from 1 to 31.
+func (d Date) MonthDay() int {
+	return d.day
+}
+
 // ISOWeekday returns the day of the week, from Monday = 1 to Sunday = 7.
 func (d Date) ISOWeekday() int {
 	weekday := d.toUTCMidnight().Weekday()

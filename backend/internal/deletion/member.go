@@ -11,6 +11,7 @@ import (
 	"tidystar/backend/internal/openapi"
 	"tidystar/backend/internal/push"
 	"tidystar/backend/internal/requestcontext"
+	"tidystar/backend/internal/schedule"
 	"tidystar/backend/internal/session"
 )
 
@@ -90,6 +91,9 @@ func removeParent(tx *familytx.Tx, caller *access.Caller, parent *model.Member) 
 }
 
 func deleteChild(tx *familytx.Tx, childID string) error {
+	if err := schedule.LeaveSharedTasks(tx.DB, tx.Family, tx.Now, childID); err != nil {
+		return err
+	}
 	if err := deleteMemberRow(tx, childID); err != nil {
 		return err
 	}
@@ -97,7 +101,10 @@ func deleteChild(tx *familytx.Tx, childID string) error {
 		return err
 	}
 	tx.Publish(openapi.LiveEventTypeTasks, openapi.LiveEventTypeInstances, openapi.LiveEventTypeStars, openapi.LiveEventTypeRewards)
-	return tx.DB.Exec(deleteUnusedTasksStatement, tx.Family.ID).Error
+	if err := tx.DB.Exec(deleteUnusedTasksStatement, tx.Family.ID).Error; err != nil {
+		return err
+	}
+	return tx.RefreshProgress(tx.Family.OpenDate)
 }
 
 // deleteMemberRow also deletes the recorded responses that mention the member.

@@ -36,8 +36,11 @@ func ToInstance(instance *model.InstanceWithPhoto, caller *access.Caller) openap
 		SentLate:        instance.SentLate,
 		ReviewedBy:      instance.ReviewedBy,
 		ReviewNote:      OmitZero(instance.ReviewNote),
+		AssignmentMode:  new(openapi.AssignmentMode(instance.AssignmentMode)),
+		Excuse:          toExcuse(&instance.Instance),
+		ClaimedBy:       OmitZero(instance.ClaimedBy),
 	}
-	if instance.ReminderMinutes != nil {
+	if instance.ReminderMinutes != nil && converted.Excuse == nil && converted.ClaimedBy == nil {
 		reminderAt := instance.DueAt.Add(-time.Duration(*instance.ReminderMinutes) * time.Minute)
 		converted.ReminderAt = &reminderAt
 		converted.ReminderTime = new(calendar.FormatLocalTime(reminderAt, caller.Family.Location()))
@@ -46,4 +49,11 @@ func ToInstance(instance *model.InstanceWithPhoto, caller *access.Caller) openap
 		converted.PhotoURL = new(FormatPhotoURL(instance.PhotoID))
 	}
 	return converted
+}
+
+func toExcuse(instance *model.Instance) *openapi.Excuse {
+	if instance.IsExcused && instance.DayOffReason == "" {
+		return new(openapi.ExcuseSingle)
+	}
+	return OmitZero(openapi.Excuse(instance.DayOffReason))
 }

@@ -12,6 +12,7 @@ const (
 	MaxDeviceCount       = 30
 	MaxActiveTaskCount   = 500
 	MaxActiveRewardCount = 500
+	MaxDayOffCount       = 100
 )
 
 const xpPerLevel = 100
@@ -26,7 +27,9 @@ type Family struct {
 	// OpenDate is the family's "today". It only moves forward, when DayEndsAt has passed.
 	OpenDate  calendar.Date
 	DayEndsAt time.Time
-	CreatedAt time.Time
+	// HasDaysOff spares a family without any the query for them when a day closes.
+	HasDaysOff bool
+	CreatedAt  time.Time
 }
 
 // Location returns the family's time zone. Timezone is validated before it is stored, so only the

@@ -21,6 +21,9 @@ import (
 	"tidystar/backend/internal/model"
 )
 
+// IsCountedCondition matches the instances that streaks and rates take into account.
+const IsCountedCondition = `(state = 'approved' OR NOT ` + model.IsOptionalCondition + `)`
+
 // IsFailedCondition matches an instance that is missed, or rejected and past resubmission on the date @today.
 const IsFailedCondition = `(state = 'missed' OR (state = 'rejected' AND last_submit_date < @today))`
 
@@ -37,7 +40,7 @@ const changedDaysQuery = `
 			WHEN bool_or(` + IsFailedCondition + `) THEN 'broken'
 			ELSE 'undecided'
 		END AS status
-		FROM instances WHERE child_id = members.id AND date = day.date
+		FROM instances WHERE child_id = members.id AND date = day.date AND ` + IsCountedCondition + `
 	) AS computed,
 	LATERAL (
 		SELECT coalesce(min(status), 'empty') AS status FROM child_days WHERE child_id = members.id AND date = day.date

@@ -75,10 +75,16 @@ func findUploadTarget(
 	db *gorm.DB, caller *access.Caller, family *model.Family, instanceID string, now time.Time,
 ) (*model.InstanceWithPhoto, error) {
 	instance, err := findInstance(db, caller, instanceID)
-	if err == nil && !canUploadPhoto(family, &instance.Instance, now) {
+	if err != nil {
+		return nil, err
+	}
+	if err := checkUnclaimed(instance); err != nil {
+		return nil, err
+	}
+	if !canUploadPhoto(family, &instance.Instance, now) {
 		return nil, apierror.InvalidState("an instance of %s in state %s takes no photo now", instance.Date, instance.State)
 	}
-	return instance, err
+	return instance, nil
 }
 
 // storePhoto records the key before it stores content, so that no object can exist that a job cannot find.

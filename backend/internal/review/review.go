@@ -32,6 +32,7 @@ func (s *Service) ReviewInstance(ctx context.Context, instanceID string, review 
 		instance.ReviewedAt = &tx.Now
 		instance.ReviewedBy = &caller.Parent.MemberID
 		instance.ReviewNote = dto.GetOrDefault(review.Note, "")
+		instance.IsExcused = instance.IsExcused || review.Decision == openapi.ReviewDecisionExcuse
 		if review.Decision == openapi.ReviewDecisionApprove {
 			err = approveInstance(tx, &instance.Instance)
 		} else {
@@ -72,5 +73,6 @@ func rejectInstance(tx *familytx.Tx, instance *model.Instance) error {
 }
 
 func saveDecision(tx *familytx.Tx, instance *model.Instance) error {
-	return tx.DB.Select("state", "last_submit_date", "reviewed_at", "reviewed_by", "review_note").Updates(instance).Error
+	return tx.DB.Select("state", "last_submit_date", "reviewed_at", "reviewed_by", "review_note", "is_excused").
+		Updates(instance).Error
 }

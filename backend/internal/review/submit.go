@@ -22,6 +22,9 @@ func (s *Service) SubmitInstance(ctx context.Context, instanceID string, complet
 		if err != nil {
 			return openapi.Instance{}, err
 		}
+		if err := checkUnclaimed(instance); err != nil {
+			return openapi.Instance{}, err
+		}
 		isLate := !canSubmitToday(tx.Family, &instance.Instance)
 		if isLate && (completedAt == nil || !canSubmitLate(tx.Family, &instance.Instance, *completedAt, tx.Now)) {
 			return openapi.Instance{}, apierror.InvalidState(

@@ -43,10 +43,21 @@ func extendHorizon(db *gorm.DB, family *model.Family, firstDate calendar.Date) e
 		return fmt.Errorf("list repeating tasks: %w", err)
 	}
 
+	daysOff, err := ListDaysOff(db, family)
+	if err != nil {
+		return err
+	}
+
 	var instances []model.Instance
 	for _, task := range tasks {
 		dates := task.Recurrence().ListDates(firstDate, family.OpenDate.AddDays(HorizonDayCount))
-		taskInstances, err := buildInstances(family, &task, dates)
+		if task.AssignmentMode == model.AssignmentTakeTurns && len(dates) > 0 {
+			if err := reschedule(db, family, beforeAnyDueTime, &task, daysOff); err != nil {
+				return fmt.Errorf("extend the turns of task %s: %w", task.ID, err)
+			}
+			continue
+		}
+		taskInstances, err := buildInstances(family, &task, dates, daysOff)
 		if err != nil {
 			return err
 		}

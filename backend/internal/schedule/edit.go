@@ -12,13 +12,28 @@ import (
 // UpdateTask applies an edited task to its open instances whose old or new due instant is after now.
 // An instance that is still scheduled keeps its ID, so a submission queued offline still finds it.
 func UpdateTask(db *gorm.DB, family *model.Family, now time.Time, task *model.Task) error {
+	daysOff, err := ListDaysOff(db, family)
+	if err != nil {
+		return err
+	}
+	return reschedule(db, family, now, task, daysOff)
+}
+
+func reschedule(db *gorm.DB, family *model.Family, now time.Time, task *model.Task, daysOff model.DaysOff) error {
 	var stored []model.Instance
 	if err := db.Find(&stored, "task_id = ? AND (date >= ? OR is_one_off)", task.ID, family.OpenDate).Error; err != nil {
 		return err
 	}
-	scheduled, err := buildInstances(family, task, listScheduledDates(family, task))
+	scheduled, err := buildInstances(family, task, listScheduledDates(family, task), daysOff)
 	if err != nil {
 		return err
+	}
+	if task.AssignmentMode == model.AssignmentTakeTurns && len(scheduled) > 0 {
+		turns, err := loadRotation(db, task, scheduled[0].Date, now)
+		if err != nil {
+			return err
+		}
+		scheduled = turns.selectInstances(scheduled, stored, family.OpenDate)
 	}
 
 	saved, deletedIDs := planEdit(stored, scheduled, now)

@@ -3,6 +3,8 @@
 package schedule
 
 import (
+	"time"
+
 	"gorm.io/gorm"
 	"gorm.io/gorm/clause"
 
@@ -16,19 +18,18 @@ const HorizonDayCount = 14
 // insertBatchSize keeps a statement below PostgreSQL's limit of 65,535 parameters.
 const insertBatchSize = 1000
 
-// scheduledColumns are the columns that buildInstances derives from the task and the time zone.
+// scheduledColumns are the columns that buildInstances derives from the task, the time zone and the days off.
 var scheduledColumns = []string{
 	"date", "due_at", "due_time", "title", "description", "icon", "stars", "photo_required", "reminder_minutes",
-	"is_one_off", "first_submit_date", "last_submit_date",
+	"is_one_off", "first_submit_date", "last_submit_date", "assignment_mode", "day_off_reason",
 }
+
+// beforeAnyDueTime is a value of now at which no instance is overdue.
+var beforeAnyDueTime = time.Time{}
 
 // AddTask creates the instances of a new task, including today's even if it is already overdue.
 func AddTask(db *gorm.DB, family *model.Family, task *model.Task) error {
-	instances, err := buildInstances(family, task, listScheduledDates(family, task))
-	if err != nil {
-		return err
-	}
-	return insertInstances(db, instances)
+	return UpdateTask(db, family, beforeAnyDueTime, task)
 }
 
 // RemoveTask deletes the open instances of a task. History and pending reviews stay.
@@ -65,7 +66,10 @@ func listScheduledDates(family *model.Family, task *model.Task) []calendar.Date 
 	return nil
 }
 
-func buildInstances(family *model.Family, task *model.Task, dates []calendar.Date) ([]model.Instance, error) {
+// buildInstances returns an instance for each date and assignee, ordered by date.
+func buildInstances(
+	family *model.Family, task *model.Task, dates []calendar.Date, daysOff model.DaysOff,
+) ([]model.Instance, error) {
 	isOneOff := task.Repeat == calendar.RepeatNone
 	instances := make([]model.Instance, 0, len(dates)*len(task.AssigneeIDs))
 	for _, date := range dates {
@@ -94,6 +98,8 @@ func buildInstances(family *model.Family, task *model.Task, dates []calendar.Dat
 				PhotoRequired:   task.PhotoRequired,
 				ReminderMinutes: task.ReminderMinutes,
 				IsOneOff:        isOneOff,
+				AssignmentMode:  task.AssignmentMode,
+				DayOffReason:    daysOff.FindReason(childID, date),
 				FirstSubmitDate: firstSubmitDate,
 				LastSubmitDate:  date,
 			})

@@ -18,7 +18,7 @@ const instanceDaysQuery = `
 		count(*) FILTER (WHERE ` + progress.IsFailedCondition + `) AS failed_count,
 		jsonb_agg(jsonb_build_object('id', task_id, 'title', title) ORDER BY task_id)
 			FILTER (WHERE state = 'missed') AS missed_tasks
-	FROM instances WHERE child_id = @child_id AND date BETWEEN @first_date AND @today
+	FROM instances WHERE child_id = @child_id AND date BETWEEN @first_date AND @today AND ` + progress.IsCountedCondition + `
 	GROUP BY date`
 
 // starDaysQuery takes the instants at which the days start, so it does not depend on PostgreSQL's time zone data.

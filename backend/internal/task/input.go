@@ -1,6 +1,7 @@
 package task
 
 import (
+	"cmp"
 	"slices"
 
 	"tidystar/backend/internal/apierror"
@@ -14,7 +15,7 @@ import (
 // inputColumns are the columns that applyInput sets.
 var inputColumns = []string{
 	"title", "description", "icon", "stars", "assignee_ids", "photo_required", "due_time", "repeat", "repeat_days",
-	"start_date", "deadline_date", "reminder_minutes",
+	"start_date", "deadline_date", "reminder_minutes", "interval_weeks", "month_day", "assignment_mode",
 }
 
 // applyInput copies input into task, and checks the rules that the contract's schema cannot express.
@@ -24,25 +25,74 @@ func applyInput(tx *familytx.Tx, task *model.Task, input openapi.TaskInput) erro
 	task.Description = dto.GetOrDefault(input.Description, "")
 	task.Icon = dto.GetOrDefault(input.Icon, task.Icon)
 	task.Stars = input.Stars
-	task.AssigneeIDs = input.AssigneeIds
 	task.PhotoRequired = input.PhotoRequired
 	task.DueTime = input.DueTime
-	task.Repeat = calendar.Repeat(input.Repeat)
-	task.RepeatDays = []int{}
 	task.StartDate = dto.GetOrDefault(input.StartDate, task.StartDate)
 	task.DeadlineDate = input.DeadlineDate
 	task.ReminderMinutes = input.ReminderMinutes
 
-	if task.Repeat == calendar.RepeatWeekly {
-		task.RepeatDays = slices.Sorted(slices.Values(dto.GetOrDefault(input.RepeatDays, nil)))
-		if len(task.RepeatDays) == 0 {
-			return apierror.InvalidField("repeatDays", openapi.FieldErrorCodeRequired)
-		}
+	if err := applyRepeat(task, input); err != nil {
+		return err
+	}
+	if err := applyAssignment(task, input); err != nil {
+		return err
 	}
 	if err := checkDates(task, &previous, tx.Family.OpenDate); err != nil {
 		return err
 	}
 	return checkAssignees(tx, task.AssigneeIDs)
+}
+
+// applyRepeat leaves the fields that the chosen repeat does not use empty.
+func applyRepeat(task *model.Task, input openapi.TaskInput) error {
+	intervalWeeks := dto.GetOrDefault(input.IntervalWeeks, cmp.Or(task.IntervalWeeks, 1))
+	monthDay := dto.GetOrDefault(input.MonthDay, cmp.Or(task.MonthDay, task.StartDate.MonthDay()))
+	task.Repeat = calendar.Repeat(input.Repeat)
+	task.RepeatDays, task.IntervalWeeks, task.MonthDay = []int{}, 0, 0
+
+	if task.Repeat == calendar.RepeatMonthly {
+		task.MonthDay = monthDay
+	}
+	if task.Repeat == calendar.RepeatWeekly {
+		task.IntervalWeeks = intervalWeeks
+		task.RepeatDays = slices.Sorted(slices.Values(dto.GetOrDefault(input.RepeatDays, nil)))
+		if len(task.RepeatDays) == 0 {
+			return apierror.InvalidField("repeatDays", openapi.FieldErrorCodeRequired)
+		}
+	}
+	return nil
+}
+
+func applyAssignment(task *model.Task, input openapi.TaskInput) error {
+	previousIDs, previousMode := task.AssigneeIDs, task.AssignmentMode
+	task.AssigneeIDs = input.AssigneeIds
+	if input.AssignmentMode != nil {
+		task.AssignmentMode = model.AssignmentMode(*input.AssignmentMode)
+	}
+	if task.AssignmentMode == "" || len(task.AssigneeIDs) == 1 {
+		task.AssignmentMode = model.AssignmentEveryone
+	}
+	if task.AssignmentMode != model.AssignmentTakeTurns {
+		return nil
+	}
+	if task.Repeat == calendar.RepeatNone {
+		return apierror.InvalidField("assignmentMode", openapi.FieldErrorCodeInvalid)
+	}
+	if previousMode == model.AssignmentTakeTurns {
+		task.AssigneeIDs = keepOrder(previousIDs, input.AssigneeIds)
+	}
+	return nil
+}
+
+// keepOrder returns assigneeIDs in the order of previousIDs, followed by the new ones.
+func keepOrder(previousIDs, assigneeIDs []string) []string {
+	var ordered []string
+	for _, childID := range slices.Concat(previousIDs, assigneeIDs) {
+		if slices.Contains(assigneeIDs, childID) && !slices.Contains(ordered, childID) {
+			ordered = append(ordered, childID)
+		}
+	}
+	return ordered
 }
 
 // checkDates refuses dates with which the task would never occur. A task that has ended can still be

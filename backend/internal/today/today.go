@@ -115,7 +115,9 @@ func addInstances(day *openapi.ChildToday, instances []model.InstanceWithPhoto, 
 		switch {
 		case instance.Date == today:
 			day.Instances = append(day.Instances, dto.ToInstance(instance, caller))
-			day.TotalCount++
+			if !instance.IsOptional() || instance.IsPendingOrApproved() {
+				day.TotalCount++
+			}
 			if instance.State == model.InstanceApproved {
 				day.DoneCount++
 			}
