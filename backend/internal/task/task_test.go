@@ -38,6 +38,8 @@ func TestTaskKeepsEveryField(t *testing.T) {
 		DueTime:         "19:00",
 		Repeat:          openapi.RepeatWeekly,
 		RepeatDays:      []int{2, 7},
+		IntervalWeeks:   new(1),
+		AssignmentMode:  new(openapi.AssignmentModeEveryone),
 		StartDate:       calendar.MustParseDate("2027-03-02"),
 		DeadlineDate:    new(calendar.MustParseDate("2027-04-01")),
 		ReminderMinutes: new(0),

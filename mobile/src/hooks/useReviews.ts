@@ -38,16 +38,16 @@ function removeFromReviewQueue(instanceId: string): void {
 /** Reviews the submission that `instance` describes. The server refuses if the child has resubmitted since. */
 export function useReviewInstance(
   instance: Instance,
-  callbacks: { onSuccess: () => void; onError: (error: Error) => void },
+  callbacks: { onSuccess: (reviewed: Instance) => void; onError: (error: Error) => void },
 ): UseMutationResult<Instance, Error, ReviewInput> {
   return useApiMutation({
     mutationFn: (input: ReviewInput, options) =>
       reviewInstance(instance.id, { ...input, expectedSubmittedAt: instance.submittedAt }, options),
     getIdentity: (input) => [instance.id, instance.submittedAt, input],
     topics: ['instances', 'stars'],
-    onSuccess: () => {
+    onSuccess: (reviewed) => {
       removeFromReviewQueue(instance.id);
-      callbacks.onSuccess();
+      callbacks.onSuccess(reviewed);
     },
     onError: callbacks.onError,
   });

@@ -11,6 +11,8 @@ import { FamilyCreatedScreen } from '../screens/auth/FamilyCreatedScreen';
 import { FeedScreen } from '../screens/FeedScreen';
 import { AddChildScreen } from '../screens/parent/AddChildScreen';
 import { ChildDayScreen } from '../screens/parent/ChildDayScreen';
+import { DayOffEditorScreen } from '../screens/parent/DayOffEditorScreen';
+import { DaysOffScreen } from '../screens/parent/DaysOffScreen';
 import { ParentHomeScreen } from '../screens/parent/ParentHomeScreen';
 import { RewardEditorScreen } from '../screens/parent/RewardEditorScreen';
 import { RewardsScreen } from '../screens/parent/RewardsScreen';
@@ -97,6 +99,8 @@ export function ParentNavigator(): ReactElement {
       <Stack.Screen name="RewardEditor" component={RewardEditorScreen} options={{ animation: 'slide_from_bottom' }} />
       <Stack.Screen name="FamilyCreated" component={FamilyCreatedScreen} />
       <Stack.Screen name="ChildDay" component={ChildDayScreen} />
+      <Stack.Screen name="DaysOff" component={DaysOffScreen} />
+      <Stack.Screen name="DayOffEditor" component={DayOffEditorScreen} options={{ animation: 'slide_from_bottom' }} />
       <Stack.Screen name="TaskEditor" component={TaskEditorScreen} options={{ animation: 'slide_from_bottom' }} />
       <Stack.Screen name="Members" component={MembersScreen} />
       <Stack.Screen name="EditChild" component={EditChildScreen} />

@@ -60,6 +60,9 @@ export type ParentStackParams = {
   DeleteFamily: undefined;
   AddChild: undefined;
   ChildDay: { childId: string };
+  /** `childId` is preselected in the editor. */
+  DaysOff: { childId: string } | undefined;
+  DayOffEditor: { childId: string } | undefined;
   /** The editor gets a copy of `task`, so that a refetch cannot discard unsaved input. */
   TaskEditor: { task: Task } | undefined;
 };

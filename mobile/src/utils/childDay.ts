@@ -1,7 +1,7 @@
 import type { Schedule } from '../services/schedule';
 import type { QueuedSubmission } from '../stores/submissionQueueStore';
 import type { ChildToday, Instance, Today } from '../types';
-import { getInstanceStatus, type FamilyTime, type InstanceStatus } from './instanceStatus';
+import { getInstanceStatus, isOptional, isSubmitted, type FamilyTime, type InstanceStatus } from './instanceStatus';
 
 export interface DayEntry {
   instance: Instance;
@@ -27,6 +27,9 @@ const SORT_RANKS: Record<InstanceStatus, number> = {
   approved: 4,
   finallyRejected: 5,
   missed: 5,
+  excused: 5,
+  claimed: 5,
+  unclaimed: 5,
 };
 
 function compareEntries(first: DayEntry, second: DayEntry): number {
@@ -81,6 +84,11 @@ export function buildChildDay({ today, schedule, submissions, childId, nowMs }: 
     earlier: entries.filter(({ instance, status }) => instance.date < date && ['rejected', 'queued'].includes(status)),
     comingUp: entries.filter(({ instance }) => instance.date > date && instance.firstSubmitDate <= date),
   };
+}
+
+/** True if `entry` is part of the day's total, which an optional instance joins when it is submitted. */
+export function isCounted({ instance, status }: DayEntry): boolean {
+  return !isOptional(instance) || isSubmitted(status);
 }
 
 export function findEntry(day: ChildDay, instanceId: string): DayEntry | undefined {

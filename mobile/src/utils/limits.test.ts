@@ -16,6 +16,7 @@ const schemasByLimitName = {
   taskDescription: schemas.TaskInput.properties.description,
   taskStars: schemas.TaskInput.properties.stars,
   reminderMinutes: schemas.TaskInput.properties.reminderMinutes,
+  monthDay: schemas.TaskInput.properties.monthDay,
   reviewNote: schemas.Review.properties.note,
   rewardCost: schemas.RewardInput.properties.cost,
   rewardStock: schemas.RewardInput.properties.stock,

@@ -7,6 +7,7 @@ export const LIMITS = {
   taskDescription: { max: 300 },
   taskStars: { min: 1, max: 100 },
   reminderMinutes: { min: 0, max: 1440 },
+  monthDay: { min: 1, max: 31 },
   reviewNote: { max: 200 },
   rewardCost: { min: 1, max: 10000 },
   rewardStock: { min: 0, max: 10000 },

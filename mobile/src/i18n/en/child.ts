@@ -8,6 +8,16 @@ export const child = {
     rejected: 'Try again',
     finallyRejected: 'Not approved',
     missed: 'Missed',
+    excused: 'Excused',
+    claimed: 'Already done',
+    unclaimed: 'Skipped',
+  },
+  shared: {
+    take_turns: "You take turns with this one, and now it's yours.",
+    first_to_finish: "Whoever finishes first gets the stars. It's okay to skip it.",
+    aSibling: 'Someone else',
+    lateTitle: 'Thank you for helping!',
+    lateMessage: 'Someone else sent “{{title}}” first this time. Your streak is safe.',
   },
   home: {
     greeting: 'Hi, {{name}}!',
@@ -60,6 +70,9 @@ export const child = {
       untilDate: 'You have until {{date}}',
     },
     finallyRejected: { title: 'Not this time', message: 'The time to try again is over.' },
+    excused: { title: 'You can skip this one', message: 'Your streak is safe.' },
+    claimed: { title: '{{sibling}} did this one', message: 'Nothing left for you to do. Your streak is safe.' },
+    unclaimed: { title: 'Nobody took this one', message: 'Your streak is safe.' },
     missed: { title: 'This day is over', message: "That's okay. Every day is a fresh start." },
   },
   photo: {

@@ -19,6 +19,7 @@ export const errors = {
     invalid_invite_code: "That code doesn't work. Check it, or ask a parent for a new one.",
     email_taken: 'This e-mail already has an account. Try signing in.',
     invalid_state: 'That has just changed. Please take another look.',
+    already_claimed: 'Another child has already done this one.',
     insufficient_balance: 'Not enough stars yet. Keep going!',
     out_of_stock: 'That prize is all gone.',
     price_changed: 'The price has just changed. Please take another look.',

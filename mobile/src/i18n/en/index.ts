@@ -3,6 +3,7 @@ import { art } from './art';
 import { auth } from './auth';
 import { child } from './child';
 import { common } from './common';
+import { daysOff } from './daysOff';
 import { errors } from './errors';
 import { feed } from './feed';
 import { join } from './join';
@@ -25,6 +26,7 @@ export const en = {
   auth,
   child,
   common,
+  daysOff,
   errors,
   feed,
   join,

@@ -8,6 +8,7 @@ import { TaskPicture } from '../../components/features/child/TaskPicture';
 import { TaskStatusCard } from '../../components/features/child/TaskStatusCard';
 import { TaskBackground, TaskFacts, TaskHeading } from '../../components/features/child/TaskSummary';
 import { ConnectionBanner } from '../../components/features/ConnectionBanner';
+import { AssignmentNotice } from '../../components/features/instance/AssignmentBadge';
 import { QueryView } from '../../components/features/QueryView';
 import { Screen, ScreenHeader } from '../../components/layout';
 import { Button, EmptyState, SkeletonList } from '../../components/ui';
@@ -60,6 +61,7 @@ export function TaskDetailScreen({ navigation, route }: ChildScreenProps<'TaskDe
       <TaskHeading instance={instance} isCompact={isCompact} />
       {!isCompact && <TaskFacts instance={instance} today={today} />}
       <RefusalNotices instanceId={instanceId} />
+      {status === 'open' && <AssignmentNotice mode={instance.assignmentMode} />}
       {status !== 'open' && <TaskStatusCard instance={instance} status={status} today={today} />}
       {isCompact && <TaskFacts instance={instance} today={today} />}
       {isSubmittable(status) && <ConnectionBanner />}

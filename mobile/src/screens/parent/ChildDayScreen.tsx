@@ -8,7 +8,7 @@ import { ChildInstances } from '../../components/features/home/ChildInstances';
 import { QueryView } from '../../components/features/QueryView';
 import { CompletionCard } from '../../components/features/stats/CompletionCard';
 import { Screen, ScreenHeader } from '../../components/layout';
-import { EmptyState, SectionHeader, SkeletonList } from '../../components/ui';
+import { EmptyState, ListGroup, ListRow, SectionHeader, SkeletonList } from '../../components/ui';
 import { useChildren } from '../../hooks/useMe';
 import { useStats } from '../../hooks/useStats';
 import { useToday } from '../../hooks/useToday';
@@ -32,6 +32,14 @@ export function ChildDayScreen({ navigation, route }: ParentScreenProps<'ChildDa
         <ConnectionBanner message={t('stats.offline')} />
         <ChildBalanceCard child={child} onPress={() => navigation.navigate('StarHistory', { childId })} />
         <ChildInstances child={child} today={today} />
+        <ListGroup>
+          <ListRow
+            icon="umbrella-outline"
+            label={t('daysOff.title')}
+            description={t('daysOff.linkDescription')}
+            onPress={() => navigation.navigate('DaysOff', { childId })}
+          />
+        </ListGroup>
         <SectionHeader title={t('parentHome.day.lastWeek')} />
         <QueryView query={statsQuery} size="compact" skeleton={<SkeletonList rowCount={1} />}>
           {(stats) => <CompletionCard stats={stats} />}

@@ -32,6 +32,7 @@ export function SettingsScreen({ navigation: { navigate } }: ParentTabProps<'Set
       <SectionHeader size="small" title={t('settings.family')} />
       <ListGroup>
         <SettingsRow art="house" label={t('settings.members.title')} onPress={() => navigate('Members')} />
+        <SettingsRow art="beach" label={t('daysOff.title')} onPress={() => navigate('DaysOff')} />
         <SettingsRow art="phone" label={t('settings.devices.title')} onPress={() => navigate('Devices')} />
         <SettingsRow art="envelope" label={t('join.code')} onPress={() => navigate('InviteCode')} />
         <SettingsRow art="name-tag" label={t('auth.setup.familyName')} onPress={() => navigate('FamilyName')} />

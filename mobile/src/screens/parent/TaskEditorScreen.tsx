@@ -6,11 +6,14 @@ import { useTranslation } from 'react-i18next';
 import { ConnectionBanner } from '../../components/features/ConnectionBanner';
 import { FormError } from '../../components/features/form';
 import { DeleteTaskButton } from '../../components/features/task/DeleteTaskButton';
+import { MoreOptions } from '../../components/features/task/MoreOptions';
+import { ScheduleSummary } from '../../components/features/task/ScheduleSummary';
 import { AssigneeField, RepeatField } from '../../components/features/task/TaskChoiceFields';
 import {
   buildTaskInput,
   getNewTaskValues,
   getTaskValues,
+  previewSchedule,
   taskSchema,
   type TaskValues,
 } from '../../components/features/task/taskForm';
@@ -44,6 +47,9 @@ export function TaskEditorScreen({ navigation, route }: ParentScreenProps<'TaskE
   const currentValues = useWatch({ control: form.control, compute: (values: TaskValues) => values });
   // An edit never creates an overdue instance, so only a new task gets the offer.
   const offersStartTomorrow = useStartTomorrowOffer(currentValues) && !task;
+  const startsTomorrow = offersStartTomorrow && currentValues.startsTomorrow;
+  const firstDate = today ?? serializeLocalDate(new Date());
+  const schedule = previewSchedule({ ...currentValues, startsTomorrow }, firstDate, task);
 
   const saving = useApiMutation({
     mutationFn: (input: TaskInput, options) =>
@@ -56,7 +62,6 @@ export function TaskEditorScreen({ navigation, route }: ParentScreenProps<'TaskE
     onError: (error) => showServerError(form, error),
   });
   const submit = form.handleSubmit((values) => {
-    const startsTomorrow = offersStartTomorrow && values.startsTomorrow;
     saving.mutate(buildTaskInput({ ...values, startsTomorrow }, today, task));
   });
   // A text field with an error is focused and scrolls into view; the other fields may be off screen.
@@ -84,11 +89,9 @@ export function TaskEditorScreen({ navigation, route }: ParentScreenProps<'TaskE
       <TaskTextFields form={form} />
       <AssigneeField form={form} />
       <RepeatField form={form} />
-      <TaskOptionFields
-        form={form}
-        firstDate={today ?? serializeLocalDate(new Date())}
-        offersStartTomorrow={offersStartTomorrow}
-      />
+      <ScheduleSummary values={currentValues} schedule={schedule} today={firstDate} isNewTask={!task} />
+      <TaskOptionFields form={form} firstDate={firstDate} offersStartTomorrow={offersStartTomorrow} />
+      <MoreOptions form={form} schedule={schedule} today={firstDate} />
     </FormScreen>
   );
 }

@@ -3,9 +3,10 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import type { Instance } from '../../../types';
-import type { ChildDay, DayEntry } from '../../../utils/childDay';
+import { isCounted, type ChildDay, type DayEntry } from '../../../utils/childDay';
 import { isSubmitted } from '../../../utils/instanceStatus';
 import { Art, Card, EmptyState, SectionHeader, Text } from '../../ui';
+import { DayOffCard } from '../dayOff/DayOffCard';
 import { InstanceRow } from '../instance/InstanceRow';
 
 function AllDoneCard({ isApproved }: { isApproved: boolean }): ReactElement {
@@ -33,11 +34,12 @@ export function DaySections({ day, onOpenInstance }: DaySectionsProps): ReactEle
   const { t } = useTranslation();
   const { today, earlier, comingUp } = day;
   const hasOtherDates = earlier.length + comingUp.length > 0;
-  const totalCount = today.length;
+  const totalCount = today.filter(isCounted).length;
   const doneCount = today.filter(({ status }) => status === 'approved').length;
-  const isAllDone = totalCount > 0 && [...earlier, ...today].every(({ status }) => isSubmitted(status));
+  const isAllDone =
+    totalCount > 0 && [...earlier, ...today].filter(isCounted).every(({ status }) => isSubmitted(status));
 
-  if (!day.child.hasTasks && totalCount === 0 && !hasOtherDates) {
+  if (!day.child.hasTasks && today.length === 0 && !hasOtherDates) {
     return (
       <EmptyState art="seedling" title={t('child.home.noTasks.title')} message={t('child.home.noTasks.message')} />
     );
@@ -59,10 +61,15 @@ export function DaySections({ day, onOpenInstance }: DaySectionsProps): ReactEle
 
   return (
     <>
+      <DayOffCard entries={today} />
       {isAllDone && <AllDoneCard isApproved={doneCount === totalCount} />}
       {renderSection(t('child.home.earlier'), earlier)}
-      {renderSection(t('common.today'), today, t('child.home.doneCount', { doneCount, totalCount }))}
-      {totalCount === 0 && (
+      {renderSection(
+        t('common.today'),
+        today,
+        totalCount > 0 ? t('child.home.doneCount', { doneCount, totalCount }) : undefined,
+      )}
+      {today.length === 0 && (
         <EmptyState
           art="sun"
           size={hasOtherDates ? 'compact' : 'regular'}

@@ -21,6 +21,9 @@ const appearances: Record<ShownStatus, { frame?: string; caption?: string; art: 
   rejected: { frame: 'border-error-border bg-error-soft', caption: 'text-error', art: 'target', isReview: true },
   finallyRejected: { art: 'cloud', isReview: true },
   missed: { art: 'sun' },
+  excused: { art: 'beach' },
+  claimed: { art: 'heart' },
+  unclaimed: { art: 'sun' },
 };
 
 interface TaskStatusCardProps extends DayEntry {
@@ -31,9 +34,11 @@ interface TaskStatusCardProps extends DayEntry {
 
 export function TaskStatusCard({ instance, status, today }: TaskStatusCardProps): ReactElement {
   const { t } = useTranslation();
-  const reviewer = useMembers().find(({ id }) => id === instance.reviewedBy);
+  const members = useMembers();
+  const reviewer = members.find(({ id }) => id === instance.reviewedBy);
+  const sibling = members.find(({ id }) => id === instance.claimedBy)?.displayName ?? t('child.shared.aSibling');
   const appearance = appearances[status];
-  const values = { name: reviewer?.displayName ?? t('child.task.aParent'), count: instance.stars };
+  const values = { name: reviewer?.displayName ?? t('child.task.aParent'), count: instance.stars, sibling };
   const note = appearance.isReview ? instance.reviewNote : undefined;
   const caption = status === 'rejected' ? t('child.task.rejected.caption', values) : t(`child.status.${status}`);
 

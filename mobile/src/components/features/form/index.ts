@@ -1,3 +1,4 @@
+export { DateRow } from './DateRow';
 export * from './FormError';
 export * from './FormIntro';
 export * from './FormSubmit';

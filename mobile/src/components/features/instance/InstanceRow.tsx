@@ -4,8 +4,9 @@ import { View } from 'react-native';
 import { resolveArtKey } from '../../../theme';
 import type { Instance } from '../../../types';
 import { formatRelativeDate, formatTime } from '../../../utils/format';
-import type { InstanceStatus } from '../../../utils/instanceStatus';
+import { isSubmittable, type InstanceStatus } from '../../../utils/instanceStatus';
 import { ArtTile, Badge, Card, StarCount, Text } from '../../ui';
+import { AssignmentBadge } from './AssignmentBadge';
 import { StatusBadge } from './StatusBadge';
 
 interface InstanceRowProps {
@@ -40,6 +41,7 @@ export const InstanceRow = memo(function InstanceRow({
           <View className="flex-row items-start gap-2">
             <View className="flex-1 flex-row flex-wrap gap-x-1.5 gap-y-1">
               <StatusBadge status={status} />
+              {isSubmittable(status) && <AssignmentBadge mode={instance.assignmentMode} />}
               {instance.date !== today && (
                 <Badge icon="calendar-outline" label={formatRelativeDate(instance.date, today)} />
               )}

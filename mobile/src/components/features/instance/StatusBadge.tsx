@@ -13,6 +13,9 @@ const appearances: Record<InstanceStatus, { tone: BadgeTone; icon: IconName }> =
   rejected: { tone: 'error', icon: 'refresh' },
   finallyRejected: { tone: 'neutral', icon: 'close-circle-outline' },
   missed: { tone: 'neutral', icon: 'moon-outline' },
+  excused: { tone: 'neutral', icon: 'umbrella-outline' },
+  claimed: { tone: 'neutral', icon: 'people-outline' },
+  unclaimed: { tone: 'neutral', icon: 'moon-outline' },
 };
 
 export function StatusBadge({ status, className }: { status: InstanceStatus; className?: string }): ReactElement {

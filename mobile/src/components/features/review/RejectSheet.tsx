@@ -2,17 +2,23 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import type { ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 import { z } from 'zod';
 
 import { useConfirmDiscard } from '../../../hooks/useDiscardGuard';
+import { useFamilyTime } from '../../../hooks/useFamilyTime';
 import { useReviewInstance } from '../../../hooks/useReviews';
 import type { Instance } from '../../../types';
 import { showServerError } from '../../../utils/errors';
+import { isOptional } from '../../../utils/instanceStatus';
 import { LIMITS } from '../../../utils/limits';
 import { createTextRule } from '../../../utils/validation';
-import { BottomSheet, Button, Text, useToast } from '../../ui';
+import { BottomSheet, Button, Notice, Text, useToast } from '../../ui';
 import { FormError, FormTextField } from '../form';
 import { getReviewErrorMessage, isAlreadyReviewed } from './reviewError';
+
+// From then on, a child may have no time left to try again before the day closes.
+const EVENING_START = '18:00';
 
 const rejectionSchema = z.object({ note: createTextRule(LIMITS.reviewNote) });
 
@@ -26,13 +32,15 @@ interface RejectSheetProps {
 export function RejectSheet({ instance, childName: name, onClose }: RejectSheetProps): ReactElement {
   const { t } = useTranslation();
   const showToast = useToast();
+  const familyTime = useFamilyTime();
+  const offersExcuse = familyTime !== undefined && familyTime >= EVENING_START && !isOptional(instance);
   const confirmDiscard = useConfirmDiscard();
   const form = useForm({ resolver: zodResolver(rejectionSchema), defaultValues: { note: '' } });
 
   const rejection = useReviewInstance(instance, {
-    onSuccess: () => {
+    onSuccess: ({ excuse }) => {
       onClose();
-      showToast(t('review.rejected', { name }), 'info');
+      showToast(excuse ? t('daysOff.excused', { title: instance.title }) : t('review.rejected', { name }), 'info');
     },
     onError: (error) => {
       if (!isAlreadyReviewed(error)) return showServerError(form, error);
@@ -40,7 +48,19 @@ export function RejectSheet({ instance, childName: name, onClose }: RejectSheetP
       showToast(getReviewErrorMessage(error), 'info');
     },
   });
-  const submit = form.handleSubmit(({ note }) => rejection.mutate({ decision: 'reject', note: note || undefined }));
+
+  function renderDecision(decision: 'reject' | 'excuse', label: string): ReactElement {
+    const isChosen = rejection.variables?.decision === decision;
+    return (
+      <Button
+        label={label}
+        variant={decision === 'reject' ? 'primary' : 'secondary'}
+        busy={rejection.isPending && isChosen}
+        disabled={rejection.isPending && !isChosen}
+        onPress={form.handleSubmit(({ note }) => rejection.mutate({ decision, note: note || undefined }))}
+      />
+    );
+  }
 
   async function handleClose(): Promise<void> {
     if (form.getValues('note').trim() === '' || (await confirmDiscard())) onClose();
@@ -51,7 +71,12 @@ export function RejectSheet({ instance, childName: name, onClose }: RejectSheetP
       isOpen
       onClose={handleClose}
       title={t('review.rejectTitle')}
-      footer={<Button label={t('review.sendBack')} busy={rejection.isPending} onPress={submit} />}
+      footer={
+        <View className="gap-2">
+          {renderDecision('reject', t('review.sendBack'))}
+          {offersExcuse && renderDecision('excuse', t('daysOff.excuseInstead'))}
+        </View>
+      }
     >
       <Text className="text-muted">{t('review.rejectMessage', { name, title: instance.title })}</Text>
       <FormTextField
@@ -62,6 +87,7 @@ export function RejectSheet({ instance, childName: name, onClose }: RejectSheetP
         characterLimit={LIMITS.reviewNote.max}
         multiline
       />
+      {offersExcuse && <Notice icon="moon" message={t('daysOff.eveningHint', { name })} />}
       <FormError control={form.control} />
     </BottomSheet>
   );

@@ -45,13 +45,15 @@ export function RepeatField({ form: { control } }: { form: TaskForm }): ReactEle
   const { t } = useTranslation();
   const repeat = useController({ control, name: 'repeat' }).field;
   const { field: repeatDays, fieldState } = useController({ control, name: 'repeatDays' });
+  // Monthly is chosen under "More options", and has a segment only while it is selected.
+  const repeats = repeat.value === 'monthly' ? [...REPEATS, repeat.value] : REPEATS;
 
   return (
     <>
       <SectionHeader size="small" title={t('tasks.editor.repeat')} />
       <SegmentedControl
         label={t('tasks.editor.repeat')}
-        options={REPEATS.map((value) => ({ value, label: t(`tasks.repeats.${value}`) }))}
+        options={repeats.map((value) => ({ value, label: t(`tasks.repeats.${value}`) }))}
         value={repeat.value}
         onChange={repeat.onChange}
       />

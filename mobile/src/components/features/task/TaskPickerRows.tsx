@@ -1,9 +1,10 @@
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { Keyboard, View } from 'react-native';
+import { View } from 'react-native';
 
 import { useDevice } from '../../../device/DeviceContext';
+import { usePicker } from '../../../hooks/usePicker';
 import {
   formatDate,
   formatTime,
@@ -16,31 +17,6 @@ import { FieldError, IconButton, ListRow } from '../../ui';
 import { ReminderSheet } from './ReminderSheet';
 import type { TaskForm } from './taskForm';
 import { describeReminder } from './taskText';
-
-interface Picker<Value> {
-  isOpen: boolean;
-  open: () => void;
-  handlers: { onSelect: (value: Value) => void; onCancel: () => void };
-}
-
-function usePicker<Value>(onChange: (value: Value) => void): Picker<Value> {
-  const [isOpen, setIsOpen] = useState(false);
-
-  return {
-    isOpen,
-    open: () => {
-      Keyboard.dismiss();
-      setIsOpen(true);
-    },
-    handlers: {
-      onSelect: (value) => {
-        setIsOpen(false);
-        onChange(value);
-      },
-      onCancel: () => setIsOpen(false),
-    },
-  };
-}
 
 export function RowError({ message }: { message: string | undefined }): ReactElement {
   return (

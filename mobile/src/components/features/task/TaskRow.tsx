@@ -6,6 +6,7 @@ import { useChildren } from '../../../hooks/useMe';
 import { resolveArtKey } from '../../../theme';
 import type { Task } from '../../../types';
 import { Art, ArtTile, Badge, Card, StarCount, Text } from '../../ui';
+import { AssignmentBadge } from '../instance/AssignmentBadge';
 import { describeSchedule, hasEnded } from './taskText';
 
 interface TaskRowProps {
@@ -41,6 +42,7 @@ export function TaskRow({ task, today, onPress }: TaskRowProps): ReactElement {
             </View>
           ))}
           {assignees.length === 0 && <Badge tone="error" icon="person-outline" label={t('tasks.unassigned')} />}
+          <AssignmentBadge mode={task.assignmentMode} />
           {task.photoRequired && <Badge icon="camera-outline" label={t('tasks.photo')} />}
           {isEnded && <Badge icon="flag-outline" label={t('tasks.ended')} />}
         </View>

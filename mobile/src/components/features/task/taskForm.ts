@@ -1,16 +1,17 @@
-import { addDays, getISODay } from 'date-fns';
+import { addDays } from 'date-fns';
 import type { UseFormReturn } from 'react-hook-form';
 import { z } from 'zod';
 
 import { i18n } from '../../../i18n';
 import { defaultArtKeys } from '../../../theme';
-import type { Member, Task, TaskInput } from '../../../types';
+import type { AssignmentMode, Member, Task, TaskInput } from '../../../types';
 import { parseLocalDate, serializeLocalDate } from '../../../utils/format';
 import { LIMITS } from '../../../utils/limits';
+import { occursOn, type TaskSchedule } from '../../../utils/recurrence';
 import { createTextRule, nameRule } from '../../../utils/validation';
 
 export const REPEATS = ['none', 'daily', 'weekdays', 'weekly'] as const;
-const ISO_FRIDAY = 5;
+export const ASSIGNMENT_MODES = ['everyone', 'take_turns', 'first_to_finish'] as const;
 
 export const taskSchema = z
   .object({
@@ -18,8 +19,13 @@ export const taskSchema = z
     title: nameRule,
     description: createTextRule(LIMITS.taskDescription),
     assigneeIds: z.array(z.string()).min(1, { error: () => i18n.t('tasks.errors.assigneeIds') }),
-    repeat: z.enum(REPEATS),
+    assignmentMode: z.enum(ASSIGNMENT_MODES),
+    repeat: z.enum([...REPEATS, 'monthly']),
     repeatDays: z.array(z.number()),
+    intervalWeeks: z.number(),
+    monthDay: z.number(),
+    /** The date that the parent has picked to fix the weeks of an interval. */
+    startDate: z.string().nullable(),
     stars: z.number(),
     dueTime: z.string(),
     startsTomorrow: z.boolean(),
@@ -41,8 +47,12 @@ export function getNewTaskValues(children: Member[]): TaskValues {
     title: '',
     description: '',
     assigneeIds: children.length === 1 ? children.map(({ id }) => id) : [],
+    assignmentMode: 'everyone',
     repeat: 'daily',
     repeatDays: [],
+    intervalWeeks: 1,
+    monthDay: 1,
+    startDate: null,
     stars: 5,
     dueTime: '18:00',
     startsTomorrow: false,
@@ -66,18 +76,44 @@ export function getTaskValues(task: Task): TaskValues {
     dueTime,
     photoRequired,
     startsTomorrow: false,
+    assignmentMode: task.assignmentMode ?? 'everyone',
+    intervalWeeks: task.intervalWeeks ?? 1,
+    monthDay: task.monthDay ?? 1,
+    startDate: null,
     deadlineDate: task.deadlineDate ?? null,
     reminderMinutes: task.reminderMinutes ?? null,
   };
 }
 
 /** True if the task would have an instance on `today`, and a later date is available to start on instead. */
-export function canStartTomorrow({ repeat, repeatDays, deadlineDate }: TaskValues, today: string): boolean {
+export function canStartTomorrow(values: TaskValues, today: string): boolean {
+  const { repeat, deadlineDate } = values;
   if (repeat === 'none') return deadlineDate === null;
   if (deadlineDate !== null && deadlineDate <= today) return false;
-  const weekday = getISODay(parseLocalDate(today));
-  if (repeat === 'weekly') return repeatDays.includes(weekday);
-  return repeat === 'daily' || weekday <= ISO_FRIDAY;
+  return occursOn({ ...values, startDate: getPickedStartDate(values) ?? today }, today);
+}
+
+export function skipsWeeks({ repeat, intervalWeeks = 1 }: Task | TaskValues): boolean {
+  return repeat === 'weekly' && intervalWeeks > 1;
+}
+
+function getPickedStartDate(values: TaskValues): string | null {
+  return skipsWeeks(values) ? values.startDate : null;
+}
+
+export function listAssignmentModes({ assigneeIds, repeat }: TaskValues): AssignmentMode[] {
+  if (assigneeIds.length < 2) return ['everyone'];
+  return ASSIGNMENT_MODES.filter((mode) => mode !== 'take_turns' || repeat !== 'none');
+}
+
+/** Returns the chosen mode, or "everyone" while the other values rule it out. */
+export function getAssignmentMode(values: TaskValues): AssignmentMode {
+  return listAssignmentModes(values).includes(values.assignmentMode) ? values.assignmentMode : 'everyone';
+}
+
+/** True if the task uses a field that is under "More options". */
+export function usesMoreOptions(values: TaskValues): boolean {
+  return values.assignmentMode !== 'everyone' || values.repeat === 'monthly' || skipsWeeks(values);
 }
 
 function isDatedByStart({ repeat, deadlineDate }: Task | TaskValues): boolean {
@@ -87,6 +123,8 @@ function isDatedByStart({ repeat, deadlineDate }: Task | TaskValues): boolean {
 /** Undefined means today for a new task, and the stored date for an edited one. */
 function getStartDate(values: TaskValues, today: string, editedTask?: Task): string | undefined {
   if (values.startsTomorrow) return serializeLocalDate(addDays(parseLocalDate(today), 1));
+  const pickedStartDate = getPickedStartDate(values);
+  if (pickedStartDate) return pickedStartDate;
   // A task that becomes a one-off without a deadline is dated by its start date, which must not be in the past.
   const becomesDatedByStart = editedTask && isDatedByStart(values) && !isDatedByStart(editedTask);
   return becomesDatedByStart && editedTask.startDate < today ? today : undefined;
@@ -96,9 +134,18 @@ export function buildTaskInput(values: TaskValues, today: string | undefined, ed
   const { startsTomorrow, repeatDays, deadlineDate, reminderMinutes, ...fields } = values;
   return {
     ...fields,
+    assignmentMode: getAssignmentMode(values),
     repeatDays: values.repeat === 'weekly' ? repeatDays : undefined,
+    intervalWeeks: values.repeat === 'weekly' ? values.intervalWeeks : undefined,
+    monthDay: values.repeat === 'monthly' ? values.monthDay : undefined,
     startDate: today && getStartDate(values, today, editedTask),
     deadlineDate: deadlineDate ?? undefined,
     reminderMinutes: reminderMinutes ?? undefined,
   };
+}
+
+/** Returns the schedule that saving `values` would give the task. */
+export function previewSchedule(values: TaskValues, today: string, editedTask?: Task): TaskSchedule {
+  const startDate = getStartDate(values, today, editedTask) ?? editedTask?.startDate ?? today;
+  return { ...values, startDate };
 }

@@ -1,29 +1,42 @@
 import { i18n } from '../../../i18n';
-import type { Task } from '../../../types';
 import { formatDate, formatRelativeDate, formatTime, formatWeekdayIndex } from '../../../utils/format';
+import { LIMITS } from '../../../utils/limits';
+import type { TaskSchedule } from '../../../utils/recurrence';
 
 const MINUTES_PER_HOUR = 60;
 const DAYS_PER_WEEK = 7;
 
 /** Returns the date after which `task` has no instances, or undefined if it repeats without end. */
-function getLastDate({ repeat, startDate, deadlineDate }: Task): string | undefined {
+function getLastDate({ repeat, startDate, deadlineDate }: TaskSchedule): string | undefined {
   return deadlineDate ?? (repeat === 'none' ? startDate : undefined);
 }
 
-export function hasEnded(task: Task, today: string): boolean {
+export function hasEnded(task: TaskSchedule, today: string): boolean {
   return (getLastDate(task) ?? today) < today;
 }
 
-function describeDays(task: Task, today: string): string {
-  const { repeat, repeatDays } = task;
+function listWeekdays(weekdays: number[]): string {
+  const sorted = [...weekdays].sort((first, second) => first - second);
+  return sorted.map((weekday) => formatWeekdayIndex(weekday, 'short')).join(', ');
+}
+
+function describeDays(task: TaskSchedule, today: string): string {
+  const { repeat, repeatDays, intervalWeeks = 1, monthDay = 1 } = task;
   if (repeat === 'none') return formatRelativeDate(task.deadlineDate ?? task.startDate, today);
   if (repeat === 'weekdays') return i18n.t('tasks.schedule.weekdays');
+  if (repeat === 'monthly') {
+    const isLastDay = monthDay === LIMITS.monthDay.max;
+    return isLastDay ? i18n.t('tasks.schedule.monthlyLastDay') : i18n.t('tasks.schedule.monthly', { day: monthDay });
+  }
+  if (repeat === 'weekly' && intervalWeeks > 1) {
+    return i18n.t('tasks.schedule.everyWeeks', { weekCount: intervalWeeks, days: listWeekdays(repeatDays) });
+  }
   if (repeat === 'daily' || repeatDays.length === DAYS_PER_WEEK) return i18n.t('tasks.schedule.daily');
-  return repeatDays.map((weekday) => formatWeekdayIndex(weekday, 'short')).join(', ');
+  return listWeekdays(repeatDays);
 }
 
 /** Returns a sentence such as "Mon, Wed at 5:30 PM, until Mar 1". */
-export function describeSchedule(task: Task, today: string): string {
+export function describeSchedule(task: TaskSchedule, today: string): string {
   const { repeat, startDate, deadlineDate } = task;
   const parts: string[] = [
     i18n.t('tasks.schedule.daysAtTime', { days: describeDays(task, today), time: formatTime(task.dueTime) }),

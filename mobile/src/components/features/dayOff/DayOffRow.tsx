@@ -1,0 +1,91 @@
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { useApiMutation } from '../../../hooks/useApiMutation';
+import { useChildren } from '../../../hooks/useMe';
+import { deleteDayOff } from '../../../services/daysOff';
+import type { DayOff } from '../../../types';
+import { getErrorMessage } from '../../../utils/errors';
+import { ArtTile, Badge, Card, IconButton, OptionSheet, Text, useConfirm, useToast } from '../../ui';
+import { describeInterval, describeRange, getCurrentRange, reasonArt } from './dayOff';
+
+/** `today` is the family's current date. */
+export function DayOffRow({ dayOff, today }: { dayOff: DayOff; today: string }): ReactElement {
+  const { t } = useTranslation();
+  const confirm = useConfirm();
+  const showToast = useToast();
+  const [isChoosing, setIsChoosing] = useState(false);
+  const name = useChildren().find(({ id }) => id === dayOff.childId)?.displayName ?? t('daysOff.everyone');
+  const title = t('daysOff.rowTitle', { name, reason: t(`daysOff.reasons.${dayOff.reason}`) });
+  const [startDate, endDate] = getCurrentRange(dayOff, today);
+  const dates = describeRange(startDate, endDate);
+  const isEnded = endDate < today;
+  const isCurrent = startDate <= today && !isEnded;
+
+  const deletion = useApiMutation({
+    mutationFn: deleteDayOff,
+    topics: ['instances', 'stars'],
+    onSuccess: () => showToast(t('daysOff.removed')),
+    onError: (error) => showToast(getErrorMessage(error), 'error'),
+  });
+
+  async function handleRemove(): Promise<void> {
+    const hasPastAndFuture = dayOff.startDate < today && !isEnded;
+    if (hasPastAndFuture) return setIsChoosing(true);
+    const isConfirmed = await confirm({
+      art: reasonArt[dayOff.reason],
+      title: t('daysOff.removeTitle'),
+      message: t('daysOff.removeMessage'),
+      confirmLabel: t('daysOff.remove'),
+      destructive: true,
+    });
+    if (isConfirmed) deletion.mutate({ dayOffId: dayOff.id, includePast: true });
+  }
+
+  return (
+    <Card className="flex-row items-center gap-3 pr-1">
+      <ArtTile name={reasonArt[dayOff.reason]} muted={isEnded} />
+      <View className="flex-1">
+        <Text variant="rowTitle">{title}</Text>
+        <Text variant="caption">{dates}</Text>
+        <View className="flex-row flex-wrap gap-x-1">
+          {isCurrent && <Badge tone="success" icon="umbrella-outline" label={t('daysOff.now')} className="mt-1" />}
+          {isEnded && <Badge icon="flag-outline" label={t('daysOff.ended')} className="mt-1" />}
+          {dayOff.intervalWeeks && (
+            <Badge icon="repeat" label={describeInterval(dayOff.intervalWeeks)} className="mt-1" />
+          )}
+        </View>
+      </View>
+      <IconButton
+        variant="plain"
+        icon="trash-outline"
+        color="muted"
+        label={t('daysOff.removeLabel', { title, dates })}
+        disabled={deletion.isPending}
+        onPress={handleRemove}
+      />
+      <OptionSheet
+        isOpen={isChoosing}
+        onClose={() => setIsChoosing(false)}
+        title={t('daysOff.removeTitle')}
+        options={[
+          {
+            value: 'fromToday',
+            icon: 'flag-outline',
+            label: t('daysOff.endToday'),
+            description: t('daysOff.endTodayDescription'),
+          },
+          {
+            value: 'all',
+            icon: 'trash-outline',
+            label: t('daysOff.removeAll'),
+            description: t('daysOff.removeAllDescription'),
+            destructive: true,
+          },
+        ]}
+        onSelect={(extent) => deletion.mutate({ dayOffId: dayOff.id, includePast: extent === 'all' })}
+      />
+    </Card>
+  );
+}

@@ -1,0 +1,14 @@
+import { addMinutes, differenceInMinutes, startOfMinute } from 'date-fns';
+
+import { parseLocalTime, serializeLocalTime } from '../utils/format';
+import { useServerMinute } from './useServerMinute';
+import { useToday } from './useToday';
+
+/** The current "HH:mm" in the family's time zone, whatever the device's. Undefined until today is loaded. */
+export function useFamilyTime(): string | undefined {
+  const today = useToday().data;
+  const now = useServerMinute();
+  if (!today) return undefined;
+
+  return serializeLocalTime(addMinutes(parseLocalTime(today.time), differenceInMinutes(now, startOfMinute(today.now))));
+}

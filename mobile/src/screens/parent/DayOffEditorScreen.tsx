@@ -1,0 +1,68 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import type { ReactElement } from 'react';
+import { useForm } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+
+import { ConnectionBanner } from '../../components/features/ConnectionBanner';
+import { buildDayOffInput, dayOffSchema, type DayOffValues } from '../../components/features/dayOff/dayOff';
+import { ChildField, IntervalField, RangeFields, ReasonField } from '../../components/features/dayOff/DayOffFields';
+import { FormError } from '../../components/features/form';
+import { FormScreen, ScreenHeader } from '../../components/layout';
+import { Button, FieldError, useToast } from '../../components/ui';
+import { useApiMutation } from '../../hooks/useApiMutation';
+import { useDiscardGuard } from '../../hooks/useDiscardGuard';
+import { useToday } from '../../hooks/useToday';
+import type { ParentScreenProps } from '../../navigation/types';
+import { createDayOff } from '../../services/daysOff';
+import { showServerError } from '../../utils/errors';
+import { serializeLocalDate } from '../../utils/format';
+
+export function DayOffEditorScreen({ navigation, route }: ParentScreenProps<'DayOffEditor'>): ReactElement {
+  const { t } = useTranslation();
+  const showToast = useToast();
+  const today = useToday().data?.date ?? serializeLocalDate(new Date());
+  const childId = route.params?.childId ?? null;
+  const form = useForm<DayOffValues>({
+    resolver: zodResolver(dayOffSchema),
+    defaultValues: {
+      childId,
+      reason: childId ? 'sick' : 'vacation',
+      startDate: today,
+      endDate: today,
+      intervalWeeks: 0,
+    },
+  });
+  const { isDirty, errors } = form.formState;
+  const goBackAfterSave = useDiscardGuard(isDirty);
+
+  const saving = useApiMutation({
+    mutationFn: createDayOff,
+    topics: ['instances', 'stars'],
+    onSuccess: () => {
+      showToast(t('daysOff.saved'));
+      goBackAfterSave();
+    },
+    onError: (error) => showServerError(form, error),
+  });
+  const submit = form.handleSubmit((values) => saving.mutate(buildDayOffInput(values)));
+
+  return (
+    <FormScreen
+      contentClassName="gap-2.5"
+      header={<ScreenHeader title={t('daysOff.editor.title')} onClose={navigation.goBack} />}
+      footer={
+        <>
+          <FieldError message={errors.intervalWeeks?.message} />
+          <FormError control={form.control} />
+          <Button label={t('daysOff.editor.save')} busy={saving.isPending} onPress={submit} />
+        </>
+      }
+    >
+      <ConnectionBanner message={t('parentHome.offlineForm')} />
+      <ChildField control={form.control} />
+      <ReasonField control={form.control} />
+      <RangeFields control={form.control} today={today} />
+      <IntervalField control={form.control} />
+    </FormScreen>
+  );
+}
