@@ -5,7 +5,7 @@ export const join = {
   asChild: "Child's device",
   asParent: 'Another parent',
   code: 'Invite code',
-  codePlaceholder: '••••••',
+  codePlaceholder: '––––––',
   codeHint: 'Parents find it in Settings, under Invite code.',
   codeLength: 'The code has {{length}} letters and numbers.',
   submit: 'Join family',
@@ -13,7 +13,7 @@ export const join = {
   hasAccount: 'I already have an account',
   children: {
     title: 'Who uses this device?',
-    message: 'Only their tasks and stars will show here. A parent can change this later.',
+    message: 'Only their profiles will open here. A parent can change this later.',
     everyone: 'Everyone shares it',
   },
   parent: {

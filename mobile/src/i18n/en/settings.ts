@@ -22,7 +22,7 @@ export const settings = {
     level: 'Level {{level}}',
     pinToBuy: 'PIN to buy',
     purchasePin: 'Ask for a PIN to buy',
-    purchasePinHint: 'A parent agrees to each reward first.',
+    purchasePinHint: 'A parent says yes first.',
     parents: 'Parents',
     self: 'You',
     selfOwner: 'You · Family owner',

@@ -7,6 +7,7 @@ import { z } from 'zod';
 
 import { useApiMutation } from '../../../hooks/useApiMutation';
 import { useMe } from '../../../hooks/useMe';
+import { useUnsentCount } from '../../../hooks/useSubmissionQueue';
 import { checkPassword, signOut } from '../../../services/auth';
 import type { Member } from '../../../types';
 import { showServerError } from '../../../utils/errors';
@@ -20,10 +21,15 @@ const passwordSchema = z.object({ password: passwordRule });
 function PasswordResetHelp(): ReactElement {
   const { t } = useTranslation();
   const isChildDevice = useMe().data?.device.joinedByCode;
+  const unsentCount = useUnsentCount();
 
   if (isChildDevice) return <Notice message={t('auth.pin.resetHelpOnChildDevice')} />;
   return (
-    <Notice message={t('auth.pin.resetHelp')} action={<TextButton label={t('shell.signOut')} onPress={signOut} />} />
+    <Notice
+      title={unsentCount > 0 ? t('settings.signOut.unsent', { count: unsentCount }) : undefined}
+      message={t('auth.pin.resetHelp')}
+      action={<TextButton label={t('shell.signOut')} onPress={signOut} />}
+    />
   );
 }
 

@@ -8,12 +8,11 @@ import { ReminderSettings } from '../reminder/ReminderSettings';
 export function RemindersButton(): ReactElement {
   const { t } = useTranslation();
   const [isOpen, setIsOpen] = useState(false);
-  const title = t('settings.reminders');
 
   return (
     <>
-      <TextButton icon="notifications-outline" color="muted" label={title} onPress={() => setIsOpen(true)} />
-      <BottomSheet isOpen={isOpen} onClose={() => setIsOpen(false)} title={title}>
+      <TextButton icon="notifications-outline" color="muted" label={t('settings.reminders')} onPress={() => setIsOpen(true)} />
+      <BottomSheet isOpen={isOpen} onClose={() => setIsOpen(false)} title={t('settings.thisDevice')}>
         <ReminderSettings />
       </BottomSheet>
     </>
