@@ -10,10 +10,9 @@ import {
 } from '../support/steps';
 import { expect, test } from '../support/test';
 
-/** Resolves when the next socket of `page` has been authenticated. */
+/** Resolves when a new socket of `page` has been authenticated. Sockets that close before that are skipped. */
 async function waitForLiveConnection(page: Page) {
-  const socket = await page.waitForEvent('websocket');
-  await socket.waitForEvent('framereceived');
+  await new Promise((resolve) => page.on('websocket', (socket) => socket.on('framereceived', resolve)));
 }
 
 async function openChildHome(page: Page, inviteCode: string) {
@@ -22,9 +21,8 @@ async function openChildHome(page: Page, inviteCode: string) {
 }
 
 async function openParentHome(page: Page) {
-  await Promise.all([waitForLiveConnection(page), signIn(page)]);
-  await openParentProfile(page);
-  await page.waitForLoadState('networkidle');
+  await signIn(page);
+  await Promise.all([waitForLiveConnection(page), openParentProfile(page)]);
 }
 
 test("a submission and its approval cross between the child's and the parent's phone", async ({
@@ -61,9 +59,7 @@ test('a change made during an outage arrives after reconnecting', async ({ famil
 test('live updates resume after a dropped connection', async ({ family, openPhone }) => {
   const phone = await openPhone();
   await openChildHome(phone.page, family.inviteCode);
-  const reconnection = phone.page.waitForEvent('websocket', (socket) =>
-    socket.waitForEvent('framereceived').then(Boolean, () => false),
-  );
+  const reconnection = waitForLiveConnection(phone.page);
   await phone.goOffline();
   await phone.goOnline();
   await reconnection;
@@ -87,8 +83,9 @@ test('a change made while in the background shows on return', async ({ family, o
 test("a submission is pushed to the parent's registered phone", async ({ family, server, openPhone }) => {
   await family.addTask({ title: 'Make your bed' });
   const { page } = await openPhone();
+  await signIn(page);
   const registration = page.waitForResponse((response) => response.request().method() === 'PUT');
-  await openParentHome(page);
+  await openParentProfile(page);
   const { token } = (await registration).request().postDataJSON();
 
   await family.submitTask('Make your bed');

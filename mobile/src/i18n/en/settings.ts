@@ -49,7 +49,7 @@ export const settings = {
     joinedByCode: 'Joined by code',
     signedIn: 'Signed in',
     everyChild: 'Every child',
-    everyChildHint: 'Switch off to choose who.',
+    everyChildHint: 'Including any you add later.',
     parentsOnly: 'Parents only',
     add: 'Add a device',
     name: 'Device name',
