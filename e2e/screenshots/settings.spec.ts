@@ -48,7 +48,8 @@ test('members', async ({ server, family, openPhone }) => {
   await pressButton(page, 'Approve Dad as a parent');
   await captureScreen(page, 'members-approve-parent');
   await pressButton(page, 'Yes, let them in');
-  await page.getByText('Dad has joined the family').click();
+  await expect(page.getByRole('button', { name: 'Remove Dad' })).toBeVisible();
+  await expect(page.getByText('Dad has joined the family')).toBeHidden();
   await captureScreen(page, 'members');
 
   await pressButton(page, /^Mia, Level/);
