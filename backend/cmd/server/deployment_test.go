@@ -7,7 +7,6 @@ import (
 	"crypto/rand"
 	"encoding/json"
 	"fmt"
-	"net/http/httputil"
 	"net/url"
 	"os/exec"
 	"path/filepath"
@@ -33,8 +32,9 @@ const (
 
 // deployment runs the production binary on an empty database and the real services.
 type deployment struct {
-	// api lends its clients and database. routeTo replaces its handler with a proxy to a replica.
+	// api lends its clients and database. Its handler is route.
 	api        *apitest.Server
+	route      *route
 	binaryPath string
 	settings   map[string]string
 }
@@ -66,7 +66,9 @@ func newDeployment(t *testing.T, binaryPath string) *deployment {
 	databaseURL.Path = "/" + api.DB.Migrator().CurrentDatabase()
 
 	s3, smtp := servicetest.GetS3Options(t), servicetest.GetSMTPOptions(t)
-	return &deployment{api: api, binaryPath: binaryPath, settings: map[string]string{
+	replicaRoute := &route{}
+	api.Handler = replicaRoute
+	return &deployment{api: api, route: replicaRoute, binaryPath: binaryPath, settings: map[string]string{
 		"HOST":                     "127.0.0.1",
 		"PORT":                     "0",
 		"METRICS_PORT":             "0",
@@ -114,7 +116,14 @@ func (d *deployment) startReplica(t *testing.T) *replica {
 
 // routeTo sends the requests of all clients of d.api to target.
 func (d *deployment) routeTo(t *testing.T, target *replica) {
-	d.api.Handler = httputil.NewSingleHostReverseProxy(&url.URL{Scheme: "http", Host: target.waitForAddress(t, "api")})
+	d.route.target.Store(&url.URL{Scheme: "http", Host: target.waitForAddress(t, "api")})
+}
+
+// kill ends the process at once, with SIGKILL.
+func (r *replica) kill(t *testing.T) {
+	require.NoError(t, r.process.Process.Kill())
+	require.EqualError(t, r.stop(), "signal: killed")
+	r.stop = func() error { return nil }
 }
 
 func (r *replica) readLog(t *testing.T, scanner *bufio.Scanner) {
