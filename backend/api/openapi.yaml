@@ -604,6 +604,73 @@ paths:
           content: { application/json: { schema: { $ref: '#/components/schemas/Instance' } } }
         default: { $ref: '#/components/responses/Problem' }
 
+  /instances/{id}/withdraw:
+    parameters: [$ref: '#/components/parameters/PathId']
+    post:
+      operationId: withdrawSubmission
+      tags: [review]
+      summary: Take back a pending submission, until the instance's date is over
+      description: The instance is open again, and follows the edits or the deletion of its task since.
+      security: [sessionToken: []]
+      parameters:
+        - $ref: '#/components/parameters/IdempotencyKey'
+      requestBody:
+        content: { application/json: { schema: { $ref: '#/components/schemas/Withdrawal' } } }
+      responses:
+        '204': { description: Done }
+        default: { $ref: '#/components/responses/Problem' }
+
+  /instances/{id}/mark-done:
+    parameters: [$ref: '#/components/parameters/PathId']
+    post:
+      operationId: markInstanceDone
+      tags: [review]
+      summary: Approve an instance without a submission, up to 7 days after its date
+      security: [parentToken: []]
+      parameters:
+        - $ref: '#/components/parameters/IdempotencyKey'
+      responses:
+        '200':
+          description: OK
+          content: { application/json: { schema: { $ref: '#/components/schemas/Instance' } } }
+        default: { $ref: '#/components/responses/Problem' }
+
+  /instances/{id}/undo-review:
+    parameters: [$ref: '#/components/parameters/PathId']
+    post:
+      operationId: undoReview
+      tags: [review]
+      summary: Undo an approval or a rejection of today
+      description: >-
+        The instance is pending again, or open or missed if it has no submission. Undoing an approval posts a
+        `reversal` of its stars and XP, and answers `insufficient_balance` if the child no longer has them.
+      security: [parentToken: []]
+      parameters:
+        - $ref: '#/components/parameters/IdempotencyKey'
+      requestBody:
+        content: { application/json: { schema: { $ref: '#/components/schemas/ReviewUndo' } } }
+      responses:
+        '204': { description: Done }
+        default: { $ref: '#/components/responses/Problem' }
+
+  /approvals:
+    post:
+      operationId: approveSubmissions
+      tags: [review]
+      summary: Approve several submissions in one transaction
+      description: A submission that has been reviewed, withdrawn or replaced since `submittedAt` is skipped.
+      security: [parentToken: []]
+      parameters:
+        - $ref: '#/components/parameters/IdempotencyKey'
+      requestBody:
+        required: true
+        content: { application/json: { schema: { $ref: '#/components/schemas/BatchApproval' } } }
+      responses:
+        '200':
+          description: OK
+          content: { application/json: { schema: { $ref: '#/components/schemas/BatchApprovalResult' } } }
+        default: { $ref: '#/components/responses/Problem' }
+
   /instances/{id}/excuse:
     parameters: [$ref: '#/components/parameters/PathId']
     put:
@@ -1324,6 +1391,12 @@ components:
       type: string
       enum: [everyone, take_turns, first_to_finish]
 
+    Steps:
+      type: array
+      maxItems: 10
+      items: { $ref: '#/components/schemas/Name' }
+      description: A checklist. An edit that omits it keeps it, and a response omits an empty one.
+
     TaskInput:
       type: object
       required: [title, stars, assigneeIds, photoRequired, dueTime, repeat]
@@ -1332,6 +1405,12 @@ components:
         description: { type: string, maxLength: 300 }
         icon: { $ref: '#/components/schemas/ArtKey' }
         stars: { type: integer, minimum: 1, maximum: 100 }
+        steps: { $ref: '#/components/schemas/Steps' }
+        autoApprove:
+          {
+            type: boolean,
+            description: 'Approves a first submission that is not late. An edit that omits it keeps it.',
+          }
         assigneeIds:
           { type: array, minItems: 1, maxItems: 30, uniqueItems: true, items: { $ref: '#/components/schemas/Id' } }
         photoRequired: { type: boolean }
@@ -1374,6 +1453,7 @@ components:
           description,
           icon,
           stars,
+          autoApprove,
           assigneeIds,
           photoRequired,
           dueTime,
@@ -1389,6 +1469,8 @@ components:
         description: { type: string }
         icon: { type: string }
         stars: { type: integer }
+        steps: { $ref: '#/components/schemas/Steps' }
+        autoApprove: { type: boolean }
         assigneeIds: { type: array, items: { $ref: '#/components/schemas/Id' } }
         photoRequired: { type: boolean }
         dueTime: { $ref: '#/components/schemas/LocalTime' }
@@ -1448,6 +1530,7 @@ components:
         description: { type: string }
         icon: { type: string }
         stars: { type: integer }
+        steps: { $ref: '#/components/schemas/Steps' }
         photoRequired: { type: boolean }
         firstSubmitDate:
           {
@@ -1465,6 +1548,8 @@ components:
         photoSource: { $ref: '#/components/schemas/PhotoSource' }
         submittedAt: { type: string, format: date-time }
         sentLate: { type: boolean }
+        reviewedAt: { type: string, format: date-time }
+        reviewDate: { $ref: '#/components/schemas/Date' }
         reviewedBy: { $ref: '#/components/schemas/Id' }
         reviewNote: { type: string }
         assignmentMode: { $ref: '#/components/schemas/AssignmentMode' }
@@ -1551,6 +1636,38 @@ components:
             format: date-time,
             description: 'Refuses the review with `invalid_state` if the child has resubmitted since.',
           }
+
+    Withdrawal:
+      type: object
+      properties:
+        expectedSubmittedAt:
+          { type: string, format: date-time, description: 'Refuses with `invalid_state` if the submission is another.' }
+
+    ReviewUndo:
+      type: object
+      properties:
+        expectedReviewedAt:
+          { type: string, format: date-time, description: 'Refuses with `invalid_state` if the review is another.' }
+
+    SubmissionReference:
+      type: object
+      required: [instanceId, submittedAt]
+      properties:
+        instanceId: { $ref: '#/components/schemas/Id' }
+        submittedAt: { type: string, format: date-time }
+
+    BatchApproval:
+      type: object
+      required: [submissions]
+      properties:
+        submissions:
+          { type: array, minItems: 1, maxItems: 100, items: { $ref: '#/components/schemas/SubmissionReference' } }
+
+    BatchApprovalResult:
+      type: object
+      required: [approvedIds]
+      properties:
+        approvedIds: { type: array, items: { $ref: '#/components/schemas/Id' } }
 
     Celebrations:
       type: object
@@ -1745,7 +1862,7 @@ components:
         starBalance: { type: integer }
     TransactionKind:
       type: string
-      enum: [task, bonus, penalty, purchase, refund]
+      enum: [task, bonus, penalty, purchase, refund, reversal]
 
     StarTransaction:
       type: object
@@ -1760,7 +1877,7 @@ components:
         title: { type: string, description: 'Of the task or the reward.' }
         icon: { type: string }
         reason: { type: string }
-        parentName: { type: string, description: 'Who made an adjustment or a refund.' }
+        parentName: { type: string, description: 'Who made an adjustment, a refund or a reversal.' }
         createdAt: { type: string, format: date-time }
         date: { $ref: '#/components/schemas/Date' }
         time: { $ref: '#/components/schemas/LocalTime' }

@@ -119,6 +119,17 @@ var accessCases = map[string]accessCase{
 		instance := family.Submit(family.CreateInstance(nil).ID)
 		return accessRequest{ownedID: instance.ID, body: apitest.Object{"decision": "approve"}}
 	}},
+	"markInstanceDone": {level: parentOnly, arrange: arrangeOpenInstance},
+	"approveSubmissions": {level: parentOnly, arrange: func(_ *apitest.Server, family *apitest.Family) accessRequest {
+		instance := family.Submit(family.CreateInstance(nil).ID)
+		return accessRequest{ownedID: instance.ID, body: apitest.NewBatchApproval(instance)}
+	}},
+	"withdrawSubmission": {level: sessionOnly, isAboutChild: true, arrange: func(_ *apitest.Server, family *apitest.Family) accessRequest {
+		return accessRequest{ownedID: family.Submit(family.CreateInstance(nil).ID).ID}
+	}},
+	"undoReview": {level: parentOnly, arrange: func(_ *apitest.Server, family *apitest.Family) accessRequest {
+		return accessRequest{ownedID: family.Complete(family.CreateInstance(nil).ID).ID}
+	}},
 }
 
 func withBody(body any) arrangeFunc {

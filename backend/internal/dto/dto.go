@@ -26,3 +26,11 @@ func ConvertAll[Row, Item any](rows []Row, convert func(*Row) Item) []Item {
 	}
 	return items
 }
+
+// OmitEmpty returns nil for an empty list, which a response then omits.
+func OmitEmpty[Item any](items []Item) *[]Item {
+	if len(items) == 0 {
+		return nil
+	}
+	return &items
+}

@@ -28,12 +28,14 @@ func ToInstance(instance *model.InstanceWithPhoto, caller *access.Caller) openap
 		Description:     instance.Description,
 		Icon:            instance.Icon,
 		Stars:           instance.Stars,
+		Steps:           OmitEmpty(instance.Steps),
 		PhotoRequired:   instance.PhotoRequired,
 		FirstSubmitDate: instance.FirstSubmitDate,
 		LastSubmitDate:  instance.LastSubmitDate,
 		PhotoSource:     OmitZero(openapi.PhotoSource(instance.PhotoSource)),
 		SubmittedAt:     instance.SubmittedAt,
 		SentLate:        instance.SentLate,
+		ReviewedAt:      instance.ReviewedAt,
 		ReviewedBy:      instance.ReviewedBy,
 		ReviewNote:      OmitZero(instance.ReviewNote),
 		AssignmentMode:  new(openapi.AssignmentMode(instance.AssignmentMode)),
@@ -44,6 +46,9 @@ func ToInstance(instance *model.InstanceWithPhoto, caller *access.Caller) openap
 		reminderAt := instance.DueAt.Add(-time.Duration(*instance.ReminderMinutes) * time.Minute)
 		converted.ReminderAt = &reminderAt
 		converted.ReminderTime = new(calendar.FormatLocalTime(reminderAt, caller.Family.Location()))
+	}
+	if instance.ReviewedAt != nil {
+		converted.ReviewDate = new(calendar.DateOf(*instance.ReviewedAt, caller.Family.Location()))
 	}
 	if instance.PhotoID != "" && caller.CanReadPhoto(instance.PhotoSessionID) {
 		converted.PhotoURL = new(FormatPhotoURL(instance.PhotoID))

@@ -22,8 +22,9 @@ const postStatement = `
 		RETURNING *
 	), star_transaction AS (
 		INSERT INTO star_transactions
-			(id, child_id, amount, balance_after, kind, ref_id, title, icon, reason, parent_id, created_at)
-		SELECT @id, id, @amount, star_balance, @kind, @ref_id, @title, @icon, @reason, @parent_id, @now FROM child
+			(id, child_id, amount, balance_after, kind, ref_id, revision, title, icon, reason, parent_id, created_at)
+		SELECT @id, id, @amount, star_balance, @kind, @ref_id, @revision, @title, @icon, @reason, @parent_id, @now
+		FROM child
 	), feed_event AS (
 		INSERT INTO feed_events
 			(id, family_id, child_id, type, amount, ref_id, title, icon, reason, parent_id, created_at)
@@ -32,7 +33,8 @@ const postStatement = `
 	)
 	SELECT * FROM child`
 
-// A refund has no event of its own: the purchase's event shows the state of the purchase.
+// A refund has no event of its own: the purchase's event shows the state of the purchase. Nor has a reversal:
+// the event of the approval is deleted.
 var feedTypeByKind = map[model.TransactionKind]model.FeedEventType{
 	model.TransactionTask:     model.FeedCompletion,
 	model.TransactionBonus:    model.FeedAdjustment,
@@ -51,7 +53,9 @@ type Entry struct {
 	Title  string
 	Icon   string
 	Reason string
-	// ParentID is the member who makes an adjustment or a refund.
+	// Revision is the instance's ReversalCount. The database accepts one entry for each RefID, Kind and Revision.
+	Revision int
+	// ParentID is the member who makes an adjustment, a refund or a reversal.
 	ParentID *string
 }
 
@@ -60,6 +64,8 @@ func (e Entry) GetGains() (xp, approvedCount int) {
 	switch e.Kind {
 	case model.TransactionTask:
 		return e.Amount, 1
+	case model.TransactionReversal:
+		return e.Amount, -1
 	case model.TransactionBonus:
 		return e.Amount, 0
 	default:
@@ -82,6 +88,7 @@ func PostEntry(db *gorm.DB, now time.Time, entry Entry) (model.Member, error) {
 		"xp":             xp,
 		"approved_count": approvedCount,
 		"ref_id":         entry.RefID,
+		"revision":       entry.Revision,
 		"title":          entry.Title,
 		"icon":           entry.Icon,
 		"reason":         entry.Reason,

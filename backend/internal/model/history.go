@@ -12,6 +12,7 @@ const (
 	TransactionPenalty  TransactionKind = "penalty"
 	TransactionPurchase TransactionKind = "purchase"
 	TransactionRefund   TransactionKind = "refund"
+	TransactionReversal TransactionKind = "reversal"
 )
 
 // StarTransaction is one change of a child's balance. Rows are only appended, by package ledger.
@@ -26,7 +27,9 @@ type StarTransaction struct {
 	Title  string
 	Icon   string
 	Reason string
-	// ParentID is the member who made an adjustment or a refund.
+	// Revision is the instance's ReversalCount when the transaction was posted.
+	Revision int
+	// ParentID is the member who made an adjustment, a refund or a reversal.
 	ParentID  *string
 	CreatedAt time.Time
 }

@@ -26,6 +26,8 @@ type Task struct {
 	Description     string
 	Icon            string
 	Stars           int
+	Steps           JSONList[string]
+	AutoApprove     bool
 	AssigneeIDs     JSONList[string] `gorm:"column:assignee_ids"`
 	AssignmentMode  AssignmentMode
 	PhotoRequired   bool
@@ -82,6 +84,8 @@ type Instance struct {
 	Description     string
 	Icon            string
 	Stars           int
+	Steps           JSONList[string]
+	AutoApprove     bool
 	PhotoRequired   bool
 	ReminderMinutes *int
 	IsOneOff        bool
@@ -103,6 +107,8 @@ type Instance struct {
 	ReviewedAt          *time.Time
 	ReviewedBy          *string
 	ReviewNote          string
+	// ReversalCount is how many approvals of the instance have been undone.
+	ReversalCount int
 }
 
 // IsOptionalCondition is Instance.IsOptional in SQL.

@@ -41,6 +41,36 @@ func (h *Handler) ReviewInstance(
 	return openapi.ReviewInstance200JSONResponse(instance), err
 }
 
+// ApproveSubmissions handles POST /approvals.
+func (h *Handler) ApproveSubmissions(
+	ctx context.Context, request openapi.ApproveSubmissionsRequestObject,
+) (openapi.ApproveSubmissionsResponseObject, error) {
+	result, err := h.service.ApproveSubmissions(ctx, request.Body.Submissions)
+	return openapi.ApproveSubmissions200JSONResponse(result), err
+}
+
+// MarkInstanceDone handles POST /instances/{id}/mark-done.
+func (h *Handler) MarkInstanceDone(
+	ctx context.Context, request openapi.MarkInstanceDoneRequestObject,
+) (openapi.MarkInstanceDoneResponseObject, error) {
+	instance, err := h.service.MarkInstanceDone(ctx, request.ID)
+	return openapi.MarkInstanceDone200JSONResponse(instance), err
+}
+
+// WithdrawSubmission handles POST /instances/{id}/withdraw.
+func (h *Handler) WithdrawSubmission(
+	ctx context.Context, request openapi.WithdrawSubmissionRequestObject,
+) (openapi.WithdrawSubmissionResponseObject, error) {
+	return openapi.WithdrawSubmission204Response{}, h.service.WithdrawSubmission(ctx, request.ID, request.Body.ExpectedSubmittedAt)
+}
+
+// UndoReview handles POST /instances/{id}/undo-review.
+func (h *Handler) UndoReview(
+	ctx context.Context, request openapi.UndoReviewRequestObject,
+) (openapi.UndoReviewResponseObject, error) {
+	return openapi.UndoReview204Response{}, h.service.UndoReview(ctx, request.ID, request.Body.ExpectedReviewedAt)
+}
+
 // UploadPhoto handles POST /instances/{id}/photo.
 func (h *Handler) UploadPhoto(
 	ctx context.Context, request openapi.UploadPhotoRequestObject,

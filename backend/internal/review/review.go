@@ -29,7 +29,6 @@ func (s *Service) ReviewInstance(ctx context.Context, instanceID string, review 
 			return openapi.Instance{}, apierror.InvalidState("the instance was resubmitted after expectedSubmittedAt")
 		}
 
-		instance.ReviewedAt = &tx.Now
 		instance.ReviewedBy = &caller.Parent.MemberID
 		instance.ReviewNote = dto.GetOrDefault(review.Note, "")
 		instance.IsExcused = instance.IsExcused || review.Decision == openapi.ReviewDecisionExcuse
@@ -53,16 +52,21 @@ func approveInstance(tx *familytx.Tx, instance *model.Instance) error {
 	if err := saveDecision(tx, instance); err != nil {
 		return err
 	}
-	_, err := progress.PostEntry(tx.DB, tx.Now, ledger.Entry{
-		ChildID: instance.ChildID,
-		Kind:    model.TransactionTask,
-		Amount:  instance.Stars,
-		RefID:   &instance.ID,
-		Title:   instance.Title,
-		Icon:    instance.Icon,
-	})
+	_, err := progress.PostEntry(tx.DB, tx.Now, buildPayment(instance))
 	tx.Publish(openapi.LiveEventTypeStars)
 	return err
+}
+
+func buildPayment(instance *model.Instance) ledger.Entry {
+	return ledger.Entry{
+		ChildID:  instance.ChildID,
+		Kind:     model.TransactionTask,
+		Amount:   instance.Stars,
+		RefID:    &instance.ID,
+		Revision: instance.ReversalCount,
+		Title:    instance.Title,
+		Icon:     instance.Icon,
+	}
 }
 
 // rejectInstance leaves the child at least the rest of today to resubmit.
@@ -73,6 +77,7 @@ func rejectInstance(tx *familytx.Tx, instance *model.Instance) error {
 }
 
 func saveDecision(tx *familytx.Tx, instance *model.Instance) error {
+	instance.ReviewedAt = &tx.Now
 	return tx.DB.Select("state", "last_submit_date", "reviewed_at", "reviewed_by", "review_note", "is_excused").
 		Updates(instance).Error
 }

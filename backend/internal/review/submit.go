@@ -13,8 +13,8 @@ import (
 	"tidystar/backend/internal/requestcontext"
 )
 
-// SubmitInstance moves an instance to pending. completedAt, which may be nil, matters only if the server's
-// own time would refuse the submission.
+// SubmitInstance moves an instance to pending, or to approved if that is automatic. completedAt, which may be
+// nil, matters only if the server's own time would refuse the submission.
 func (s *Service) SubmitInstance(ctx context.Context, instanceID string, completedAt *time.Time) (openapi.Instance, error) {
 	caller := requestcontext.GetCaller(ctx)
 	return familytx.Write(ctx, s.Runner, func(tx *familytx.Tx) (openapi.Instance, error) {
@@ -38,6 +38,7 @@ func (s *Service) SubmitInstance(ctx context.Context, instanceID string, complet
 				return openapi.Instance{}, err
 			}
 		}
+		isAutomatic := !isLate && canApproveAutomatically(&instance.Instance)
 		if err := markPending(tx, &instance.Instance, isLate); err != nil {
 			return openapi.Instance{}, err
 		}
@@ -51,6 +52,12 @@ func (s *Service) SubmitInstance(ctx context.Context, instanceID string, complet
 
 		tx.SetChild(instance.ChildID)
 		tx.Publish(openapi.LiveEventTypeInstances)
+		if isAutomatic {
+			if err := approveInstance(tx, &instance.Instance); err != nil {
+				return openapi.Instance{}, err
+			}
+			return dto.ToInstance(instance, caller), tx.RefreshProgress(instance.Date)
+		}
 		tx.NotifyParents(push.Notice{
 			Type:  openapi.LiveEventTypeReviewPending,
 			Title: "A task is ready to review",
@@ -80,7 +87,8 @@ func withdrawReplacement(tx *familytx.Tx, missed *model.Instance) error {
 	const isSameOneOff = "task_id = ? AND child_id = ? AND is_one_off"
 	var submittedCount int64
 	err := tx.DB.Model(&model.Instance{}).
-		Where(isSameOneOff+" AND submitted_at IS NOT NULL", missed.TaskID, missed.ChildID).Count(&submittedCount).Error
+		Where(isSameOneOff+" AND (submitted_at IS NOT NULL OR state = 'approved')", missed.TaskID, missed.ChildID).
+		Count(&submittedCount).Error
 	if err != nil {
 		return err
 	}
@@ -94,9 +102,5 @@ func markPending(tx *familytx.Tx, instance *model.Instance, isLate bool) error {
 	instance.State = model.InstancePending
 	instance.SubmittedAt = &tx.Now
 	instance.SentLate = isLate
-	instance.HasUnsubmittedPhoto = false
-	instance.ReviewedAt, instance.ReviewedBy, instance.ReviewNote = nil, nil, ""
-	return tx.DB.
-		Select("state", "submitted_at", "sent_late", "has_unsubmitted_photo", "reviewed_at", "reviewed_by", "review_note").
-		Updates(instance).Error
+	return saveWithoutReview(tx, instance)
 }

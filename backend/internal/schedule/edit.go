@@ -45,6 +45,19 @@ func reschedule(db *gorm.DB, family *model.Family, now time.Time, task *model.Ta
 	return upsertInstances(db, saved)
 }
 
+// ReapplyTask brings an instance that is open again in line with the edits or the deletion of its task,
+// which left it alone while it was submitted.
+func ReapplyTask(db *gorm.DB, family *model.Family, now time.Time, taskID string) error {
+	var task model.Task
+	if err := db.Take(&task, "id = ?", taskID).Error; err != nil {
+		return err
+	}
+	if !task.Active {
+		return RemoveTask(db, family, taskID)
+	}
+	return UpdateTask(db, family, now, &task)
+}
+
 // planEdit returns the instances to insert or update, and the IDs of those to delete.
 func planEdit(stored, scheduled []model.Instance, now time.Time) (saved []model.Instance, deletedIDs []string) {
 	isStillScheduled := map[string]bool{}
@@ -95,6 +108,7 @@ func findPrevious(stored []model.Instance, scheduled *model.Instance) *model.Ins
 
 func hasSubmittedOneOff(stored []model.Instance, childID string) bool {
 	return slices.ContainsFunc(stored, func(instance model.Instance) bool {
-		return instance.ChildID == childID && instance.IsOneOff && instance.SubmittedAt != nil
+		return instance.ChildID == childID && instance.IsOneOff &&
+			(instance.SubmittedAt != nil || instance.State == model.InstanceApproved)
 	})
 }

@@ -21,7 +21,7 @@ const insertBatchSize = 1000
 // scheduledColumns are the columns that buildInstances derives from the task, the time zone and the days off.
 var scheduledColumns = []string{
 	"date", "due_at", "due_time", "title", "description", "icon", "stars", "photo_required", "reminder_minutes",
-	"is_one_off", "first_submit_date", "last_submit_date", "assignment_mode", "day_off_reason",
+	"is_one_off", "first_submit_date", "last_submit_date", "assignment_mode", "day_off_reason", "steps", "auto_approve",
 }
 
 // beforeAnyDueTime is a value of now at which no instance is overdue.
@@ -95,6 +95,8 @@ func buildInstances(
 				Description:     task.Description,
 				Icon:            task.Icon,
 				Stars:           task.Stars,
+				Steps:           task.Steps,
+				AutoApprove:     task.AutoApprove,
 				PhotoRequired:   task.PhotoRequired,
 				ReminderMinutes: task.ReminderMinutes,
 				IsOneOff:        isOneOff,

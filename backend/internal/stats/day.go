@@ -24,7 +24,7 @@ const instanceDaysQuery = `
 // starDaysQuery takes the instants at which the days start, so it does not depend on PostgreSQL's time zone data.
 const starDaysQuery = `
 	SELECT width_bucket(created_at, CAST(@day_starts AS timestamptz[])) - 1 AS day_index,
-		coalesce(sum(amount) FILTER (WHERE kind IN ('task', 'bonus')), 0) AS earned,
+		coalesce(sum(amount) FILTER (WHERE kind IN ('task', 'bonus', 'reversal')), 0) AS earned,
 		coalesce(-sum(amount) FILTER (WHERE kind IN ('purchase', 'refund')), 0) AS spent,
 		coalesce(-sum(amount) FILTER (WHERE kind = 'penalty'), 0) AS penalized
 	FROM star_transactions WHERE child_id = @child_id AND created_at >= @first_start

@@ -16,6 +16,7 @@ import (
 var inputColumns = []string{
 	"title", "description", "icon", "stars", "assignee_ids", "photo_required", "due_time", "repeat", "repeat_days",
 	"start_date", "deadline_date", "reminder_minutes", "interval_weeks", "month_day", "assignment_mode",
+	"steps", "auto_approve",
 }
 
 // applyInput copies input into task, and checks the rules that the contract's schema cannot express.
@@ -25,6 +26,8 @@ func applyInput(tx *familytx.Tx, task *model.Task, input openapi.TaskInput) erro
 	task.Description = dto.GetOrDefault(input.Description, "")
 	task.Icon = dto.GetOrDefault(input.Icon, task.Icon)
 	task.Stars = input.Stars
+	task.Steps = dto.GetOrDefault(input.Steps, []string(task.Steps))
+	task.AutoApprove = dto.GetOrDefault(input.AutoApprove, task.AutoApprove)
 	task.PhotoRequired = input.PhotoRequired
 	task.DueTime = input.DueTime
 	task.StartDate = dto.GetOrDefault(input.StartDate, task.StartDate)

@@ -116,6 +116,8 @@ func toTask(task *model.Task) openapi.Task {
 		Description:     task.Description,
 		Icon:            task.Icon,
 		Stars:           task.Stars,
+		Steps:           dto.OmitEmpty(task.Steps),
+		AutoApprove:     task.AutoApprove,
 		AssigneeIds:     task.AssigneeIDs,
 		PhotoRequired:   task.PhotoRequired,
 		DueTime:         task.DueTime,

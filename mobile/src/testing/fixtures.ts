@@ -62,6 +62,7 @@ export function buildTask(overrides: Partial<Task> = {}): Task {
     ...BRUSH_TEETH,
     id: 'task-1',
     familyId: FAMILY_ID,
+    autoApprove: false,
     assigneeIds: [MIA.id],
     repeat: 'daily',
     repeatDays: [],

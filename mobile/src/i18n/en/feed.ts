@@ -19,6 +19,6 @@ export const feed = {
     balanceAfter: 'Total {{balance}}',
     emptyTitle: 'No stars yet',
     emptyMessage: 'Every star earned or spent will be listed here.',
-    kind: { task: 'Task', bonus: 'Bonus', penalty: 'Penalty', purchase: 'Prize', refund: 'Refund' },
+    kind: { task: 'Task', bonus: 'Bonus', penalty: 'Penalty', purchase: 'Prize', refund: 'Refund', reversal: 'Undone' },
   },
 } as const;

@@ -10,7 +10,7 @@ import { TimelineRow } from '../timeline/TimelineRow';
 function getTransactionArt({ kind, icon }: StarTransaction): ArtKey {
   if (kind === 'bonus') return 'glowing-star';
   if (kind === 'penalty') return 'rain';
-  return resolveArtKey(icon, kind === 'task' ? 'task' : 'reward');
+  return resolveArtKey(icon, kind === 'task' || kind === 'reversal' ? 'task' : 'reward');
 }
 
 export function TransactionRow({ transaction }: { transaction: StarTransaction }): ReactElement {

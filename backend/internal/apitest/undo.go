@@ -1,0 +1,30 @@
+package apitest
+
+import "tidystar/backend/internal/openapi"
+
+// NewBatchApproval returns a body for POST /approvals with the submissions of instances.
+func NewBatchApproval(instances ...openapi.Instance) Object {
+	var submissions []Object
+	for _, instance := range instances {
+		submissions = append(submissions, Object{"instanceId": instance.ID, "submittedAt": instance.SubmittedAt})
+	}
+	return Object{"submissions": submissions}
+}
+
+// MarkDone asks, as a parent, to approve an instance without a submission.
+func (f *Family) MarkDone(instanceID string) *Response {
+	f.server.t.Helper()
+	return f.Parent().Post("/instances/"+instanceID+"/mark-done", nil)
+}
+
+// Withdraw asks, as a child, to take back a submission.
+func (f *Family) Withdraw(instanceID string) *Response {
+	f.server.t.Helper()
+	return f.Child().Post("/instances/"+instanceID+"/withdraw", nil)
+}
+
+// UndoReview asks, as a parent, to take back an approval or a rejection.
+func (f *Family) UndoReview(instanceID string) *Response {
+	f.server.t.Helper()
+	return f.Parent().Post("/instances/"+instanceID+"/undo-review", nil)
+}

@@ -1,0 +1,87 @@
+package review
+
+import (
+	"context"
+
+	"tidystar/backend/internal/apierror"
+	"tidystar/backend/internal/calendar"
+	"tidystar/backend/internal/dto"
+	"tidystar/backend/internal/familytx"
+	"tidystar/backend/internal/model"
+	"tidystar/backend/internal/openapi"
+	"tidystar/backend/internal/requestcontext"
+)
+
+// maxMarkDoneDayCount is how many days after its date an instance can be marked done.
+const maxMarkDoneDayCount = 7
+
+// ApproveSubmissions approves those of submissions that are still pending and have not been replaced.
+func (s *Service) ApproveSubmissions(
+	ctx context.Context, submissions []openapi.SubmissionReference,
+) (openapi.BatchApprovalResult, error) {
+	caller := requestcontext.GetCaller(ctx)
+	return familytx.Write(ctx, s.Runner, func(tx *familytx.Tx) (openapi.BatchApprovalResult, error) {
+		result := openapi.BatchApprovalResult{ApprovedIds: []string{}}
+		var dates []calendar.Date
+		for _, submission := range submissions {
+			instance, err := findInstance(tx.DB, caller, submission.InstanceID)
+			if err != nil {
+				return result, err
+			}
+			if instance.State != model.InstancePending || !submission.SubmittedAt.Equal(*instance.SubmittedAt) {
+				continue
+			}
+			instance.ReviewedBy = &caller.Parent.MemberID
+			if err := approveInstance(tx, &instance.Instance); err != nil {
+				return result, err
+			}
+			result.ApprovedIds = append(result.ApprovedIds, instance.ID)
+			dates = append(dates, instance.Date)
+		}
+
+		tx.Publish(openapi.LiveEventTypeInstances)
+		return result, tx.RefreshProgress(dates...)
+	})
+}
+
+// MarkInstanceDone approves an instance on a parent's word, so it needs neither a submission nor a photo.
+func (s *Service) MarkInstanceDone(ctx context.Context, instanceID string) (openapi.Instance, error) {
+	caller := requestcontext.GetCaller(ctx)
+	return familytx.Write(ctx, s.Runner, func(tx *familytx.Tx) (openapi.Instance, error) {
+		instance, err := findInstance(tx.DB, caller, instanceID)
+		if err != nil {
+			return openapi.Instance{}, err
+		}
+		if !canMarkDone(tx.Family, &instance.Instance) {
+			return openapi.Instance{}, apierror.InvalidState(
+				"an instance of %s in state %s cannot be marked done now", instance.Date, instance.State)
+		}
+		if err := checkUnclaimed(instance); err != nil {
+			return openapi.Instance{}, err
+		}
+		if instance.IsOneOff && instance.State == model.InstanceMissed {
+			if err := withdrawReplacement(tx, &instance.Instance); err != nil {
+				return openapi.Instance{}, err
+			}
+		}
+		instance.ReviewedBy, instance.ReviewNote = &caller.Parent.MemberID, ""
+		if err := approveInstance(tx, &instance.Instance); err != nil {
+			return openapi.Instance{}, err
+		}
+
+		tx.SetChild(instance.ChildID)
+		tx.Publish(openapi.LiveEventTypeInstances)
+		return dto.ToInstance(instance, caller), tx.RefreshProgress(instance.Date, tx.Family.OpenDate)
+	})
+}
+
+func canMarkDone(family *model.Family, instance *model.Instance) bool {
+	return instance.State != model.InstanceApproved && !family.OpenDate.Before(instance.FirstSubmitDate) &&
+		!instance.Date.Before(family.OpenDate.AddDays(-maxMarkDoneDayCount))
+}
+
+// canApproveAutomatically is false once a parent has rejected the instance or undone its approval, so that a
+// child cannot overrule the parent by submitting again.
+func canApproveAutomatically(instance *model.Instance) bool {
+	return instance.AutoApprove && instance.State == model.InstanceOpen && instance.ReversalCount == 0
+}
