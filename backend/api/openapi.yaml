@@ -743,8 +743,13 @@ paths:
       operationId: listRewards
       tags: [reward]
       summary: List the active rewards, oldest first
+      description: A device that is limited to some children gets only the rewards that are offered to one of them.
       security: [sessionToken: []]
       parameters:
+        - name: childId
+          in: query
+          description: Only the rewards that are offered to this child.
+          schema: { $ref: '#/components/schemas/Id' }
         - $ref: '#/components/parameters/Cursor'
         - $ref: '#/components/parameters/Limit'
       responses:
@@ -981,6 +986,42 @@ paths:
         '200':
           description: OK
           content: { application/json: { schema: { $ref: '#/components/schemas/Stats' } } }
+        default: { $ref: '#/components/responses/Problem' }
+
+  /families/{id}/export/data:
+    parameters: [$ref: '#/components/parameters/PathId']
+    get:
+      operationId: exportFamilyData
+      tags: [export]
+      summary: Download the family's data as JSON
+      description: >-
+        One consistent snapshot, without photos, e-mail addresses, hashes, tokens or the invite code.
+        The two exports together are limited to 20 per family an hour.
+      security: [parentToken: []]
+      responses:
+        '200':
+          description: A JSON object with `formatVersion`, `exportedAt` and one array per kind of record
+          headers: { Content-Disposition: { required: true, schema: { type: string } } }
+          content: { application/octet-stream: { schema: { type: string, format: binary } } }
+        default: { $ref: '#/components/responses/Problem' }
+
+  /families/{id}/export/stars:
+    parameters: [$ref: '#/components/parameters/PathId']
+    get:
+      operationId: exportStarHistory
+      tags: [export]
+      summary: Download the star history as CSV
+      security: [parentToken: []]
+      parameters:
+        - name: delimiter
+          in: query
+          description: Excel expects `semicolon` where the decimal separator is a comma.
+          schema: { type: string, enum: [comma, semicolon], default: comma }
+      responses:
+        '200':
+          description: UTF-8 with a byte order mark, one row per transaction, by child and then oldest first
+          headers: { Content-Disposition: { required: true, schema: { type: string } } }
+          content: { text/csv: { schema: { type: string, format: binary } } }
         default: { $ref: '#/components/responses/Problem' }
 
   /events:
@@ -1231,6 +1272,7 @@ components:
           avatar,
           isOwner,
           purchasePinRequired,
+          pictureMode,
           starBalance,
           xp,
           level,
@@ -1246,6 +1288,7 @@ components:
         birthYear: { type: integer }
         isOwner: { type: boolean }
         purchasePinRequired: { type: boolean }
+        pictureMode: { type: boolean, description: 'The app shows picture tiles and reads tasks aloud.' }
         starBalance: { type: integer }
         xp: { type: integer }
         level: { type: integer }
@@ -1260,6 +1303,7 @@ components:
         avatar: { $ref: '#/components/schemas/ArtKey' }
         birthYear: { type: integer, minimum: 1990, maximum: 2100, description: 'Not after the current year.' }
         purchasePinRequired: { type: boolean, description: 'An edit that omits it keeps the stored value.' }
+        pictureMode: { type: boolean, description: 'An edit that omits it keeps the stored value.' }
 
     ParentInput:
       type: object
@@ -1773,6 +1817,13 @@ components:
             description: 'An edit with true ignores `stock`, so that it cannot undo a purchase made meanwhile.',
           }
         handover: { type: boolean }
+        childIds:
+          type: array
+          maxItems: 30
+          uniqueItems: true
+          items: { $ref: '#/components/schemas/Id' }
+          description: >-
+            The children to whom the reward is offered; empty for every child. An edit that omits it keeps the stored value.
 
     Reward:
       type: object
@@ -1786,6 +1837,10 @@ components:
         stock: { type: integer, nullable: true }
         handover: { type: boolean }
         active: { type: boolean }
+        childIds:
+          type: array
+          items: { $ref: '#/components/schemas/Id' }
+          description: Absent when the reward is offered to every child.
 
     RewardList:
       type: object

@@ -75,13 +75,14 @@ func validateResponse(request *http.Request, response *Response) error {
 		// The contract says nothing about a route that it does not have.
 		return nil
 	}
+	isFile := response.Header.Get("Content-Type") == photo.ContentType || response.Header.Get("Content-Disposition") != ""
 	input := &openapi3filter.ResponseValidationInput{
 		RequestValidationInput: &openapi3filter.RequestValidationInput{Request: request, Route: route},
 		Status:                 response.Status,
 		Header:                 response.Header,
 		Options: &openapi3filter.Options{
 			IncludeResponseStatus: true,
-			ExcludeResponseBody:   response.Header.Get("Content-Type") == photo.ContentType,
+			ExcludeResponseBody:   isFile,
 		},
 	}
 	return openapi3filter.ValidateResponse(request.Context(), input.SetBodyBytes(response.Body))

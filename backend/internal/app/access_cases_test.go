@@ -35,6 +35,9 @@ var accessCases = map[string]accessCase{
 	"createChild":          {level: parentOnly, arrange: withBody(memberInput)},
 	"updateMember":         {level: parentOnly, arrange: withChildID(memberInput)},
 
+	"exportFamilyData":  {level: parentOnly, arrange: withFamilyID(nil)},
+	"exportStarHistory": {level: parentOnly, arrange: withFamilyID(nil)},
+
 	"requestPasswordReset":       {level: public},
 	"confirmPasswordReset":       {level: public},
 	"getAccount":                 {level: parentOnly},

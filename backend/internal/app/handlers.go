@@ -8,6 +8,7 @@ import (
 	"tidystar/backend/internal/dayoff"
 	"tidystar/backend/internal/deletion"
 	"tidystar/backend/internal/device"
+	"tidystar/backend/internal/export"
 	"tidystar/backend/internal/family"
 	"tidystar/backend/internal/feed"
 	"tidystar/backend/internal/health"
@@ -29,6 +30,7 @@ type (
 	dayOffHandler      = dayoff.Handler
 	deletionHandler    = deletion.Handler
 	deviceHandler      = device.Handler
+	exportHandler      = export.Handler
 	familyHandler      = family.Handler
 	feedHandler        = feed.Handler
 	healthHandler      = health.Handler
@@ -49,6 +51,7 @@ type handlers struct {
 	*dayOffHandler
 	*deletionHandler
 	*deviceHandler
+	*exportHandler
 	*familyHandler
 	*feedHandler
 	*healthHandler
@@ -79,6 +82,7 @@ func newHandlers(c *components) *handlers {
 		dayOffHandler:   dayoff.NewHandler(&dayoff.Service{DB: c.DB, Runner: c.runner}),
 		deletionHandler: deletion.NewHandler(newDeletionService(c)),
 		deviceHandler:   device.NewHandler(&device.Service{DB: c.DB, Runner: c.runner, Registry: c.deviceTokens}),
+		exportHandler:   export.NewHandler(&export.Service{DB: c.DB, Clock: c.Clock, Limiter: c.limiter}),
 		familyHandler:   family.NewHandler(&family.Service{Runner: c.runner, Credentials: c.credentials}),
 		feedHandler:     feed.NewHandler(&feed.Service{DB: c.DB}),
 		healthHandler:   health.NewHandler(c.DB),

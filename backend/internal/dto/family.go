@@ -30,6 +30,7 @@ func ToMember(member *model.Member) openapi.Member {
 		BirthYear:           member.BirthYear,
 		IsOwner:             member.IsOwner,
 		PurchasePinRequired: member.PurchasePinRequired,
+		PictureMode:         member.PictureMode,
 		StarBalance:         member.StarBalance,
 		Xp:                  member.XP,
 		Level:               member.Level(),

@@ -39,7 +39,7 @@ func (s *Service) UpdateMember(ctx context.Context, memberID string, input opena
 		if err := applyInput(tx, &member, input, "birthYear"); err != nil {
 			return openapi.Member{}, err
 		}
-		err = tx.DB.Select("display_name", "avatar", "birth_year", "purchase_pin_required").Updates(&member).Error
+		err = tx.DB.Select("display_name", "avatar", "birth_year", "purchase_pin_required", "picture_mode").Updates(&member).Error
 		tx.Publish(openapi.LiveEventTypeFamily)
 		return dto.ToMember(&member), err
 	})
@@ -66,5 +66,6 @@ func applyInput(tx *familytx.Tx, member *model.Member, input openapi.MemberInput
 	}
 	member.DisplayName, member.Avatar, member.BirthYear = input.DisplayName, input.Avatar, input.BirthYear
 	member.PurchasePinRequired = dto.GetOrDefault(input.PurchasePinRequired, member.PurchasePinRequired)
+	member.PictureMode = dto.GetOrDefault(input.PictureMode, member.PictureMode)
 	return nil
 }

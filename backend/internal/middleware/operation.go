@@ -22,7 +22,8 @@ import (
 const (
 	// requestTimeout is below the app's 15 seconds, so that the app gets an answer.
 	requestTimeout = 10 * time.Second
-	uploadTimeout  = 2 * time.Minute
+	// transferTimeout applies to uploads and exports.
+	transferTimeout = 2 * time.Minute
 
 	idempotencyHeader = "Idempotency-Key"
 	ipv6NetworkBits   = 64
@@ -36,6 +37,7 @@ type operation struct {
 	jsonBody       *openapi3.Schema
 	isBodyRequired bool
 	isUpload       bool
+	isExport       bool
 	isIdempotent   bool
 }
 
@@ -62,6 +64,7 @@ func NewGuard(contract *openapi3.T, sessions *session.Service, runner *familytx.
 func newOperation(pathItem *openapi3.PathItem, declaration *openapi3.Operation) *operation {
 	parsed := &operation{
 		accessLevel:  parseAccessLevel(declaration.Security),
+		isExport:     slices.Contains(declaration.Tags, "export"),
 		isIdempotent: declaration.Parameters.GetByInAndName(openapi3.ParameterInHeader, idempotencyHeader) != nil,
 	}
 	for _, parameter := range slices.Concat(pathItem.Parameters, declaration.Parameters) {
@@ -87,8 +90,8 @@ func (g *Guard) Handle(c *gin.Context) {
 	}
 
 	timeout := requestTimeout
-	if operation.isUpload {
-		timeout = uploadTimeout
+	if operation.isUpload || operation.isExport {
+		timeout = transferTimeout
 	}
 	ctx, cancel := context.WithTimeout(c.Request.Context(), timeout)
 	defer cancel()

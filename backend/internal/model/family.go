@@ -75,6 +75,7 @@ type Member struct {
 
 	// Children only. Package ledger alone changes StarBalance, XP and ApprovedCount.
 	PurchasePinRequired bool
+	PictureMode         bool
 	StarBalance         int
 	XP                  int
 	ApprovedCount       int

@@ -1,6 +1,9 @@
 package model
 
-import "time"
+import (
+	"slices"
+	"time"
+)
 
 // Reward is an item of the shop.
 type Reward struct {
@@ -10,10 +13,17 @@ type Reward struct {
 	Icon     string
 	Cost     int
 	// Stock is nil for no limit.
-	Stock     *int
+	Stock *int
+	// ChildIDs is nil when the reward is offered to every child.
+	ChildIDs  JSONList[string] `gorm:"column:child_ids"`
 	Handover  bool
 	Active    bool
 	CreatedAt time.Time
+}
+
+// IsOfferedTo reports whether childID may buy the reward or pin it as a goal.
+func (r *Reward) IsOfferedTo(childID string) bool {
+	return r.ChildIDs == nil || slices.Contains(r.ChildIDs, childID)
 }
 
 // Goal is the reward that a child saves for.

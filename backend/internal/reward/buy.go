@@ -37,7 +37,7 @@ func (s *Service) CreatePurchase(ctx context.Context, input openapi.PurchaseInpu
 		if err != nil {
 			return openapi.Purchase{}, err
 		}
-		if err := checkOffer(caller, &offer, input.ExpectedCost); err != nil {
+		if err := checkOffer(caller, &offer, input); err != nil {
 			return openapi.Purchase{}, err
 		}
 
@@ -79,14 +79,16 @@ func findOffer(tx *familytx.Tx, caller *access.Caller, input openapi.PurchaseInp
 	return found, err
 }
 
-func checkOffer(caller *access.Caller, offer *offer, expectedCost int) error {
+func checkOffer(caller *access.Caller, offer *offer, input openapi.PurchaseInput) error {
 	switch {
+	case !offer.IsOfferedTo(input.ChildID):
+		return apierror.NotFound("reward")
 	case offer.PurchasePinRequired && !caller.IsParent():
 		return apierror.New(openapi.ErrorCodeParentRequired, "a child with purchasePinRequired buys with a parent token")
 	case offer.Stock != nil && *offer.Stock == 0:
 		return apierror.New(openapi.ErrorCodeOutOfStock, "stock is 0")
-	case offer.Cost != expectedCost:
-		return apierror.New(openapi.ErrorCodePriceChanged, "cost is %d, but expectedCost is %d", offer.Cost, expectedCost)
+	case offer.Cost != input.ExpectedCost:
+		return apierror.New(openapi.ErrorCodePriceChanged, "cost is %d, but expectedCost is %d", offer.Cost, input.ExpectedCost)
 	default:
 		return nil
 	}

@@ -5,6 +5,7 @@ import (
 
 	"gorm.io/gorm/clause"
 
+	"tidystar/backend/internal/apierror"
 	"tidystar/backend/internal/familytx"
 	"tidystar/backend/internal/model"
 	"tidystar/backend/internal/openapi"
@@ -37,6 +38,9 @@ func (s *Service) SetGoal(ctx context.Context, childID, rewardID string) (openap
 		if err != nil {
 			return openapi.Goal{}, err
 		}
+		if !reward.IsOfferedTo(child.ID) {
+			return openapi.Goal{}, apierror.NotFound("reward")
+		}
 		goal := model.Goal{ChildID: child.ID, RewardID: reward.ID, SetAt: tx.Now}
 		tx.SetChild(child.ID)
 		tx.Publish(openapi.LiveEventTypeRewards)
@@ -55,6 +59,14 @@ func (s *Service) ClearGoal(ctx context.Context, childID string) error {
 		tx.Publish(openapi.LiveEventTypeRewards)
 		return tx.DB.Delete(&model.Goal{ChildID: child.ID}).Error
 	})
+}
+
+// clearUnofferedGoals unpins reward for the children to whom it is not offered.
+func clearUnofferedGoals(tx *familytx.Tx, reward *model.Reward) error {
+	if reward.ChildIDs == nil {
+		return nil
+	}
+	return tx.DB.Delete(&model.Goal{}, "reward_id = ? AND NOT jsonb_exists(?, child_id)", reward.ID, reward.ChildIDs).Error
 }
 
 func toGoal(child *model.Member, reward *model.Reward) openapi.Goal {

@@ -5,7 +5,6 @@ import (
 	"context"
 
 	"tidystar/backend/internal/openapi"
-	"tidystar/backend/internal/pagination"
 )
 
 // Handler implements the operations tagged reward.
@@ -22,8 +21,7 @@ func NewHandler(service *Service) *Handler {
 func (h *Handler) ListRewards(
 	ctx context.Context, request openapi.ListRewardsRequestObject,
 ) (openapi.ListRewardsResponseObject, error) {
-	page := pagination.Request{Cursor: request.Params.Cursor, Limit: request.Params.Limit}
-	rewards, err := h.service.ListRewards(ctx, page)
+	rewards, err := h.service.ListRewards(ctx, request.Params)
 	return openapi.ListRewards200JSONResponse(rewards), err
 }
 

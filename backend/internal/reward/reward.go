@@ -12,6 +12,7 @@ import (
 	"tidystar/backend/internal/openapi"
 	"tidystar/backend/internal/pagination"
 	"tidystar/backend/internal/requestcontext"
+	"tidystar/backend/internal/roster"
 )
 
 // Service holds the rules of rewards, goals and purchases.
@@ -20,9 +21,21 @@ type Service struct {
 	Runner *familytx.Runner
 }
 
-// ListRewards returns a page of the family's active rewards, oldest first.
-func (s *Service) ListRewards(ctx context.Context, page pagination.Request) (openapi.RewardList, error) {
-	query := selectActiveRewards(s.DB.WithContext(ctx), requestcontext.GetCaller(ctx).Family.ID)
+// ListRewards returns a page of the active rewards that are offered to a child whom the caller may see, oldest first.
+func (s *Service) ListRewards(ctx context.Context, params openapi.ListRewardsParams) (openapi.RewardList, error) {
+	caller, db := requestcontext.GetCaller(ctx), s.DB.WithContext(ctx)
+	chosenChildren := db.Table("jsonb_array_elements_text(rewards.child_ids) AS child_id").Select("1")
+	if params.ChildID != nil {
+		child, err := caller.FindChild(db, *params.ChildID)
+		if err != nil {
+			return openapi.RewardList{}, err
+		}
+		chosenChildren = chosenChildren.Where("child_id = ?", child.ID)
+	}
+	query := selectActiveRewards(db, caller.Family.ID).
+		Where("child_ids IS NULL OR EXISTS (?)", caller.FilterVisibleChildren(chosenChildren, "child_id"))
+
+	page := pagination.Request{Cursor: params.Cursor, Limit: params.Limit}
 	rewards, nextCursor, err := pagination.FindPage(query, pagination.OldestFirst("rewards"), page,
 		func(reward *model.Reward) pagination.Key {
 			return pagination.Key{Time: reward.CreatedAt, ID: reward.ID}
@@ -48,7 +61,9 @@ func (s *Service) CreateReward(ctx context.Context, input openapi.RewardInput) (
 			Active:    true,
 			CreatedAt: tx.Now,
 		}
-		applyInput(&reward, input)
+		if err := applyInput(tx, &reward, input); err != nil {
+			return openapi.Reward{}, err
+		}
 		tx.Publish(openapi.LiveEventTypeRewards)
 		return toReward(&reward), tx.DB.Create(&reward).Error
 	})
@@ -61,9 +76,14 @@ func (s *Service) UpdateReward(ctx context.Context, rewardID string, input opena
 		if err != nil {
 			return openapi.Reward{}, err
 		}
-		applyInput(&reward, input)
+		if err := applyInput(tx, &reward, input); err != nil {
+			return openapi.Reward{}, err
+		}
+		if err := clearUnofferedGoals(tx, &reward); err != nil {
+			return openapi.Reward{}, err
+		}
 		tx.Publish(openapi.LiveEventTypeRewards)
-		return toReward(&reward), tx.DB.Select("title", "icon", "cost", "stock", "handover").Updates(&reward).Error
+		return toReward(&reward), tx.DB.Select("title", "icon", "cost", "stock", "handover", "child_ids").Updates(&reward).Error
 	})
 }
 
@@ -92,16 +112,26 @@ func findActiveReward(tx *familytx.Tx, rewardID string) (model.Reward, error) {
 	return reward, err
 }
 
-func applyInput(reward *model.Reward, input openapi.RewardInput) {
+func applyInput(tx *familytx.Tx, reward *model.Reward, input openapi.RewardInput) error {
 	reward.Title, reward.Cost, reward.Handover = input.Title, input.Cost, input.Handover
 	reward.Icon = dto.GetOrDefault(input.Icon, reward.Icon)
 	if !dto.GetOrDefault(input.KeepStock, false) {
 		reward.Stock = input.Stock
 	}
+	switch {
+	case input.ChildIds == nil:
+		return nil
+	case len(*input.ChildIds) == 0:
+		reward.ChildIDs = nil
+		return nil
+	default:
+		reward.ChildIDs = *input.ChildIds
+		return roster.RequireChildren(tx, reward.ChildIDs, "childIds")
+	}
 }
 
 func toReward(reward *model.Reward) openapi.Reward {
-	return openapi.Reward{
+	converted := openapi.Reward{
 		ID:       reward.ID,
 		FamilyID: reward.FamilyID,
 		Title:    reward.Title,
@@ -111,4 +141,8 @@ func toReward(reward *model.Reward) openapi.Reward {
 		Handover: reward.Handover,
 		Active:   reward.Active,
 	}
+	if reward.ChildIDs != nil {
+		converted.ChildIds = new([]string(reward.ChildIDs))
+	}
+	return converted
 }

@@ -22,6 +22,20 @@ func RequireFreeMemberSlot(tx *familytx.Tx) error {
 	return nil
 }
 
+// RequireChildren refuses childIDs, the value of the request's field, unless each is a child of the family.
+func RequireChildren(tx *familytx.Tx, childIDs []string, field string) error {
+	var childCount int64
+	err := tx.DB.Model(&model.Member{}).
+		Where("family_id = ? AND role = ? AND id IN ?", tx.Family.ID, model.RoleChild, childIDs).
+		Count(&childCount).Error
+	if err != nil || int(childCount) == len(childIDs) {
+		return err
+	}
+	notFound := apierror.NotFound("a child of " + field)
+	notFound.Fields = []openapi.FieldError{{Field: field, Code: openapi.FieldErrorCodeInvalid}}
+	return notFound
+}
+
 // InsertParent makes the account of parent a member of the family, and moves the account's devices into it.
 // The account must be locked.
 func InsertParent(tx *familytx.Tx, parent model.Member) (openapi.Member, error) {

@@ -10,6 +10,7 @@ import (
 	"tidystar/backend/internal/familytx"
 	"tidystar/backend/internal/model"
 	"tidystar/backend/internal/openapi"
+	"tidystar/backend/internal/roster"
 )
 
 // inputColumns are the columns that applyInput sets.
@@ -43,7 +44,7 @@ func applyInput(tx *familytx.Tx, task *model.Task, input openapi.TaskInput) erro
 	if err := checkDates(task, &previous, tx.Family.OpenDate); err != nil {
 		return err
 	}
-	return checkAssignees(tx, task.AssigneeIDs)
+	return roster.RequireChildren(tx, task.AssigneeIDs, "assigneeIds")
 }
 
 // applyRepeat leaves the fields that the chosen repeat does not use empty.
@@ -121,17 +122,4 @@ func getLastDate(task *model.Task) calendar.Date {
 		return task.Recurrence().OneOffDate()
 	}
 	return dto.GetOrDefault(task.DeadlineDate, calendar.Date{})
-}
-
-func checkAssignees(tx *familytx.Tx, assigneeIDs []string) error {
-	var childCount int64
-	err := tx.DB.Model(&model.Member{}).
-		Where("family_id = ? AND role = ? AND id IN ?", tx.Family.ID, model.RoleChild, assigneeIDs).
-		Count(&childCount).Error
-	if err != nil || int(childCount) == len(assigneeIDs) {
-		return err
-	}
-	notFound := apierror.NotFound("a child of assigneeIds")
-	notFound.Fields = []openapi.FieldError{{Field: "assigneeIds", Code: openapi.FieldErrorCodeInvalid}}
-	return notFound
 }

@@ -26,7 +26,15 @@ export function buildFamily(overrides: Partial<Family> = {}): Family {
 }
 
 export function buildChild(overrides: Partial<Member> = {}): Member {
-  return { ...MIA, familyId: FAMILY_ID, role: 'child', isOwner: false, purchasePinRequired: false, ...overrides };
+  return {
+    ...MIA,
+    familyId: FAMILY_ID,
+    role: 'child',
+    isOwner: false,
+    purchasePinRequired: false,
+    pictureMode: false,
+    ...overrides,
+  };
 }
 
 export function buildParent(overrides: Partial<Member> = {}): Member {
