@@ -11,11 +11,7 @@ export default defineConfig({
   timeout: 120_000,
   expect: { timeout: 15_000 },
   use: {
-    launchOptions: {
-      executablePath: process.env.CHROMIUM_PATH ?? which.sync('chromium'),
-      // The app's files are served by request interception, which Chromium does not count as loopback.
-      args: ['--disable-features=LocalNetworkAccessChecks'],
-    },
+    launchOptions: { executablePath: process.env.CHROMIUM_PATH ?? which.sync('chromium') },
     actionTimeout: 20_000,
     viewport: { width: 390, height: 844 },
     hasTouch: true,

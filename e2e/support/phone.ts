@@ -32,6 +32,8 @@ async function serveAppFiles(context: BrowserContext): Promise<void> {
 export async function startPhone(context: BrowserContext, serverPort: number, now: Date): Promise<Phone> {
   const proxy = await startProxy(serverPort);
   await serveAppFiles(context);
+  // Chromium does not count an intercepted page as loopback, so it needs this permission to call the API.
+  await context.grantPermissions(['local-network-access']);
   await context.addInitScript((apiUrl) => localStorage.setItem('tidystar.apiUrl', apiUrl), proxy.url);
   await context.clock.setSystemTime(now);
 
