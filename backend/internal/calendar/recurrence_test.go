@@ -1,6 +1,7 @@
 package calendar_test
 
 import (
+	"fmt"
 	"testing"
 
 	"github.com/stretchr/testify/assert"
@@ -44,6 +45,38 @@ func TestRecurrenceListsItsDates(t *testing.T) {
 			}
 
 			assert.Equal(t, testCase.expectedWeekdays, actualWeekdays)
+		})
+	}
+}
+
+func TestLongerRepeatsListTheirDates(t *testing.T) {
+	everyWeeks := func(intervalWeeks int, startDate string, weekdays ...int) calendar.Recurrence {
+		return calendar.Recurrence{
+			Repeat: calendar.RepeatWeekly, RepeatDays: weekdays, IntervalWeeks: intervalWeeks, StartDate: parseDate(startDate),
+		}
+	}
+	monthly := func(monthDay int, startDate string) calendar.Recurrence {
+		return calendar.Recurrence{Repeat: calendar.RepeatMonthly, MonthDay: monthDay, StartDate: parseDate(startDate)}
+	}
+	testCases := []struct {
+		name       string
+		recurrence calendar.Recurrence
+		lastDate   string
+		expected   string
+	}{
+		{"every 2 weeks", everyWeeks(2, "2027-01-06", 1, 5), "2027-01-31", "[2027-01-08 2027-01-18 2027-01-22]"},
+		{"from the week of the first occurrence", everyWeeks(2, "2027-01-05", 1), "2027-01-31", "[2027-01-11 2027-01-25]"},
+		{"every 3 weeks across a year's end", everyWeeks(3, "2026-12-20", 7), "2027-01-31", "[2026-12-20 2027-01-10 2027-01-31]"},
+		{"every 4 weeks", everyWeeks(4, "2027-01-04", 1), "2027-02-28", "[2027-01-04 2027-02-01]"},
+		{"monthly from its start date", monthly(3, "2027-01-04"), "2027-03-31", "[2027-02-03 2027-03-03]"},
+		{"the 31st on a short month's last day", monthly(31, "2027-02-01"), "2027-04-30", "[2027-02-28 2027-03-31 2027-04-30]"},
+		{"the 30th in a leap year", monthly(30, "2028-02-01"), "2028-03-31", "[2028-02-29 2028-03-30]"},
+	}
+	for _, testCase := range testCases {
+		t.Run(testCase.name, func(t *testing.T) {
+			actual := testCase.recurrence.ListDates(parseDate("2026-12-01"), parseDate(testCase.lastDate))
+
+			assert.Equal(t, testCase.expected, fmt.Sprint(actual))
 		})
 	}
 }

@@ -44,6 +44,8 @@ type childState struct {
 	CurrentStreak, LongestStreak int
 	TodayCount, PendingCount     int
 	Medals                       []string
+	// TodayInstances holds a result of formatInstance for each, sorted.
+	TodayInstances []string
 }
 
 func TestServerMatchesTheReferenceModel(t *testing.T) {
@@ -58,6 +60,7 @@ func TestServerMatchesTheReferenceModel(t *testing.T) {
 			"play days":        m.playDays,
 			"advance clock":    m.advanceClock,
 			"change the tasks": m.changeTasks,
+			"change excuses":   m.changeExcuses,
 			"buy":              m.buyReward,
 			"refund":           m.refundPurchase,
 			"adjust":           m.adjustStars,
@@ -72,7 +75,7 @@ func startMachine(t *rapid.T, server *apitest.Server) *machine {
 	m := &machine{reference: reference{location: location, hour: firstHour}, server: server}
 	m.setServerClock()
 	m.family = server.CreateFamily()
-	m.children = []*child{{id: m.family.ChildID}, {id: m.family.AddChild("Leo")}}
+	m.children = []*child{{id: m.family.ChildID}, {id: m.family.AddChild("Leo")}, {id: m.family.AddChild("Ava")}}
 	m.createTask(t)
 	m.rewards = []*reward{
 		{id: m.family.CreateReward(nil).ID, cost: 20},
@@ -120,14 +123,15 @@ func (m *machine) compareStates(t *rapid.T) {
 
 func (m *machine) computeChildState(child *child) childState {
 	return childState{
-		Balance:       child.balance,
-		LedgerSum:     child.balance,
-		XP:            child.xp,
-		CurrentStreak: m.getCurrentStreak(child),
-		LongestStreak: child.longestStreak,
-		TodayCount:    len(m.filterInstances(func(i *instance) bool { return i.child == child && i.day == m.today })),
-		PendingCount:  len(m.filterInstances(func(i *instance) bool { return i.child == child && i.state == "pending" })),
-		Medals:        child.medals,
+		Balance:        child.balance,
+		LedgerSum:      child.balance,
+		XP:             child.xp,
+		CurrentStreak:  m.getCurrentStreak(child),
+		LongestStreak:  child.longestStreak,
+		TodayCount:     m.countToday(child),
+		TodayInstances: m.listTodayInstances(child),
+		PendingCount:   len(m.filterInstances(func(i *instance) bool { return i.child == child && i.state == "pending" })),
+		Medals:         child.medals,
 	}
 }
 
@@ -145,6 +149,11 @@ func (m *machine) readChildState(t *rapid.T, day openapi.ChildToday) childState 
 		state.Medals = append(state.Medals, string(medalID))
 	}
 	slices.Sort(state.Medals)
+	for _, instance := range day.Instances {
+		state.TodayInstances = append(state.TodayInstances,
+			formatInstance(instance.TaskID, string(instance.State), instance.Excuse != nil, instance.ClaimedBy != nil))
+	}
+	slices.Sort(state.TodayInstances)
 	const sumQuery = "SELECT coalesce(sum(amount), 0) FROM star_transactions WHERE child_id = ?"
 	require.NoError(t, m.server.DB.Raw(sumQuery, day.ID).Scan(&state.LedgerSum).Error)
 	return state

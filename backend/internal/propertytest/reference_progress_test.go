@@ -10,7 +10,9 @@ import (
 func (r *reference) formatDays(child *child) string {
 	var letters strings.Builder
 	for day := range r.today + 1 {
-		instances := r.filterInstances(func(i *instance) bool { return i.child == child && i.day == day })
+		instances := r.filterInstances(func(i *instance) bool {
+			return i.child == child && i.day == day && (i.state == "approved" || !i.isOptional())
+		})
 		switch {
 		case len(instances) == 0:
 		case slices.ContainsFunc(instances, r.isFailed):

@@ -14,6 +14,7 @@ type reference struct {
 	children  []*child
 	tasks     []*task
 	instances []*instance
+	daysOff   []*dayOff
 	rewards   []*reward
 	purchases []*purchase
 }
@@ -27,8 +28,13 @@ type child struct {
 type task struct {
 	id             string
 	stars, dueHour int
+	startDay       int
 	weekdays       []int
-	assignees      []*child
+	intervalWeeks  int
+	// monthDay is 0 for a weekly task.
+	monthDay  int
+	assignees []*child
+	mode      string
 }
 
 type instance struct {
@@ -36,6 +42,8 @@ type instance struct {
 	child                              *child
 	state                              string
 	day, lastSubmitDay, stars, dueHour int
+	mode                               string
+	isExcused, isDayOff                bool
 }
 
 type reward struct {
@@ -58,32 +66,28 @@ func (r *reference) getTime(day, hour int) time.Time {
 	return time.Date(2027, time.March, 1+day, hour, 0, 0, 0, r.location)
 }
 
-func (r *reference) isScheduledToday(task *task, child *child) bool {
-	return slices.Contains(task.assignees, child) && slices.Contains(task.weekdays, r.today%7+1)
-}
-
 func (r *reference) addInstance(task *task, child *child) {
 	r.instances = append(r.instances, &instance{
 		task: task, child: child, state: "open", day: r.today, lastSubmitDay: r.today, stars: task.stars, dueHour: task.dueHour,
+		mode: task.mode, isDayOff: r.isAway(child, r.today),
 	})
 }
 
 func (r *reference) addTodaysInstances(task *task) {
-	for _, child := range r.children {
-		if r.isScheduledToday(task, child) {
-			r.addInstance(task, child)
-		}
+	for _, child := range r.listScheduledChildren(task, false) {
+		r.addInstance(task, child)
 	}
 }
 
 // applyEdit brings today in line with an edited task. Later days get their instances when they start.
 func (r *reference) applyEdit(task *task) {
 	isNewDueAhead := task.dueHour > r.hour
+	scheduledChildren := r.listScheduledChildren(task, !isNewDueAhead)
 	for _, child := range r.children {
 		index := slices.IndexFunc(r.instances, func(i *instance) bool {
 			return i.task == task && i.child == child && i.day == r.today
 		})
-		isScheduled := r.isScheduledToday(task, child)
+		isScheduled := slices.Contains(scheduledChildren, child)
 		if index == -1 {
 			if isScheduled && isNewDueAhead {
 				r.addInstance(task, child)
@@ -95,7 +99,7 @@ func (r *reference) applyEdit(task *task) {
 		switch {
 		case existing.state != "open":
 		case isScheduled && (isOldDueAhead || isNewDueAhead):
-			existing.stars, existing.dueHour = task.stars, task.dueHour
+			existing.stars, existing.dueHour, existing.mode = task.stars, task.dueHour, task.mode
 		case !isScheduled && isOldDueAhead:
 			r.instances = slices.Delete(r.instances, index, index+1)
 		}
@@ -126,7 +130,7 @@ func (r *reference) isFailed(instance *instance) bool {
 // submit, like the actions below, reports whether the rules allow it. completedAt, if set, lies in the last
 // hour in which the instance could be submitted.
 func (r *reference) submit(instance *instance, completedAt *time.Time) bool {
-	if instance.state == "pending" || instance.state == "approved" {
+	if instance.isPendingOrApproved() || r.isClaimed(instance) {
 		return false
 	}
 	if r.isFailed(instance) && (completedAt == nil || r.getTime(r.today, r.hour).Sub(*completedAt) > 7*24*time.Hour) {
@@ -140,8 +144,9 @@ func (r *reference) review(instance *instance, decision string) bool {
 	switch {
 	case instance.state != "pending":
 		return false
-	case decision == "reject":
+	case decision != "approve":
 		instance.state, instance.lastSubmitDay = "rejected", r.today
+		instance.isExcused = instance.isExcused || decision == "excuse"
 	default:
 		instance.state = "approved"
 		instance.child.earn(instance.stars)

@@ -27,18 +27,29 @@ func (m *machine) drawTaskInput(t *rapid.T, task *task) apitest.Object {
 	task.stars = rapid.IntRange(1, 100).Draw(t, "stars")
 	task.dueHour = rapid.IntRange(firstHour-1, lastHour+1).Draw(t, "due hour")
 	task.weekdays = drawOne(t, weekdayChoices, "weekdays")
-	task.assignees = drawOne(t, [][]*child{m.children, m.children[:1], m.children[1:]}, "assignees")
+	task.intervalWeeks = drawOne(t, []int{1, 1, 1, 1, 2, 3, 4}, "interval weeks")
+	task.monthDay = drawOne(t, []int{0, 0, 0, 0, 0, m.getTime(m.today+1, 0).Day(), 31}, "month day")
+	assignees := drawOne(t, [][]*child{m.children, m.children[1:], m.children[:1]}, "assignees")
+	mode := drawOne(t, []string{"take_turns", "everyone", "first_to_finish"}, "mode")
+	task.assign(assignees, mode)
 
+	repeat := "weekly"
+	if task.monthDay != 0 {
+		repeat = "monthly"
+	}
 	var assigneeIDs []string
-	for _, child := range task.assignees {
+	for _, child := range assignees {
 		assigneeIDs = append(assigneeIDs, child.id)
 	}
 	return m.family.NewTaskInput(apitest.Object{
-		"stars":       task.stars,
-		"dueTime":     fmt.Sprintf("%02d:00", task.dueHour),
-		"repeat":      "weekly",
-		"repeatDays":  task.weekdays,
-		"assigneeIds": assigneeIDs,
+		"stars":          task.stars,
+		"dueTime":        fmt.Sprintf("%02d:00", task.dueHour),
+		"repeat":         repeat,
+		"intervalWeeks":  task.intervalWeeks,
+		"monthDay":       max(task.monthDay, 1),
+		"assignmentMode": mode,
+		"repeatDays":     task.weekdays,
+		"assigneeIds":    assigneeIDs,
 	})
 }
 
@@ -50,7 +61,7 @@ func (m *machine) createTask(t *rapid.T) {
 	if len(m.tasks) == maxTaskCount {
 		t.Skip("the family has maxTaskCount tasks")
 	}
-	created := &task{}
+	created := &task{startDay: m.today}
 	created.id = m.family.CreateTask(m.drawTaskInput(t, created)).ID
 	m.tasks = append(m.tasks, created)
 	m.addTodaysInstances(created)
@@ -104,7 +115,7 @@ func (m *machine) submitLate(t *rapid.T) {
 }
 
 func (m *machine) reviewAny(t *rapid.T) {
-	m.sendReview(t, m.drawInstance(t, "pending"), drawOne(t, []string{"approve", "reject"}, "decision"))
+	m.sendReview(t, m.drawInstance(t, "pending"), drawOne(t, []string{"approve", "reject", "excuse"}, "decision"))
 }
 
 // playDays has the children do everything for some days, because single actions would rarely build a streak.

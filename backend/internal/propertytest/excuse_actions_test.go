@@ -1,0 +1,62 @@
+package propertytest
+
+import (
+	"fmt"
+	"slices"
+	"time"
+
+	"pgregory.net/rapid"
+
+	"tidystar/backend/internal/apitest"
+)
+
+func (m *machine) changeExcuses(t *rapid.T) {
+	drawOne(t, []func(*rapid.T){m.createDayOff, m.excuseAny, m.removeDayOff, m.revokeAnyExcuse}, "change")(t)
+}
+
+func (m *machine) excuseAny(t *rapid.T) {
+	instance := m.drawInstance(t, "open", "missed", "rejected")
+	response := m.family.Parent().Put(m.findInstancePath(t, instance)+"/excuse", nil)
+	requireOutcome(t, m.excuse(instance), response)
+}
+
+func (m *machine) revokeAnyExcuse(t *rapid.T) {
+	instance := drawOne(t, m.filterInstances(func(i *instance) bool { return i.isExcused || i.isDayOff }), "excused instance")
+	response := m.family.Parent().Delete(m.findInstancePath(t, instance) + "/excuse")
+	requireOutcome(t, m.revokeExcuse(instance), response)
+}
+
+func (m *machine) createDayOff(t *rapid.T) {
+	created := &dayOff{
+		child:         drawOne(t, append(slices.Clone(m.children), nil), "child or all"),
+		firstDay:      m.today + rapid.IntRange(-maxExcuseDayCount, 3).Draw(t, "first day offset"),
+		intervalWeeks: rapid.IntRange(0, 2).Draw(t, "interval weeks"),
+	}
+	created.lastDay = created.firstDay + rapid.IntRange(0, 5).Draw(t, "further day count")
+	input := apitest.Object{
+		"childId":   nil,
+		"startDate": m.getTime(created.firstDay, 0).Format(time.DateOnly),
+		"endDate":   m.getTime(created.lastDay, 0).Format(time.DateOnly),
+	}
+	if created.child != nil {
+		input["childId"] = created.child.id
+	}
+	if created.intervalWeeks > 0 {
+		input["intervalWeeks"] = created.intervalWeeks
+	}
+
+	created.id = m.family.CreateDayOff(input).ID
+	m.daysOff = append(m.daysOff, created)
+	m.applyDayOff(created, created.firstDay)
+}
+
+func (m *machine) removeDayOff(t *rapid.T) {
+	earliestDay := m.today - maxExcuseDayCount
+	m.daysOff = slices.DeleteFunc(m.daysOff, func(d *dayOff) bool { return d.intervalWeeks == 0 && d.lastDay < earliestDay })
+	removed := drawOne(t, m.daysOff, "day off")
+	firstDay := drawOne(t, []int{m.today, earliestDay}, "first day")
+
+	requireOutcome(t, true, m.family.Parent().Delete(fmt.Sprintf("/days-off/%s?includePast=%t", removed.id, firstDay < m.today)))
+	m.daysOff = slices.DeleteFunc(m.daysOff, func(d *dayOff) bool { return d == removed })
+	m.applyDayOff(removed, firstDay)
+}
