@@ -1,8 +1,10 @@
 import type { DeviceServices } from '../src/device/types';
 import { createBrowserConnectivity } from './browserConnectivity';
 import { BrowserDateTimePicker } from './BrowserDateTimePicker';
+import { saveDownload } from './browserDownloads';
 import { browserNotifications } from './browserNotifications';
 import { browserPhotoFiles, browserPhotoPicker } from './browserPhotos';
+import { browserSpeech } from './browserSpeech';
 
 /** Stand-ins for the phone features that the browser preview lacks. */
 export function createBrowserDevice(apiUrl: string): DeviceServices {
@@ -14,7 +16,9 @@ export function createBrowserDevice(apiUrl: string): DeviceServices {
     },
     connectivity: createBrowserConnectivity(apiUrl),
     haptics: { playTap: () => {}, playSuccess: () => {}, playError: () => {} },
+    speech: browserSpeech,
     sharing: {
+      shareDownload: saveDownload,
       shareText: (text) => navigator.clipboard.writeText(text),
       copyText: (text) => navigator.clipboard.writeText(text),
     },

@@ -89,6 +89,7 @@ func TestEveryColumnIsExportedOrLeftOutOnPurpose(t *testing.T) {
 	}
 	omittedColumns := []string{
 		"families.invite_code", "families.invite_code_expires_at", "families.open_date", "families.day_ends_at",
+		"families.has_days_off",
 		"members.account_id", "members.pin_hash", "members.pin_failure_count", "members.pin_locked_until",
 		"members.celebrated_level", "sessions.id", "sessions.account_id", "sessions.needs_child_choice",
 		"sessions.pin_failure_count", "instances.has_unsubmitted_photo", "earned_achievements.is_seen",

@@ -34,13 +34,18 @@ var tables = []table{
 	{
 		key: "tasks", name: "tasks", filter: ofFamily, order: "active, created_at, id",
 		columns: `id title description icon stars assignee_ids photo_required due_time repeat repeat_days start_date
-			deadline_date reminder_minutes active created_by created_at`,
+			deadline_date interval_weeks month_day assignment_mode auto_approve steps reminder_minutes active
+			created_by created_at`,
 	},
 	{
 		key: "instances", name: "instances", filter: ofFamily, order: "date, id",
 		columns: `id task_id child_id date due_at due_time state title description icon stars photo_required
 			reminder_minutes is_one_off first_submit_date last_submit_date submitted_at sent_late reviewed_at
-			reviewed_by review_note`,
+			reviewed_by review_note assignment_mode is_excused day_off_reason auto_approve steps reversal_count`,
+	},
+	{
+		key: "daysOff", name: "days_off", filter: ofFamily, order: "id",
+		columns: "id child_id reason start_date end_date interval_weeks",
 	},
 	{
 		key: "rewards", name: "rewards", filter: ofFamily, order: "active, created_at, id",
@@ -56,7 +61,7 @@ var tables = []table{
 	},
 	{
 		key: "starTransactions", name: "star_transactions", filter: ofChildren, order: "child_id, created_at, id",
-		columns: "id child_id amount balance_after kind ref_id title icon reason parent_id created_at",
+		columns: "id child_id amount balance_after kind ref_id revision title icon reason parent_id created_at",
 	},
 	{
 		key: "earnedAchievements", name: "earned_achievements", filter: ofChildren, order: "child_id, achievement_id",

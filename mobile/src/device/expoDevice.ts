@@ -5,9 +5,11 @@ import { getCalendars } from 'expo-localization';
 import { Linking, Share } from 'react-native';
 
 import { LIMITS } from '../utils/limits';
+import { createExpoFileSharing } from './expoFileSharing';
 import { createExpoNotifications } from './expoNotifications';
 import { expoPhotoFiles } from './expoPhotoFiles';
 import { expoPhotoPicker } from './expoPhotoPicker';
+import { expoSpeech } from './expoSpeech';
 import { NativeDateTimePicker } from './NativeDateTimePicker';
 import { createNetInfoConnectivity } from './netInfoConnectivity';
 import { expoSecureStorage } from './secureStorage';
@@ -29,7 +31,9 @@ export function createExpoDevice(apiUrl: string, sentryDsn: string | undefined):
       playSuccess: () => void Haptics.notificationAsync(Haptics.NotificationFeedbackType.Success),
       playError: () => void Haptics.notificationAsync(Haptics.NotificationFeedbackType.Error),
     },
+    speech: expoSpeech,
     sharing: {
+      shareDownload: createExpoFileSharing(),
       shareText: async (text) => void (await Share.share({ message: text })),
       copyText: async (text) => void (await Clipboard.setStringAsync(text)),
     },

@@ -21,7 +21,23 @@ export interface Haptics {
   playError(): void;
 }
 
+/** A file that the API serves. */
+export interface Download {
+  url: string;
+  token: string;
+  fileName: string;
+  mimeType: 'application/json' | 'text/csv';
+}
+
+export interface Speech {
+  /** Interrupts what is being spoken. `language` is a BCP 47 tag. */
+  speak(text: string, language: string): void;
+  stop(): void;
+}
+
 export interface Sharing {
+  /** Opens the share sheet once the file is complete, and deletes the file afterwards. */
+  shareDownload(download: Download): Promise<void>;
   shareText(text: string): Promise<void>;
   copyText(text: string): Promise<void>;
 }
@@ -87,6 +103,7 @@ export interface DeviceServices {
   connectivity: Connectivity;
   haptics: Haptics;
   sharing: Sharing;
+  speech: Speech;
   /** Open while it is mounted. */
   DateTimePicker: ComponentType<DateTimePickerProps>;
   photoPicker: PhotoPicker;

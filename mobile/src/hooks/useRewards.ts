@@ -18,13 +18,13 @@ function sortByCost(rewards: Reward[]): Reward[] {
   return [...rewards].sort((first, second) => first.cost - second.cost);
 }
 
-/** The active rewards, cheapest first. */
-export function useRewards(): UseQueryResult<Reward[]> {
+/** The active rewards, cheapest first. With `childId`, only those that are offered to that child. */
+export function useRewards(childId?: string): UseQueryResult<Reward[]> {
   return useApiQuery({
-    queryKey: ['rewards'],
+    queryKey: ['rewards', childId ?? 'all'],
     topics: ['rewards'],
     isPersisted: true,
-    queryFn: fetchRewards,
+    queryFn: (options) => fetchRewards(childId, options),
     select: sortByCost,
   });
 }

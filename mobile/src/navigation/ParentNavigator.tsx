@@ -13,6 +13,7 @@ import { AddChildScreen } from '../screens/parent/AddChildScreen';
 import { ChildDayScreen } from '../screens/parent/ChildDayScreen';
 import { DayOffEditorScreen } from '../screens/parent/DayOffEditorScreen';
 import { DaysOffScreen } from '../screens/parent/DaysOffScreen';
+import { IdeasScreen } from '../screens/parent/IdeasScreen';
 import { ParentHomeScreen } from '../screens/parent/ParentHomeScreen';
 import { RewardEditorScreen } from '../screens/parent/RewardEditorScreen';
 import { RewardsScreen } from '../screens/parent/RewardsScreen';
@@ -27,6 +28,7 @@ import { DeleteFamilyScreen } from '../screens/settings/DeleteFamilyScreen';
 import { DevicesScreen } from '../screens/settings/DevicesScreen';
 import { EditChildScreen } from '../screens/settings/EditChildScreen';
 import { EditDeviceScreen } from '../screens/settings/EditDeviceScreen';
+import { ExportScreen } from '../screens/settings/ExportScreen';
 import { FamilyNameScreen } from '../screens/settings/FamilyNameScreen';
 import { InviteCodeScreen } from '../screens/settings/InviteCodeScreen';
 import { MembersScreen } from '../screens/settings/MembersScreen';
@@ -102,6 +104,8 @@ export function ParentNavigator(): ReactElement {
       <Stack.Screen name="DaysOff" component={DaysOffScreen} />
       <Stack.Screen name="DayOffEditor" component={DayOffEditorScreen} options={{ animation: 'slide_from_bottom' }} />
       <Stack.Screen name="TaskEditor" component={TaskEditorScreen} options={{ animation: 'slide_from_bottom' }} />
+      <Stack.Screen name="Ideas" component={IdeasScreen} options={{ animation: 'slide_from_bottom' }} />
+      <Stack.Screen name="Export" component={ExportScreen} />
       <Stack.Screen name="Members" component={MembersScreen} />
       <Stack.Screen name="EditChild" component={EditChildScreen} />
       <Stack.Screen name="OwnProfile" component={OwnProfileScreen} />

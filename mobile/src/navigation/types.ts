@@ -59,6 +59,8 @@ export type ParentStackParams = {
   DeleteAccount: undefined;
   DeleteFamily: undefined;
   AddChild: undefined;
+  Ideas: { section: 'tasks' | 'rewards'; childId?: string };
+  Export: undefined;
   ChildDay: { childId: string };
   /** `childId` is preselected in the editor. */
   DaysOff: { childId: string } | undefined;

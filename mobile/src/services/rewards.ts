@@ -1,8 +1,8 @@
 import type { Goal, Reward, RewardInput } from '../types';
 import { fetchAllPages, sendRequest, type RequestOptions } from './client';
 
-export function fetchRewards(options: RequestOptions): Promise<Reward[]> {
-  return fetchAllPages('/rewards', options);
+export function fetchRewards(childId: string | undefined, options: RequestOptions): Promise<Reward[]> {
+  return fetchAllPages('/rewards', { ...options, params: { childId } });
 }
 
 export function createReward(data: RewardInput, options: RequestOptions): Promise<Reward> {

@@ -13,7 +13,12 @@ export function createFakeDevice(): jest.MockedObjectDeep<DeviceServices> {
     },
     connectivity: { subscribe: jest.fn(() => () => {}), refresh: jest.fn() },
     haptics: { playTap: jest.fn(), playSuccess: jest.fn(), playError: jest.fn() },
-    sharing: { shareText: jest.fn(async () => {}), copyText: jest.fn(async () => {}) },
+    speech: { speak: jest.fn(), stop: jest.fn() },
+    sharing: {
+      shareDownload: jest.fn(async () => {}),
+      shareText: jest.fn(async () => {}),
+      copyText: jest.fn(async () => {}),
+    },
     DateTimePicker: jest.fn(() => null),
     photoPicker: {
       pickPhoto: jest.fn(async (): Promise<PickResult> => ({ status: 'picked', uri: 'file:///cache/picked.heic' })),

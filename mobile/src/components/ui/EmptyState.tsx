@@ -1,5 +1,5 @@
 import { cn } from '@gluestack-ui/utils/nativewind-utils';
-import type { ReactElement } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
@@ -13,6 +13,8 @@ interface EmptyStateProps {
   title: string;
   message?: string;
   action?: ButtonProps;
+  /** Shown below `action`. */
+  children?: ReactNode;
   /** "compact" is for an empty section of a screen that has other content. */
   size?: 'regular' | 'compact';
   className?: string;
@@ -23,6 +25,7 @@ export function EmptyState({
   title,
   message,
   action,
+  children,
   size = 'regular',
   className,
 }: EmptyStateProps): ReactElement {
@@ -36,6 +39,7 @@ export function EmptyState({
       </Text>
       {message ? <Text className="max-w-80 text-center text-muted">{message}</Text> : null}
       {action && <Button className="mt-4 min-w-52" {...action} />}
+      {children}
     </View>
   );
 }

@@ -126,6 +126,7 @@ export const art = {
   bulb: 'Light bulb',
   calendar: 'Calendar',
   target: 'Target',
+  sunrise: 'Sunrise',
   sun: 'Sun',
   cloud: 'Cloud',
   rain: 'Rain',

@@ -23,7 +23,7 @@ export function ShopScreen(): ReactElement {
   const navigation = useNavigation();
   const child = useActiveProfile();
   const [section, setSection] = useState<(typeof SECTIONS)[number]>('prizes');
-  const rewardsQuery = useRewards();
+  const rewardsQuery = useRewards(child.id);
   const goalQuery = useGoal(child.id);
   const purchaseFlow = usePurchaseFlow();
   // A list scrolls itself; the loading and error states that replace it do not.

@@ -9,9 +9,11 @@ import { TaskStatusCard } from '../../components/features/child/TaskStatusCard';
 import { TaskBackground, TaskFacts, TaskHeading } from '../../components/features/child/TaskSummary';
 import { ConnectionBanner } from '../../components/features/ConnectionBanner';
 import { AssignmentNotice } from '../../components/features/instance/AssignmentBadge';
+import { TaskReader } from '../../components/features/picture/ReadAloud';
 import { QueryView } from '../../components/features/QueryView';
 import { Screen, ScreenHeader } from '../../components/layout';
 import { Button, EmptyState, SkeletonList } from '../../components/ui';
+import { useActiveProfile } from '../../hooks/useActiveProfile';
 import { useChildDay } from '../../hooks/useChildDay';
 import { useDayEntry } from '../../hooks/useDayEntry';
 import type { ChildScreenProps } from '../../navigation/types';
@@ -22,11 +24,12 @@ const MIN_REGULAR_HEIGHT = 760;
 export function TaskDetailScreen({ navigation, route }: ChildScreenProps<'TaskDetail'>): ReactElement {
   const { t } = useTranslation();
   const { instanceId } = route.params;
+  const { pictureMode } = useActiveProfile();
   const query = useChildDay();
   const entry = useDayEntry(query.data, instanceId);
   // On a short screen the picture shrinks and the facts move down, so that a parent's note needs no scrolling.
   const isCompact = useWindowDimensions().height < MIN_REGULAR_HEIGHT;
-  const header = <ScreenHeader onBack={navigation.goBack} />;
+  const header = <ScreenHeader onBack={navigation.goBack} right={pictureMode && entry && <TaskReader {...entry} />} />;
   const backAction = { label: t('child.task.backToToday'), onPress: navigation.goBack };
 
   if (!query.data || !entry) {

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { ConnectionBanner } from '../../components/features/ConnectionBanner';
 import { FormSubmit } from '../../components/features/form';
+import { RewardIdeasLink } from '../../components/features/idea/EditorIdeas';
 import { buildRewardInput, RewardFields, useRewardForm } from '../../components/features/reward/RewardForm';
 import { FormScreen, ScreenHeader } from '../../components/layout';
 import { TextButton, useConfirm, useToast } from '../../components/ui';
@@ -54,6 +55,7 @@ export function RewardEditorScreen({ navigation, route }: ParentScreenProps<'Rew
         <ScreenHeader
           title={t(reward ? 'rewards.editor.editTitle' : 'rewards.editor.newTitle')}
           onClose={navigation.goBack}
+          right={!reward && <RewardIdeasLink form={form} />}
         />
       }
       footer={

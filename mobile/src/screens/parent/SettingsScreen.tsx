@@ -42,6 +42,7 @@ export function SettingsScreen({ navigation: { navigate } }: ParentTabProps<'Set
           value={formatTimezone(family.timezone)}
           onPress={() => navigate('Timezone')}
         />
+        <SettingsRow art="box" label={t('dataExport.title')} onPress={() => navigate('Export')} />
       </ListGroup>
 
       <SectionHeader size="small" title={t('settings.account')} />

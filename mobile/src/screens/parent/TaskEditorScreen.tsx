@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 
 import { ConnectionBanner } from '../../components/features/ConnectionBanner';
 import { FormError } from '../../components/features/form';
+import { TaskIdeasLink } from '../../components/features/idea/EditorIdeas';
 import { DeleteTaskButton } from '../../components/features/task/DeleteTaskButton';
 import { MoreOptions } from '../../components/features/task/MoreOptions';
 import { ScheduleSummary } from '../../components/features/task/ScheduleSummary';
@@ -19,7 +20,7 @@ import {
 } from '../../components/features/task/taskForm';
 import { TaskOptionFields } from '../../components/features/task/TaskOptionFields';
 import { TaskTextFields } from '../../components/features/task/TaskTextFields';
-import { useStartTomorrowOffer } from '../../components/features/task/useStartTomorrowOffer';
+import { useStartTomorrowCheck } from '../../components/features/task/useStartTomorrowCheck';
 import { FormScreen, ScreenHeader } from '../../components/layout';
 import { Button, FieldError, useToast } from '../../components/ui';
 import { useApiMutation } from '../../hooks/useApiMutation';
@@ -45,8 +46,9 @@ export function TaskEditorScreen({ navigation, route }: ParentScreenProps<'TaskE
   const { isDirty, errors } = form.formState;
   const goBackAfterSave = useDiscardGuard(isDirty);
   const currentValues = useWatch({ control: form.control, compute: (values: TaskValues) => values });
+  const isOverdueAtOnce = useStartTomorrowCheck();
   // An edit never creates an overdue instance, so only a new task gets the offer.
-  const offersStartTomorrow = useStartTomorrowOffer(currentValues) && !task;
+  const offersStartTomorrow = isOverdueAtOnce(currentValues) && !task;
   const startsTomorrow = offersStartTomorrow && currentValues.startsTomorrow;
   const firstDate = today ?? serializeLocalDate(new Date());
   const schedule = previewSchedule({ ...currentValues, startsTomorrow }, firstDate, task);
@@ -74,7 +76,7 @@ export function TaskEditorScreen({ navigation, route }: ParentScreenProps<'TaskE
         <ScreenHeader
           title={t(task ? 'tasks.editor.editTask' : 'tasks.editor.newTask')}
           onClose={navigation.goBack}
-          right={task && <DeleteTaskButton task={task} onDeleted={goBackAfterSave} />}
+          right={task ? <DeleteTaskButton task={task} onDeleted={goBackAfterSave} /> : <TaskIdeasLink form={form} />}
         />
       }
       footer={

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { FlatList } from 'react-native';
 
 import { ConnectionBanner } from '../../components/features/ConnectionBanner';
+import { IdeasButton } from '../../components/features/idea/IdeasButton';
 import { QueryView } from '../../components/features/QueryView';
 import { NoTasksState } from '../../components/features/task/NoTasksState';
 import { TaskRow } from '../../components/features/task/TaskRow';
@@ -52,6 +53,7 @@ export function TasksScreen({ navigation }: ParentTabProps<'Tasks'>): ReactEleme
         refreshControl={refreshControl}
         showsVerticalScrollIndicator={false}
         contentContainerClassName="grow gap-2.5 pb-4"
+        ListFooterComponent={tasks.length > 0 ? <IdeasButton section="tasks" /> : null}
         ListEmptyComponent={<QueryView query={tasksQuery}>{() => <NoTasksState />}</QueryView>}
       />
     </Screen>

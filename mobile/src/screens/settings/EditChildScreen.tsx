@@ -20,15 +20,20 @@ export function EditChildScreen({ route }: ParentScreenProps<'EditChild'>): Reac
   const name = child.displayName;
   const form = useChildForm(child);
   const [purchasePinRequired, setPurchasePinRequired] = useState(child.purchasePinRequired);
+  const [pictureMode, setPictureMode] = useState(child.pictureMode);
   const [isDeleting, setIsDeleting] = useState(false);
-  const closeWithToast = useCloseWithToast(form.formState.isDirty || purchasePinRequired !== child.purchasePinRequired);
+  const isSwitchChanged = purchasePinRequired !== child.purchasePinRequired || pictureMode !== child.pictureMode;
+  const closeWithToast = useCloseWithToast(form.formState.isDirty || isSwitchChanged);
   const update = useApiMutation({
     mutationFn: (input: MemberInput) => updateMember(child.id, input),
     topics: ['family'],
     onError: (error) => showServerError(form, error),
   });
   const submitForm = form.handleSubmit((input) =>
-    update.mutate({ ...input, purchasePinRequired }, { onSuccess: () => closeWithToast(t('settings.saved')) }),
+    update.mutate(
+      { ...input, purchasePinRequired, pictureMode },
+      { onSuccess: () => closeWithToast(t('settings.saved')) },
+    ),
   );
 
   function finishDeletion(): void {
@@ -45,6 +50,12 @@ export function EditChildScreen({ route }: ParentScreenProps<'EditChild'>): Reac
     >
       <ChildFields form={form} />
       <ListGroup>
+        <SettingsRow
+          art="painting"
+          label={t('pictureMode.title')}
+          description={t('pictureMode.hint')}
+          trailing={<Switch label={t('pictureMode.title')} value={pictureMode} onChange={setPictureMode} />}
+        />
         <SettingsRow
           art="lock"
           label={t('settings.members.purchasePin')}

@@ -19,6 +19,7 @@ export const decorationArt = {
   bulb: { source: require('@lobehub/fluent-emoji-3d/assets/1f4a1.webp'), tint: 'tint-blue' },
   calendar: { source: require('@lobehub/fluent-emoji-3d/assets/1f4c5.webp'), tint: 'tint-purple' },
   target: { source: require('@lobehub/fluent-emoji-3d/assets/1f3af.webp'), tint: 'tint-pink' },
+  sunrise: { source: require('@lobehub/fluent-emoji-3d/assets/1f305.webp'), tint: 'tint-orange' },
   sun: { source: require('@lobehub/fluent-emoji-3d/assets/2600-fe0f.webp'), tint: 'tint-yellow' },
   cloud: { source: require('@lobehub/fluent-emoji-3d/assets/2601-fe0f.webp'), tint: 'tint-blue' },
   rain: { source: require('@lobehub/fluent-emoji-3d/assets/1f327-fe0f.webp'), tint: 'tint-blue' },

@@ -2,12 +2,14 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import { useActiveProfile } from '../../../hooks/useActiveProfile';
 import type { Instance } from '../../../types';
 import { isCounted, type ChildDay, type DayEntry } from '../../../utils/childDay';
 import { isSubmitted } from '../../../utils/instanceStatus';
 import { Art, Card, EmptyState, SectionHeader, Text } from '../../ui';
 import { DayOffCard } from '../dayOff/DayOffCard';
 import { InstanceRow } from '../instance/InstanceRow';
+import { DayPeriodSections, PictureTiles } from '../picture/PictureTiles';
 
 function AllDoneCard({ isApproved }: { isApproved: boolean }): ReactElement {
   const { t } = useTranslation();
@@ -32,6 +34,7 @@ interface DaySectionsProps {
 
 export function DaySections({ day, onOpenInstance }: DaySectionsProps): ReactElement {
   const { t } = useTranslation();
+  const { pictureMode } = useActiveProfile();
   const { today, earlier, comingUp } = day;
   const hasOtherDates = earlier.length + comingUp.length > 0;
   const totalCount = today.filter(isCounted).length;
@@ -50,11 +53,15 @@ export function DaySections({ day, onOpenInstance }: DaySectionsProps): ReactEle
     return (
       <>
         <SectionHeader title={title} detail={detail} />
-        <View className="gap-2">
-          {entries.map((entry) => (
-            <InstanceRow key={entry.instance.id} {...entry} today={day.date} onPress={onOpenInstance} />
-          ))}
-        </View>
+        {pictureMode ? (
+          <PictureTiles entries={entries} onOpenInstance={onOpenInstance} />
+        ) : (
+          <View className="gap-2">
+            {entries.map((entry) => (
+              <InstanceRow key={entry.instance.id} {...entry} today={day.date} onPress={onOpenInstance} />
+            ))}
+          </View>
+        )}
       </>
     );
   }
@@ -64,10 +71,14 @@ export function DaySections({ day, onOpenInstance }: DaySectionsProps): ReactEle
       <DayOffCard entries={today} />
       {isAllDone && <AllDoneCard isApproved={doneCount === totalCount} />}
       {renderSection(t('child.home.earlier'), earlier)}
-      {renderSection(
-        t('common.today'),
-        today,
-        totalCount > 0 ? t('child.home.doneCount', { doneCount, totalCount }) : undefined,
+      {pictureMode ? (
+        <DayPeriodSections entries={today} onOpenInstance={onOpenInstance} />
+      ) : (
+        renderSection(
+          t('common.today'),
+          today,
+          totalCount > 0 ? t('child.home.doneCount', { doneCount, totalCount }) : undefined,
+        )
       )}
       {today.length === 0 && (
         <EmptyState

@@ -29,7 +29,7 @@ export function ChildInstances({ child, today }: { child: ChildToday; today: Tod
   }
 
   function renderEmptyState(): ReactElement {
-    if (!child.hasTasks) return <NoTasksState size="compact" />;
+    if (!child.hasTasks) return <NoTasksState size="compact" childId={child.id} />;
     return <EmptyState size="compact" art="sun" title={t('parentHome.day.free')} />;
   }
 

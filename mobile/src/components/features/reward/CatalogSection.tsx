@@ -3,11 +3,13 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import { useChildren } from '../../../hooks/useMe';
 import { useRewards } from '../../../hooks/useRewards';
 import { invalidateTopics } from '../../../services/queryClient';
 import { resolveArtKey } from '../../../theme';
 import type { Reward } from '../../../types';
 import { ArtTile, Badge, Card, EmptyState, StarCount, Text } from '../../ui';
+import { IdeasButton } from '../idea/IdeasButton';
 import { QueryView } from '../QueryView';
 import { formatStock } from './formatStock';
 import { HandoverLink } from './HandoverLink';
@@ -15,7 +17,11 @@ import { RewardList } from './RewardList';
 
 function RewardRow({ reward, onPress }: { reward: Reward; onPress: () => void }): ReactElement {
   const { t } = useTranslation();
-  const { icon, title, cost, stock, handover } = reward;
+  const { icon, title, cost, stock, handover, childIds } = reward;
+  const names = useChildren()
+    .filter(({ id }) => childIds?.includes(id))
+    .map(({ displayName }) => displayName)
+    .join(', ');
 
   return (
     <Card onPress={onPress} className="mb-2.5 flex-row items-center gap-3">
@@ -29,6 +35,7 @@ function RewardRow({ reward, onPress }: { reward: Reward; onPress: () => void })
               tone={stock === 0 ? 'error' : 'neutral'}
             />
             {handover && <Badge icon="hand-left-outline" label={t('rewards.needsHandover')} />}
+            {childIds && <Badge tone="pending" icon="person-outline" label={t('rewardChildren.only', { names })} />}
           </View>
         </View>
         <StarCount count={cost} className="ml-auto" />

@@ -11,6 +11,7 @@ import { LIMITS } from '../../../utils/limits';
 import { nameRule } from '../../../utils/validation';
 import { ArtPicker, Card, Icon, ListGroup, ListRow, Stepper, Switch, Text, type IconName } from '../../ui';
 import { FormTextField } from '../form';
+import { RewardChildrenField } from './RewardChildrenField';
 
 const DEFAULT_COST = 20;
 const DEFAULT_STOCK = 1;
@@ -22,11 +23,14 @@ const rewardSchema = z.object({
   cost: z.number(),
   stock: z.number().nullable(),
   handover: z.boolean(),
+  /** Empty for every child. */
+  childIds: z.array(z.string()),
 });
 
 type RewardValues = z.infer<typeof rewardSchema>;
+export type RewardForm = UseFormReturn<RewardValues>;
 
-export function useRewardForm(reward: Reward | undefined): UseFormReturn<RewardValues> {
+export function useRewardForm(reward: Reward | undefined): RewardForm {
   return useForm({
     resolver: zodResolver(rewardSchema),
     defaultValues: {
@@ -35,6 +39,7 @@ export function useRewardForm(reward: Reward | undefined): UseFormReturn<RewardV
       cost: reward?.cost ?? DEFAULT_COST,
       stock: reward?.stock ?? null,
       handover: reward?.handover ?? true,
+      childIds: reward?.childIds ?? [],
     },
   });
 }
@@ -57,7 +62,7 @@ function StepperRow({ icon, ...props }: ComponentProps<typeof Stepper> & { icon:
   );
 }
 
-export function RewardFields({ form: { control, formState } }: { form: UseFormReturn<RewardValues> }): ReactElement {
+export function RewardFields({ form: { control, formState } }: { form: RewardForm }): ReactElement {
   const { t } = useTranslation();
   const icon = useController({ control, name: 'icon' }).field;
   const cost = useController({ control, name: 'cost' }).field;
@@ -81,6 +86,7 @@ export function RewardFields({ form: { control, formState } }: { form: UseFormRe
           />
         </View>
       </Card>
+      <RewardChildrenField control={control} />
       <ListGroup>
         <StepperRow
           hasStar

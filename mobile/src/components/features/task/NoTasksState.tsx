@@ -3,8 +3,15 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { EmptyState } from '../../ui';
+import { IdeasButton } from '../idea/IdeasButton';
 
-export function NoTasksState({ size }: { size?: 'regular' | 'compact' }): ReactElement {
+interface NoTasksStateProps {
+  size?: 'regular' | 'compact';
+  /** The child for whom the ideas open. */
+  childId?: string;
+}
+
+export function NoTasksState({ size, childId }: NoTasksStateProps): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
 
@@ -15,6 +22,8 @@ export function NoTasksState({ size }: { size?: 'regular' | 'compact' }): ReactE
       title={t('tasks.emptyTitle')}
       message={t('tasks.emptyMessage')}
       action={{ label: t('tasks.addFirst'), icon: 'add', onPress: () => navigation.navigate('TaskEditor') }}
-    />
+    >
+      <IdeasButton section="tasks" childId={childId} />
+    </EmptyState>
   );
 }

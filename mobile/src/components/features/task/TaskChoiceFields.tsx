@@ -5,14 +5,11 @@ import { View } from 'react-native';
 
 import { useChildren } from '../../../hooks/useMe';
 import { formatWeekdayIndex } from '../../../utils/format';
+import { toggleItem } from '../../../utils/lists';
 import { Chip, FieldError, SectionHeader, SegmentedControl } from '../../ui';
 import { REPEATS, type TaskForm } from './taskForm';
 
 const ISO_WEEKDAYS = [1, 2, 3, 4, 5, 6, 7];
-
-function toggleItem<Item>(items: Item[], item: Item): Item[] {
-  return items.includes(item) ? items.filter((other) => other !== item) : [...items, item];
-}
 
 export function AssigneeField({ form: { control } }: { form: TaskForm }): ReactElement {
   const { t } = useTranslation();

@@ -1,0 +1,29 @@
+import { Directory, File, Paths } from 'expo-file-system';
+import { shareAsync } from 'expo-sharing';
+
+import type { Sharing } from './types';
+
+const uniformTypeIdentifiers = { 'application/json': 'public.json', 'text/csv': 'public.comma-separated-values-text' };
+
+function deleteDirectory(directory: Directory): void {
+  if (directory.exists) directory.delete();
+}
+
+export function createExpoFileSharing(): Sharing['shareDownload'] {
+  const directory = new Directory(Paths.cache, 'exports');
+  // A file remains when the system ends the app while the share sheet is open.
+  deleteDirectory(directory);
+
+  return async function shareDownload({ url, token, fileName, mimeType }) {
+    const file = new File(directory, fileName);
+    directory.create({ idempotent: true });
+    try {
+      // Rejects on an error status and on an incomplete body. File.downloadFileAsync times out after 10 s on Android.
+      const options = { headers: { Authorization: `Bearer ${token}` }, sessionType: 'foreground' } as const;
+      await File.createDownloadTask(url, file, options).downloadAsync();
+      await shareAsync(file.uri, { mimeType, UTI: uniformTypeIdentifiers[mimeType] });
+    } finally {
+      deleteDirectory(directory);
+    }
+  };
+}
