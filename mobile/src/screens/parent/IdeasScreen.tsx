@@ -20,12 +20,12 @@ import { getErrorMessage } from '../../utils/errors';
 
 const SECTIONS = ['tasks', 'rewards'] as const;
 
-/** Returns "5 tasks and 3 rewards", or undefined if `inputs` is empty. */
-function describeInputs(inputs: IdeaInputs): string | undefined {
-  const [first, second] = SECTIONS.filter((section) => inputs[section].length > 0).map((section) =>
-    i18n.t(`ideas.counts.${section}`, { count: inputs[section].length }),
+/** Returns "5 tasks and 3 rewards", or an empty string if `inputs` is empty. */
+function describeInputs(inputs: IdeaInputs): string {
+  const [tasks = '', rewards = ''] = SECTIONS.map((section) =>
+    inputs[section].length > 0 ? i18n.t(`ideas.counts.${section}`, { count: inputs[section].length }) : '',
   );
-  return second ? i18n.t('ideas.counts.both', { tasks: first, rewards: second }) : first;
+  return tasks && rewards ? i18n.t('ideas.counts.both', { tasks, rewards }) : tasks || rewards;
 }
 
 export function IdeasScreen({ navigation, route }: ParentScreenProps<'Ideas'>): ReactElement {
@@ -36,7 +36,7 @@ export function IdeasScreen({ navigation, route }: ParentScreenProps<'Ideas'>): 
   const child = children.find(({ id }) => id === childId) ?? children[0];
   const todayQuery = useToday();
   const selection = useIdeaSelection();
-  const closeWithToast = useCloseWithToast(describeInputs(selection.inputs) !== undefined);
+  const closeWithToast = useCloseWithToast(describeInputs(selection.inputs) !== '');
   const creation = useApiMutation({
     mutationFn: createMissingIdeas,
     topics: ['tasks', 'instances', 'rewards'],
@@ -80,7 +80,7 @@ export function IdeasScreen({ navigation, route }: ParentScreenProps<'Ideas'>): 
       header={<ScreenHeader title={t('ideas.title')} onClose={navigation.goBack} />}
       footer={
         <>
-          {creation.isError && summary && (
+          {creation.isError && summary !== '' && (
             <Notice tone="error" title={t('ideas.failed')} message={getErrorMessage(creation.error)} />
           )}
           <Button

@@ -6,6 +6,7 @@ import {
   buildPage,
   buildPurchase,
   buildReward,
+  buildToday,
   fillField,
   pressButton,
   renderWithProviders,
@@ -34,7 +35,39 @@ describe('editor', () => {
 
     const actual = await saveReward('POST /rewards');
 
-    expect(actual).toEqual({ title: 'Movie night', icon: 'gift', cost: 10000, stock: null, handover: true });
+    expect(actual).toEqual({
+      title: 'Movie night',
+      icon: 'gift',
+      cost: 10000,
+      stock: null,
+      handover: true,
+      childIds: [],
+    });
+  });
+
+  it('offers a reward to the chosen children', async () => {
+    await openRewards();
+    await pressButton(/Ice cream/);
+    await fireEvent.press(screen.getByRole('checkbox', { name: 'Mia' }));
+
+    expect(await saveReward('PUT /rewards/reward-1')).toMatchObject({ childIds: ['mia'] });
+  });
+
+  it('does not open a reward to everyone when its only chosen child has been deleted', async () => {
+    await openRewards({ rewards: [buildReward({ childIds: ['deleted-child'] })] });
+    await pressButton(/Ice cream/);
+
+    expect(await saveReward('PUT /rewards/reward-1')).toMatchObject({ childIds: ['deleted-child'] });
+  });
+
+  it('is filled by an idea', async () => {
+    apiStub.respond('GET /families/family-1/today', buildToday());
+    await openRewards();
+    await pressButton('Add reward');
+    await pressButton('Ideas');
+    await pressButton(/Pizza night/);
+
+    expect(await saveReward('POST /rewards')).toMatchObject({ title: 'Pizza night', icon: 'pizza', cost: 100 });
   });
 
   it('requires a title', async () => {

@@ -37,6 +37,19 @@ it('does not offer to start tomorrow before the due time', async () => {
   expect(screen.queryByRole('switch', { name: 'Start tomorrow' })).toBeNull();
 });
 
+it('is filled by an idea, which starts tomorrow once its due time has passed', async () => {
+  await openEditor();
+  await pressButton('Ideas');
+  await pressButton(/Make your bed/);
+
+  await pressButton('Save task');
+
+  await screen.findByText('Task saved');
+  expect(apiStub.getRequests('POST /tasks')).toMatchObject([
+    { body: { title: 'Make your bed', icon: 'bed', dueTime: '08:30', assigneeIds: ['mia'], startDate: '2027-01-13' } },
+  ]);
+});
+
 it('accepts a typed reminder offset', async () => {
   await openEditor();
 

@@ -53,7 +53,7 @@ export function TasksScreen({ navigation }: ParentTabProps<'Tasks'>): ReactEleme
         refreshControl={refreshControl}
         showsVerticalScrollIndicator={false}
         contentContainerClassName="grow gap-2.5 pb-4"
-        ListFooterComponent={tasks.length > 0 ? <IdeasButton section="tasks" /> : null}
+        ListFooterComponent={tasks.length > 0 ? <IdeasButton section="tasks" /> : undefined}
         ListEmptyComponent={<QueryView query={tasksQuery}>{() => <NoTasksState />}</QueryView>}
       />
     </Screen>

@@ -54,7 +54,9 @@ export function CatalogSection(): ReactElement {
       title={t('rewards.emptyTitle')}
       message={t('rewards.emptyMessage')}
       action={{ label: t('rewards.addFirst'), icon: 'add', onPress: () => navigation.navigate('RewardEditor') }}
-    />
+    >
+      <IdeasButton section="rewards" />
+    </EmptyState>
   );
 
   return (
@@ -65,6 +67,7 @@ export function CatalogSection(): ReactElement {
         <RewardRow reward={reward} onPress={() => navigation.navigate('RewardEditor', { reward })} />
       )}
       ListHeaderComponent={<HandoverLink className="mb-3" />}
+      ListFooterComponent={rewardsQuery.data?.length ? <IdeasButton section="rewards" className="mb-4" /> : undefined}
       ListEmptyComponent={<QueryView query={rewardsQuery}>{() => emptyState}</QueryView>}
     />
   );
