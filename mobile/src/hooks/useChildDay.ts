@@ -13,12 +13,13 @@ export interface ChildDayQuery extends Pick<UseQueryResult, 'error' | 'isPaused'
   data: ChildDay | undefined;
 }
 
-/** The open profile's day, from the server or the cache, with the queued submissions applied. */
+/** The open profile's day, from the server or the cache, with the queued submissions and withdrawals applied. */
 export function useChildDay(): ChildDayQuery {
   const childId = useActiveProfile().id;
   const { data: today, error, isPaused, isFetching, refetch } = useToday();
   const { data: schedule } = useSchedule();
   const submissions = useSubmissionQueueStore((state) => state.submissions);
+  const withdrawals = useSubmissionQueueStore((state) => state.withdrawals);
   const nowMs = useCurrentMinute(today?.clockOffsetMs);
   const hasDayEnded = today !== undefined && nowMs >= Date.parse(today.dayEndsAt);
 
@@ -26,6 +27,6 @@ export function useChildDay(): ChildDayQuery {
     if (hasDayEnded) void invalidateTopics(TOPICS);
   }, [hasDayEnded]);
 
-  const data = today && buildChildDay({ today, schedule, submissions, childId, nowMs });
+  const data = today && buildChildDay({ today, schedule, submissions, withdrawals, childId, nowMs });
   return { data, error, isPaused, isFetching, refetch };
 }

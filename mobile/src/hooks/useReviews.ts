@@ -1,8 +1,8 @@
 import type { InfiniteData, UseInfiniteQueryResult, UseMutationResult } from '@tanstack/react-query';
 
 import { queryClient } from '../services/queryClient';
-import { fetchPendingInstances, reviewInstance } from '../services/reviews';
-import type { Instance, Page, Review } from '../types';
+import { approveSubmissions, fetchPendingInstances, reviewInstance } from '../services/reviews';
+import type { BatchApprovalResult, Instance, Page, Review } from '../types';
 import { useApiMutation } from './useApiMutation';
 import { usePagedApiQuery } from './useApiQuery';
 import { useToday } from './useToday';
@@ -48,6 +48,27 @@ export function useReviewInstance(
     onSuccess: (reviewed) => {
       removeFromReviewQueue(instance.id);
       callbacks.onSuccess(reviewed);
+    },
+    onError: callbacks.onError,
+  });
+}
+
+/** Approves exactly the submissions that the given instances describe, and skips one that has changed since. */
+export function useApproveSubmissions(callbacks: {
+  onSuccess: (approvedCount: number, totalCount: number) => void;
+  onError: (error: Error) => void;
+}): UseMutationResult<BatchApprovalResult, Error, Instance[]> {
+  return useApiMutation({
+    mutationFn: (instances: Instance[], options) => {
+      const submissions = instances.flatMap(({ id, submittedAt }) =>
+        submittedAt ? { instanceId: id, submittedAt } : [],
+      );
+      return approveSubmissions({ submissions }, options);
+    },
+    topics: ['instances', 'stars'],
+    onSuccess: ({ approvedIds }, instances) => {
+      approvedIds.forEach(removeFromReviewQueue);
+      callbacks.onSuccess(approvedIds.length, instances.length);
     },
     onError: callbacks.onError,
   });

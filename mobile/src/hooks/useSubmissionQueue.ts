@@ -12,7 +12,7 @@ import { useMe } from './useMe';
 import { SCHEDULE_QUERY_KEY } from './useSchedule';
 import { TODAY_QUERY_KEY } from './useToday';
 
-/** Keeps a sent task from showing as open again until the refetch arrives. */
+/** Keeps a sent or withdrawn task from showing its earlier state until the refetch arrives. */
 function replaceCachedInstance(updated: Instance): void {
   const replaceInstance = (instances: Instance[]): Instance[] =>
     instances.map((instance) => (instance.id === updated.id ? updated : instance));
@@ -47,7 +47,7 @@ export function useSubmissionSender(): void {
   useEffect(() => {
     if (!isSignedIn || !familyId) return undefined;
     void resumePhotoRequest(familyId, device);
-    return startSubmissionSender({ familyId, photoFiles: device.photoFiles, onSubmitted: replaceCachedInstance });
+    return startSubmissionSender({ familyId, photoFiles: device.photoFiles, onDelivered: replaceCachedInstance });
   }, [isSignedIn, familyId, device]);
 }
 

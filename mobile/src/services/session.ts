@@ -1,3 +1,4 @@
+import { clearChecklists } from '../stores/checklistStore';
 import { usePreferencesStore } from '../stores/preferencesStore';
 import { useProfileStore } from '../stores/profileStore';
 import { recordOpenedChild, resetReminders } from '../stores/reminderStore';
@@ -30,11 +31,12 @@ export function renewSession(sessionToken: string): void {
   }
 }
 
-/** Also discards the unsent submissions. */
+/** Also discards the unsent submissions and the ticked steps. */
 export function endSession(): void {
   useSessionStore.setState({ sessionToken: null, parentToken: null, hasExpired: false });
   clearSessionData();
   void clearSubmissionQueue();
+  clearChecklists();
 }
 
 /** Ends a session that the server no longer accepts. Welcome explains why, and unsent submissions are kept. */

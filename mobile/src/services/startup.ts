@@ -5,6 +5,7 @@ import { AppState } from 'react-native';
 
 import type { Connectivity, DeviceServices, SecureStorage } from '../device/types';
 import { useCelebrationStore } from '../stores/celebrationStore';
+import { useChecklistStore } from '../stores/checklistStore';
 import { usePreferencesStore } from '../stores/preferencesStore';
 import { useReminderStore } from '../stores/reminderStore';
 import { useSessionStore } from '../stores/sessionStore';
@@ -25,6 +26,7 @@ export async function restoreStoredState(secureStorage: SecureStorage): Promise<
     useReminderStore.persist.rehydrate(),
     useSubmissionQueueStore.persist.rehydrate(),
     useCelebrationStore.persist.rehydrate(),
+    useChecklistStore.persist.rehydrate(),
     persistQueryClientRestore(persistOptions),
   ]);
   await queryClient.invalidateQueries({ refetchType: 'none' });

@@ -18,7 +18,7 @@ let stopCleanup;
 
 function startSender(familyId = 'family-1') {
   stopSender?.();
-  stopSender = startSubmissionSender({ familyId, photoFiles: device.photoFiles, onSubmitted: jest.fn() });
+  stopSender = startSubmissionSender({ familyId, photoFiles: device.photoFiles, onDelivered: jest.fn() });
   return jest.advanceTimersByTimeAsync(0);
 }
 

@@ -4,26 +4,31 @@ import type { PhotoFiles } from '../device/types';
 import { useSessionStore } from '../stores/sessionStore';
 import {
   discardOtherFamilies,
-  markPhotoUploaded,
+  hasSubmission,
+  isInstanceQueued,
+  markSubmitStarted,
   recordRefusal,
-  removeSubmission,
+  removeQueuedItem,
   useSubmissionQueueStore,
   type QueuedSubmission,
+  type QueuedWithdrawal,
 } from '../stores/submissionQueueStore';
 import type { Instance } from '../types';
 import { ApiError } from './apiError';
 import type { RequestOptions } from './client';
 import { invalidateTopics } from './queryClient';
-import { submitInstance, uploadPhoto } from './submissions';
+import { submitInstance, uploadPhoto, withdrawSubmission } from './submissions';
 
 const FIRST_RETRY_DELAY_MS = 2000;
 const MAX_RETRY_DELAY_MS = 5 * 60_000;
 
+type QueuedItem = QueuedSubmission | QueuedWithdrawal;
+
 interface SenderOptions {
   familyId: string;
   photoFiles: PhotoFiles;
-  /** Called with the server's instance, before the submission leaves the queue. */
-  onSubmitted: (instance: Instance) => void;
+  /** Called with the changed instance, before its submission or withdrawal leaves the queue. */
+  onDelivered: (instance: Instance) => void;
 }
 
 /** A 401 ends the session but not the submission, and `service_unavailable` also covers a proxy's own 4xx. */
@@ -39,8 +44,8 @@ function calculateRetryDelay(failureCount: number, error: unknown): number {
   return Math.max(backoffMs, retryAfterMs);
 }
 
-/** Sends the queue one submission at a time. Each submission has its own backoff, so none blocks another. */
-export function startSubmissionSender({ familyId, photoFiles, onSubmitted }: SenderOptions): () => void {
+/** Sends the queue one item at a time. Each item has its own backoff, so none blocks another. */
+export function startSubmissionSender({ familyId, photoFiles, onDelivered }: SenderOptions): () => void {
   const abortController = new AbortController();
   const { signal } = abortController;
   const failureCountsByKey = new Map<string, number>();
@@ -57,18 +62,29 @@ export function startSubmissionSender({ familyId, photoFiles, onSubmitted }: Sen
       const file = await photoFiles.readPhoto(photo.fileName);
       if (!file) throw new ApiError('photo_required', { status: 400, detail: `File ${photo.fileName} is missing` });
       await uploadPhoto(instance.id, file, photo.source, getRequestOptions());
-      // The server refuses an upload after the submit, so this step must not be repeated.
-      await markPhotoUploaded(instance.id);
     }
-    onSubmitted(await submitInstance(instance.id, { completedAt }, { ...getRequestOptions(), idempotencyKey }));
+    // The server refuses an upload after the submit, so the upload must not be repeated.
+    await markSubmitStarted(idempotencyKey);
+    if (!hasSubmission(idempotencyKey)) return;
+    onDelivered(await submitInstance(instance.id, { completedAt }, { ...getRequestOptions(), idempotencyKey }));
     void invalidateTopics(['instances']);
-    await removeSubmission(instance.id);
+    await removeQueuedItem(idempotencyKey);
   }
 
-  function handleFailure({ instance, idempotencyKey }: QueuedSubmission, error: unknown): void {
+  async function deliverWithdrawal({ instance, expectedSubmittedAt, idempotencyKey }: QueuedWithdrawal): Promise<void> {
+    await withdrawSubmission(instance.id, { expectedSubmittedAt }, { ...getRequestOptions(), idempotencyKey });
+    onDelivered(instance);
+    void invalidateTopics(['instances']);
+    await removeQueuedItem(idempotencyKey);
+  }
+
+  function handleFailure({ instance, idempotencyKey }: QueuedItem, error: unknown): void {
     if (signal.aborted) return;
     if (isFinalRefusal(error)) {
-      void recordRefusal({ instance, code: error.code });
+      // A refused withdrawal needs no notice: the task then shows the parent's decision.
+      void (hasSubmission(idempotencyKey)
+        ? recordRefusal({ instance, code: error.code })
+        : removeQueuedItem(idempotencyKey));
       void invalidateTopics(['instances', 'tasks']);
       return;
     }
@@ -84,21 +100,21 @@ export function startSubmissionSender({ familyId, photoFiles, onSubmitted }: Sen
     retryTimersByKey.set(idempotencyKey, timer);
   }
 
-  function findNextSubmission(): QueuedSubmission | undefined {
+  function findNextItem(): QueuedItem | undefined {
     if (signal.aborted || !onlineManager.isOnline() || !useSessionStore.getState().sessionToken) return undefined;
-    return useSubmissionQueueStore
-      .getState()
-      .submissions.find(({ idempotencyKey }) => !retryTimersByKey.has(idempotencyKey));
+    const { submissions, withdrawals } = useSubmissionQueueStore.getState();
+    const unblocked = submissions.filter(({ instance }) => !isInstanceQueued(withdrawals, instance.id));
+    return [...withdrawals, ...unblocked].find(({ idempotencyKey }) => !retryTimersByKey.has(idempotencyKey));
   }
 
   async function sendQueue(): Promise<void> {
     if (isSending) return;
     isSending = true;
-    for (let submission = findNextSubmission(); submission; submission = findNextSubmission()) {
+    for (let item = findNextItem(); item; item = findNextItem()) {
       try {
-        await deliverSubmission(submission);
+        await ('completedAt' in item ? deliverSubmission(item) : deliverWithdrawal(item));
       } catch (error) {
-        handleFailure(submission, error);
+        handleFailure(item, error);
       }
     }
     isSending = false;

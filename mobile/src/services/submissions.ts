@@ -1,4 +1,4 @@
-import type { Instance, PhotoSource, Submission, UploadedPhoto } from '../types';
+import type { Instance, PhotoSource, Submission, UploadedPhoto, Withdrawal } from '../types';
 import { sendRequest, type RequestOptions } from './client';
 
 // Nobody waits for an upload, and a slow connection needs longer than the default timeout.
@@ -24,4 +24,8 @@ export function uploadPhoto(
 
 export function submitInstance(instanceId: string, data: Submission, options: RequestOptions): Promise<Instance> {
   return sendRequest('POST', `/instances/${instanceId}/submit`, { ...options, data });
+}
+
+export function withdrawSubmission(instanceId: string, data: Withdrawal, options: RequestOptions): Promise<void> {
+  return sendRequest('POST', `/instances/${instanceId}/withdraw`, { ...options, data });
 }

@@ -1,5 +1,5 @@
 import type { Schedule } from '../services/schedule';
-import type { QueuedSubmission } from '../stores/submissionQueueStore';
+import type { QueuedSubmission, QueuedWithdrawal } from '../stores/submissionQueueStore';
 import type { ChildToday, Instance, Today } from '../types';
 import { getInstanceStatus, isOptional, isSubmitted, type FamilyTime, type InstanceStatus } from './instanceStatus';
 
@@ -54,16 +54,30 @@ export function mergeInstances(today: Today, child: ChildToday, schedule: Schedu
   return deduplicateInstances([...later, ...listChildInstances(child)]);
 }
 
+/** A withdrawal shows at once, unless a parent has reviewed the submission first. */
+function applyWithdrawal(instance: Instance, withdrawals: QueuedWithdrawal[]): Instance {
+  if (instance.state !== 'pending') return instance;
+  return withdrawals.find((withdrawal) => withdrawal.instance.id === instance.id)?.instance ?? instance;
+}
+
 interface ChildDaySources {
   today: Today;
   schedule: Schedule | undefined;
   submissions: QueuedSubmission[];
+  withdrawals?: QueuedWithdrawal[];
   childId: string;
   nowMs: number;
 }
 
 /** Rolls over to a day of `schedule` once `today` has ended. Returns undefined if neither covers `nowMs`. */
-export function buildChildDay({ today, schedule, submissions, childId, nowMs }: ChildDaySources): ChildDay | undefined {
+export function buildChildDay({
+  today,
+  schedule,
+  submissions,
+  withdrawals = [],
+  childId,
+  nowMs,
+}: ChildDaySources): ChildDay | undefined {
   const child = today.children.find(({ id }) => id === childId);
   const hasEnded = nowMs >= Date.parse(today.dayEndsAt);
   const date = hasEnded ? schedule?.days.find(({ endsAt }) => nowMs < Date.parse(endsAt))?.date : today.date;
@@ -73,6 +87,7 @@ export function buildChildDay({ today, schedule, submissions, childId, nowMs }: 
   const queued = submissions.map(({ instance }) => instance).filter((instance) => instance.childId === childId);
   const queuedIds = new Set(queued.map(({ id }) => id));
   const entries = deduplicateInstances([...queued, ...known])
+    .map((instance) => applyWithdrawal(instance, withdrawals))
     .map((instance) => ({ instance, status: getInstanceStatus(instance, { date, nowMs }, queuedIds.has(instance.id)) }))
     .sort(compareEntries);
 

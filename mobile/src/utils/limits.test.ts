@@ -14,10 +14,12 @@ const schemasByLimitName = {
   newPassword: schemas.NewPassword,
   birthYear: schemas.MemberInput.properties.birthYear,
   taskDescription: schemas.TaskInput.properties.description,
+  taskSteps: schemas.Steps,
   taskStars: schemas.TaskInput.properties.stars,
   reminderMinutes: schemas.TaskInput.properties.reminderMinutes,
   monthDay: schemas.TaskInput.properties.monthDay,
   reviewNote: schemas.Review.properties.note,
+  batchApproval: schemas.BatchApproval.properties.submissions,
   rewardCost: schemas.RewardInput.properties.cost,
   rewardStock: schemas.RewardInput.properties.stock,
   adjustmentAmount: schemas.AdjustmentInput.properties.amount,
@@ -25,9 +27,9 @@ const schemasByLimitName = {
 };
 
 it.each(Object.entries(LIMITS))('has the limits of the OpenAPI file for %s', (name, actual) => {
-  const { minimum, minLength, maximum, maxLength } = schemasByLimitName[name];
+  const { minimum, minLength, maximum, maxLength, maxItems } = schemasByLimitName[name];
 
-  expect({ min: minimum ?? minLength, max: maximum ?? maxLength }).toMatchObject(actual);
+  expect({ min: minimum ?? minLength, max: maximum ?? maxLength ?? maxItems }).toMatchObject(actual);
 });
 
 it('has the e-mail pattern of the OpenAPI file', () => {

@@ -4,9 +4,11 @@ import { useWindowDimensions } from 'react-native';
 
 import { RefusalNotices } from '../../components/features/child/RefusalNotices';
 import { TaskActions } from '../../components/features/child/TaskActions';
+import { TaskChecklist } from '../../components/features/child/TaskChecklist';
 import { TaskPicture } from '../../components/features/child/TaskPicture';
 import { TaskStatusCard } from '../../components/features/child/TaskStatusCard';
 import { TaskBackground, TaskFacts, TaskHeading } from '../../components/features/child/TaskSummary';
+import { WithdrawButton } from '../../components/features/child/WithdrawButton';
 import { ConnectionBanner } from '../../components/features/ConnectionBanner';
 import { AssignmentNotice } from '../../components/features/instance/AssignmentBadge';
 import { TaskReader } from '../../components/features/picture/ReadAloud';
@@ -28,7 +30,8 @@ export function TaskDetailScreen({ navigation, route }: ChildScreenProps<'TaskDe
   const query = useChildDay();
   const entry = useDayEntry(query.data, instanceId);
   // On a short screen the picture shrinks and the facts move down, so that a parent's note needs no scrolling.
-  const isCompact = useWindowDimensions().height < MIN_REGULAR_HEIGHT;
+  // A checklist needs the same room.
+  const isCompact = useWindowDimensions().height < MIN_REGULAR_HEIGHT || entry?.instance.steps !== undefined;
   const header = <ScreenHeader onBack={navigation.goBack} right={pictureMode && entry && <TaskReader {...entry} />} />;
   const backAction = { label: t('child.task.backToToday'), onPress: navigation.goBack };
 
@@ -52,12 +55,20 @@ export function TaskDetailScreen({ navigation, route }: ChildScreenProps<'TaskDe
 
   const { instance, status } = entry;
   const today = query.data.date;
+  const isWithdrawable = (status === 'queued' || status === 'pending') && instance.date >= today;
   return (
     <Screen
       header={header}
       background={<TaskBackground icon={instance.icon} />}
       footer={
-        isSubmittable(status) ? <TaskActions instance={instance} /> : <Button variant="secondary" {...backAction} />
+        isSubmittable(status) ? (
+          <TaskActions instance={instance} />
+        ) : (
+          <>
+            {isWithdrawable && <WithdrawButton instance={instance} />}
+            <Button variant="secondary" {...backAction} />
+          </>
+        )
       }
     >
       <TaskPicture icon={instance.icon} size={isCompact ? 80 : 184} isDone={isSubmitted(status)} />
@@ -66,6 +77,7 @@ export function TaskDetailScreen({ navigation, route }: ChildScreenProps<'TaskDe
       <RefusalNotices instanceId={instanceId} />
       {status === 'open' && <AssignmentNotice mode={instance.assignmentMode} />}
       {status !== 'open' && <TaskStatusCard instance={instance} status={status} today={today} />}
+      {isSubmittable(status) && <TaskChecklist instance={instance} />}
       {isCompact && <TaskFacts instance={instance} today={today} />}
       {isSubmittable(status) && <ConnectionBanner />}
     </Screen>

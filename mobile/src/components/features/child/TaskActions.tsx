@@ -3,15 +3,17 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { useDevice } from '../../../device/DeviceContext';
+import { useChecklist } from '../../../hooks/useChecklist';
 import { useCompleteInstance } from '../../../hooks/useCompleteInstance';
 import type { Instance, PhotoSource } from '../../../types';
-import { BottomSheet, Button, EmptyState } from '../../ui';
+import { BottomSheet, Button, EmptyState, Text } from '../../ui';
 
 /** Done, and the way forward when the camera or the gallery is refused. */
 export function TaskActions({ instance }: { instance: Instance }): ReactElement {
   const { t } = useTranslation();
   const device = useDevice();
   const { completeInstance, busySource, denial, dismissDenial } = useCompleteInstance();
+  const { remainingCount } = useChecklist(instance);
 
   function renderSourceButton(source: PhotoSource, label: string, variant: 'primary' | 'secondary'): ReactElement {
     return (
@@ -30,6 +32,16 @@ export function TaskActions({ instance }: { instance: Instance }): ReactElement 
     device.openSettings();
   }
 
+  if (remainingCount > 0) {
+    return (
+      <>
+        <Text variant="captionStrong" className="text-center">
+          {t('checklist.remaining', { count: remainingCount })}
+        </Text>
+        <Button label={t('common.done')} icon="lock-closed" disabled onPress={() => completeInstance(instance)} />
+      </>
+    );
+  }
   if (!instance.photoRequired) {
     return <Button label={t('common.done')} icon="checkmark-circle" onPress={() => completeInstance(instance)} />;
   }

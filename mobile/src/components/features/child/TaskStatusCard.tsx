@@ -43,6 +43,7 @@ export function TaskStatusCard({ instance, status, today }: TaskStatusCardProps)
   const caption = status === 'rejected' ? t('child.task.rejected.caption', values) : t(`child.status.${status}`);
 
   function getMessage(): string {
+    if (status === 'approved' && !instance.reviewedBy) return t('review.automatic.childMessage');
     if (status !== 'rejected') return t(`child.task.${status}.message`, values);
     return instance.lastSubmitDate === today
       ? t('child.task.rejected.untilToday')

@@ -9,6 +9,7 @@ import { useRefreshControl } from '../../layout';
 import { EmptyState, ErrorState, SectionHeader, SkeletonList } from '../../ui';
 import { QueryView } from '../QueryView';
 import { NoTasksState } from '../task/NoTasksState';
+import { ApproveAllButton } from './ApproveAllButton';
 import { ReviewCard } from './ReviewCard';
 import { useHasJustShrunk } from './useHasJustShrunk';
 
@@ -61,7 +62,13 @@ export function ReviewQueue({ today, header, footer, onReject }: ReviewQueueProp
       ListHeaderComponent={
         <View className="gap-3">
           {header}
-          <SectionHeader title={t('review.title')} />
+          <SectionHeader
+            title={t('review.title')}
+            action={
+              queue.data &&
+              queue.data.length > 1 && <ApproveAllButton instances={queue.data} summaries={today.children} />
+            }
+          />
         </View>
       }
       ListEmptyComponent={

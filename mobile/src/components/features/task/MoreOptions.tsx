@@ -5,6 +5,8 @@ import { useTranslation } from 'react-i18next';
 import { findNextDate, type TaskSchedule } from '../../../utils/recurrence';
 import { Icon, ListGroup, Pressable, Text } from '../../ui';
 import { DateRow } from '../form';
+import { AutoApproveRow } from './AutoApproveRow';
+import { StepsField } from './StepsField';
 import { skipsWeeks, usesMoreOptions, type TaskForm, type TaskValues } from './taskForm';
 import { AssignmentModeRow, IntervalRow, MonthDayRow } from './TaskScheduleRows';
 
@@ -49,7 +51,9 @@ export function MoreOptions({ form, schedule, today }: MoreOptionsProps): ReactE
                 onChange={(date) => form.setValue('startDate', date, { shouldDirty: true })}
               />
             )}
+            <AutoApproveRow form={form} />
           </ListGroup>
+          <StepsField form={form} />
         </>
       )}
     </>

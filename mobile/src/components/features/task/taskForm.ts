@@ -32,6 +32,9 @@ export const taskSchema = z
     deadlineDate: z.string().nullable(),
     reminderMinutes: z.number().nullable(),
     photoRequired: z.boolean(),
+    autoApprove: z.boolean(),
+    /** Objects, because useFieldArray takes no list of strings. A blank step is dropped on saving. */
+    steps: z.array(z.object({ text: createTextRule({ max: LIMITS.name.max }) })),
   })
   .refine(({ repeat, repeatDays }) => repeat !== 'weekly' || repeatDays.length > 0, {
     path: ['repeatDays'],
@@ -59,6 +62,8 @@ export function getNewTaskValues(children: Member[]): TaskValues {
     deadlineDate: null,
     reminderMinutes: null,
     photoRequired: false,
+    autoApprove: false,
+    steps: [],
   };
 }
 
@@ -75,6 +80,8 @@ export function getTaskValues(task: Task): TaskValues {
     stars,
     dueTime,
     photoRequired,
+    autoApprove: task.autoApprove,
+    steps: (task.steps ?? []).map((text) => ({ text })),
     startsTomorrow: false,
     assignmentMode: task.assignmentMode ?? 'everyone',
     intervalWeeks: task.intervalWeeks ?? 1,
@@ -113,7 +120,13 @@ export function getAssignmentMode(values: TaskValues): AssignmentMode {
 
 /** True if the task uses a field that is under "More options". */
 export function usesMoreOptions(values: TaskValues): boolean {
-  return values.assignmentMode !== 'everyone' || values.repeat === 'monthly' || skipsWeeks(values);
+  return (
+    values.autoApprove ||
+    values.steps.length > 0 ||
+    values.assignmentMode !== 'everyone' ||
+    values.repeat === 'monthly' ||
+    skipsWeeks(values)
+  );
 }
 
 function isDatedByStart({ repeat, deadlineDate }: Task | TaskValues): boolean {
@@ -134,6 +147,7 @@ export function buildTaskInput(values: TaskValues, today: string | undefined, ed
   const { startsTomorrow, repeatDays, deadlineDate, reminderMinutes, ...fields } = values;
   return {
     ...fields,
+    steps: values.steps.map(({ text }) => text).filter((text) => text !== ''),
     assignmentMode: getAssignmentMode(values),
     repeatDays: values.repeat === 'weekly' ? repeatDays : undefined,
     intervalWeeks: values.repeat === 'weekly' ? values.intervalWeeks : undefined,
