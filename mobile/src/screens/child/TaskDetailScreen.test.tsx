@@ -1,4 +1,4 @@
-import { act, screen, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { invalidateTopics } from '../../services/queryClient';
 import { setPhotoRequest, useSubmissionQueueStore } from '../../stores/submissionQueueStore';
@@ -132,4 +132,39 @@ describe('with a required photo', () => {
 
     await waitFor(() => expect(getSubmissions()).toMatchObject([{ ...completion, photo: { source: 'camera' } }]));
   });
+});
+
+describe('checklist', () => {
+  const steps = ['Brush', 'Rinse'];
+  const tickStep = async (name) => fireEvent.press(await screen.findByRole('checkbox', { name }));
+
+  it('unlocks Done with the last step', async () => {
+    await openTask({ steps });
+
+    await tickStep(/Brush/);
+    expect(screen.getByRole('button', { name: 'Done' })).toBeDisabled();
+    await tickStep(/Rinse/);
+
+    expect(screen.getByRole('button', { name: 'Done' })).toBeEnabled();
+  });
+
+  it('starts unticked after a rejection', async () => {
+    await openTask({ steps });
+    await tickStep(/Brush/);
+
+    stubToday({ instances: [buildInstance({ steps, state: 'rejected', reviewedAt: '2027-01-12T14:00:00Z' })] });
+    await act(() => invalidateTopics(['instances']));
+
+    expect(await screen.findByText('2 steps to go')).toBeOnTheScreen();
+  });
+});
+
+it('offers Done again after a withdrawal without a connection', async () => {
+  await openTask({ state: 'pending' });
+  await setOnline(false);
+
+  await pressButton('Oops, not done yet');
+  await pressButton('Take it back');
+
+  expect(await screen.findByRole('button', { name: 'Done' })).toBeEnabled();
 });

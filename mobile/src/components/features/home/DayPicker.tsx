@@ -1,5 +1,5 @@
 import { cn } from '@gluestack-ui/utils/nativewind-utils';
-import { useRef, type ReactElement } from 'react';
+import { useRef, type ComponentRef, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
 
@@ -37,7 +37,7 @@ interface DayPickerProps {
 /** A row of dates, which scrolls on a narrow screen and starts at the last one. */
 export function DayPicker({ dates, entries, value, onChange }: DayPickerProps): ReactElement {
   const { t } = useTranslation();
-  const scrollRef = useRef<ScrollView>(null);
+  const scrollRef = useRef<ComponentRef<typeof ScrollView>>(null);
 
   function renderDate(date: string): ReactElement {
     const mark = getDayMark(entries.filter(({ instance }) => instance.date === date));

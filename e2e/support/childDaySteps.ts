@@ -1,0 +1,15 @@
+import type { Page } from '@playwright/test';
+
+import { getTaskRow } from './childSteps';
+import { pressButton } from './steps';
+
+/** From Parent Home to Mia's day. */
+export async function openChildDay(page: Page): Promise<void> {
+  await page.getByRole('button', { name: /Mia.*done/ }).click();
+}
+
+/** From a child's day, through the task's sheet. */
+export async function runInstanceAction(page: Page, title: string, action: string): Promise<void> {
+  await getTaskRow(page, title).click();
+  await pressButton(page, action);
+}
