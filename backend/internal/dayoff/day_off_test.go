@@ -145,3 +145,12 @@ func TestDayOffTellsDevicesToRefetch(t *testing.T) {
 
 	assert.Contains(t, events, realtime.Event{FamilyID: family.ID, Type: "instances"})
 }
+
+func TestNewDayOffIsListedAtOnce(t *testing.T) {
+	t.Parallel()
+	family := apitest.NewServer(t).CreateFamily()
+
+	expected := []openapi.DayOff{family.CreateDayOff(nil)}
+
+	assert.Equal(t, expected, apitest.Decode[openapi.DayOffList](family.Parent().Get("/days-off")).Items)
+}

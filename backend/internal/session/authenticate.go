@@ -24,7 +24,7 @@ const callerQuery = `
 		families.invite_code AS families_invite_code,
 		families.invite_code_expires_at AS families_invite_code_expires_at,
 		families.open_date AS families_open_date, families.day_ends_at AS families_day_ends_at,
-		families.created_at AS families_created_at,
+		families.has_days_off AS families_has_days_off, families.created_at AS families_created_at,
 		members.id AS parent_member_id, members.display_name AS parent_display_name, members.is_owner AS parent_is_owner
 	FROM sessions
 	LEFT JOIN families ON families.id = sessions.family_id
