@@ -1,0 +1,5 @@
+export const ideas = {
+  counts: {},
+  tasks: {},
+  rewards: {},
+};

@@ -1,0 +1,26 @@
+export const shell = {
+  tabs: {
+    today: 'Heute',
+    shop: 'Shop',
+    medals: 'Medaillen',
+    family: 'Familie',
+    review: 'Prüfen',
+    tasks: 'Aufgaben',
+    rewards: 'Shop',
+    feed: 'Neues',
+    stats: 'Statistik',
+    settings: 'Optionen',
+  },
+  switchProfile: 'Profil wechseln',
+  signOut: 'Abmelden',
+  offlineTitle: 'Du bist offline',
+  offlineMessage: 'Das wird geladen, sobald du wieder Internet hast.',
+  crashTitle: 'Hoppla, da ging was schief',
+  crashMessage: 'Deine Sterne sind sicher. Versuch es bitte noch mal.',
+  discard: {
+    title: 'Änderungen verwerfen?',
+    message: 'Deine Eingaben sind noch nicht gespeichert.',
+    confirm: 'Verwerfen',
+    cancel: 'Weiter bearbeiten',
+  },
+};

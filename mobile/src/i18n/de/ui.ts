@@ -1,0 +1,15 @@
+export const ui = {
+  characterCount: '{{current}}/{{limit}}',
+  choosePicture: 'Wähle ein Bild',
+  changePicture: 'Bild ändern: {{name}}',
+  decrease: '{{label}} verringern',
+  increase: '{{label}} erhöhen',
+  deleteDigit: 'Ziffer löschen',
+  errorTitle: 'Das wurde nicht geladen',
+  errorMessage: 'Prüfe dein Internet und versuch es noch mal.',
+  hidePassword: 'Passwort verbergen',
+  showPassword: 'Passwort zeigen',
+  offline: 'Du bist offline. Wir holen das später nach.',
+  pinProgress: '{{entered}} von {{total}} Ziffern eingegeben',
+  tabWithBadge: '{{label}}, {{badge}} offen',
+};

@@ -1,0 +1,4 @@
+export const dataExport = {
+  stars: {},
+  data: {},
+};

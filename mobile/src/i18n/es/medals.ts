@@ -1,0 +1,46 @@
+export const medals = {
+  title: 'Medallas',
+  progress: '{{current}} de {{total}}',
+  earned: 'Ganada',
+  level: 'Nivel {{level}}',
+  starsEarned_one: '{{count, number}} estrella ganada',
+  starsEarned_other: '{{count, number}} estrellas ganadas',
+  days_one: '{{count}} día',
+  days_other: '{{count}} días',
+  longestStreak: 'Mejor racha',
+  catalog: {
+    tasks_1: { title: 'Primera tarea', hint: 'Termina tu primera tarea.', praise: 'Terminaste tu primera tarea.' },
+    tasks_10: { title: '10 tareas', hint: 'Termina 10 tareas.', praise: 'Diez tareas, todas hechas.' },
+    tasks_50: { title: '50 tareas', hint: 'Termina 50 tareas.', praise: 'Cincuenta tareas es mucha ayuda.' },
+    tasks_100: { title: '100 tareas', hint: 'Termina 100 tareas.', praise: 'Cien tareas, y todas las hiciste tú.' },
+    streak_3: {
+      title: 'Racha de 3 días',
+      hint: 'Termina todas tus tareas 3 días seguidos.',
+      praise: 'Todas las tareas, tres días seguidos.',
+    },
+    streak_7: {
+      title: 'Racha de 7 días',
+      hint: 'Termina todas tus tareas 7 días seguidos.',
+      praise: 'Todas las tareas, toda una semana.',
+    },
+    streak_30: {
+      title: 'Racha de 30 días',
+      hint: 'Termina todas tus tareas 30 días seguidos.',
+      praise: 'Todas las tareas, todo un mes.',
+    },
+    level_5: {
+      title: 'Nivel 5',
+      hint: 'Gana estrellas hasta llegar al nivel 5.',
+      praise: 'Llegaste volando al nivel 5.',
+    },
+    level_10: { title: 'Nivel 10', hint: 'Gana estrellas hasta llegar al nivel 10.', praise: 'La corona es tuya.' },
+  },
+  celebration: {
+    newMedal: 'Nueva medalla',
+    newLevel: 'Nuevo nivel',
+    title: '¡{{title}}!',
+    levelPraise: 'Cada estrella cuenta.',
+    message: '{{praise}} ¡Muy bien, {{name}}!',
+    dismiss: '¡Hurra!',
+  },
+};

@@ -1,0 +1,26 @@
+export const shell = {
+  tabs: {
+    today: 'Hoy',
+    shop: 'Tienda',
+    medals: 'Medallas',
+    family: 'Familia',
+    review: 'Revisar',
+    tasks: 'Tareas',
+    rewards: 'Premios',
+    feed: 'Familia',
+    stats: 'Progreso',
+    settings: 'Ajustes',
+  },
+  switchProfile: 'Cambiar de perfil',
+  signOut: 'Cerrar sesión',
+  offlineTitle: 'Sin conexión',
+  offlineMessage: 'Se cargará en cuanto tengas conexión.',
+  crashTitle: 'Ups, algo falló',
+  crashMessage: 'Tus estrellas están a salvo. Inténtalo otra vez.',
+  discard: {
+    title: '¿Descartar los cambios?',
+    message: 'Lo que escribiste no se ha guardado.',
+    confirm: 'Descartar',
+    cancel: 'Seguir editando',
+  },
+};

@@ -1,0 +1,15 @@
+export const ui = {
+  characterCount: '{{current}}/{{limit}}',
+  choosePicture: 'Elige una imagen',
+  changePicture: 'Cambiar imagen: {{name}}',
+  decrease: 'Reducir {{label}}',
+  increase: 'Aumentar {{label}}',
+  deleteDigit: 'Borrar dígito',
+  errorTitle: 'No se pudo cargar',
+  errorMessage: 'Revisa tu conexión e inténtalo otra vez.',
+  hidePassword: 'Ocultar contraseña',
+  showPassword: 'Mostrar contraseña',
+  offline: 'Sin conexión. Nos pondremos al día luego.',
+  pinProgress: '{{entered}} de {{total}} dígitos escritos',
+  tabWithBadge: '{{label}}, {{badge}} en espera',
+};
