@@ -4,6 +4,7 @@ import { useEffect, useState, type ReactElement } from 'react';
 import { AppProviders } from './AppProviders';
 import { ErrorBoundary } from './components/features/ErrorBoundary';
 import type { DeviceServices } from './device/types';
+import { useDeviceLanguage } from './hooks/useDeviceLanguage';
 import { RootNavigator } from './navigation/RootNavigator';
 import { connectDevice, restoreStoredState } from './services/startup';
 import { useAppFonts } from './theme';
@@ -19,6 +20,7 @@ export function App({ apiUrl, device }: AppProps): ReactElement | null {
   const areFontsLoaded = useAppFonts();
   const [isRestored, setIsRestored] = useState(false);
   const isReady = areFontsLoaded && isRestored;
+  useDeviceLanguage();
 
   useEffect(() => {
     const connection = restoreStoredState(device.secureStorage).then(() => {

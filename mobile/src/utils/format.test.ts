@@ -1,7 +1,9 @@
 import { getCalendars } from 'expo-localization';
 
+import { i18n } from '../i18n';
 import {
   formatDate,
+  formatList,
   formatRelativeDate,
   formatRelativeTime,
   formatSignedNumber,
@@ -9,9 +11,15 @@ import {
   formatWeekdayIndex,
 } from './format';
 
-jest.mock('expo-localization', () => ({ getLocales: () => [{ languageCode: 'en' }], getCalendars: jest.fn() }));
+jest.mock('expo-localization', () => ({
+  getLocales: () => [{ languageCode: 'en', languageTag: 'en-US' }],
+  getCalendars: jest.fn(),
+}));
+
+afterEach(() => i18n.changeLanguage('en-US'));
 
 it.each([
+  ['00:05', true, '00:05'],
   ['00:05', false, '12:05 AM'],
   ['17:30', false, '5:30 PM'],
   ['17:30', true, '17:30'],
@@ -57,4 +65,39 @@ it.each([
   [0, '0'],
 ])('formats the signed number %i as %s', (value, expected) => {
   expect(formatSignedNumber(value)).toBe(expected);
+});
+
+it.each([
+  ['en-US', '5:30 PM'],
+  ['en-GB', '17:30'],
+  ['de-DE', '17:30'],
+])('uses the clock of %s when the device reports no clock setting', async (languageTag, expected) => {
+  getCalendars.mockReturnValue([{ uses24hourClock: null }]);
+  await i18n.changeLanguage(languageTag);
+
+  expect(formatTime('17:30')).toBe(expected);
+});
+
+it.each([
+  ['en-GB', 'Tuesday 12 January'],
+  ['es-MX', 'martes, 12 de enero'],
+  ['de-DE', 'Dienstag, 12. Januar'],
+  ['de-AT', 'Dienstag, 12. Jänner'],
+])('formats a date in %s as %s', async (languageTag, expected) => {
+  await i18n.changeLanguage(languageTag);
+
+  expect(formatDate('2027-01-12', 'long')).toBe(expected);
+});
+
+it.each([
+  ['en-US', [], ''],
+  ['en-US', ['Mia'], 'Mia'],
+  ['en-US', ['Mia', 'Leo', 'Ava'], 'Mia, Leo and Ava'],
+  ['de-DE', ['Mia', 'Ida'], 'Mia und Ida'],
+  ['es-ES', ['Ana', 'Leo'], 'Ana y Leo'],
+  ['es-ES', ['Ana', 'Inés'], 'Ana e Inés'],
+])('formats in %s the list %j as "%s"', async (languageTag, items, expected) => {
+  await i18n.changeLanguage(languageTag);
+
+  expect(formatList(items)).toBe(expected);
 });

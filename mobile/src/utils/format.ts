@@ -9,11 +9,29 @@ const MINUTES_PER_HOUR = 60;
 const MINUTES_PER_DAY = 24 * MINUTES_PER_HOUR;
 // No time zone changes its offset on this date, so every wall-clock time exists on it.
 const TIME_REFERENCE_DATE = new Date(2001, 0, 10);
+// Spanish "y" becomes "e" before the vowel i: "Ana e Inés".
+const INITIAL_I_PATTERN = /^h?[ií](?![aeou])/i;
 
-const datePatterns = { long: 'EEEE, MMMM d', medium: 'EEE, MMM d', short: 'MMM d', withYear: 'MMM d, yyyy' };
-const weekdayPatterns = { long: 'EEEE', short: 'EEE', narrow: 'EEEEE' };
+const dateStyles = {
+  long: { weekday: 'long', month: 'long', day: 'numeric' },
+  medium: { weekday: 'short', month: 'short', day: 'numeric' },
+  short: { month: 'short', day: 'numeric' },
+  withYear: { year: 'numeric', month: 'short', day: 'numeric' },
+} satisfies Record<string, Intl.DateTimeFormatOptions>;
 
-type WeekdayWidth = keyof typeof weekdayPatterns;
+type WeekdayWidth = Intl.DateTimeFormatOptions['weekday'];
+
+// Constructing a formatter is too slow on Hermes to repeat for each row of a list.
+const dateTimeFormatters = new Map<string, Intl.DateTimeFormat>();
+
+/** Formats `date` and `time` as UTC, so that the engine applies no time zone offset to them. */
+function formatWallClock(date: string, time: string, options: Intl.DateTimeFormatOptions): string {
+  const cacheKey = JSON.stringify([i18n.language, options]);
+  const formatter =
+    dateTimeFormatters.get(cacheKey) ?? new Intl.DateTimeFormat(i18n.language, { ...options, timeZone: 'UTC' });
+  dateTimeFormatters.set(cacheKey, formatter);
+  return formatter.format(new Date(`${date}T${time}:00Z`));
+}
 
 /** Converts "YYYY-MM-DD" to a Date on that calendar day, for date arithmetic and the native picker. */
 export function parseLocalDate(date: string): Date {
@@ -33,23 +51,26 @@ export function serializeLocalTime(value: Date): string {
   return format(value, 'HH:mm');
 }
 
-/** Returns "5:30 PM" or "17:30", following the device's clock setting. */
+/** Returns "5:30 PM" or "17:30", following the device's clock setting, or the locale if there is none. */
 export function formatTime(time: string): string {
-  return format(parseLocalTime(time), getCalendars()[0].uses24hourClock ? 'HH:mm' : 'h:mm a');
+  const { uses24hourClock } = getCalendars()[0];
+  const options: Intl.DateTimeFormatOptions = { hour: 'numeric', minute: '2-digit' };
+  if (uses24hourClock !== null) options.hourCycle = uses24hourClock ? 'h23' : 'h12';
+  return formatWallClock(serializeLocalDate(TIME_REFERENCE_DATE), time, options);
 }
 
-/** Returns "Tuesday, January 12" (long), "Tue, Jan 12" (medium), "Jan 12" (short) or "Jan 12, 2027". */
-export function formatDate(date: string, style: keyof typeof datePatterns = 'medium'): string {
-  return format(parseLocalDate(date), datePatterns[style]);
+/** In en-US, returns "Tuesday, January 12" (long), "Tue, Jan 12" (medium), "Jan 12" (short) or "Jan 12, 2027". */
+export function formatDate(date: string, style: keyof typeof dateStyles = 'medium'): string {
+  return formatWallClock(date, '00:00', dateStyles[style]);
 }
 
 export function formatWeekday(date: string, width: WeekdayWidth = 'long'): string {
-  return format(parseLocalDate(date), weekdayPatterns[width]);
+  return formatWallClock(date, '00:00', { weekday: width });
 }
 
 /** `weekdayIndex` is 1 for Monday to 6 for Saturday; Sunday is 0 or 7. */
 export function formatWeekdayIndex(weekdayIndex: number, width: WeekdayWidth = 'long'): string {
-  return format(setDay(TIME_REFERENCE_DATE, weekdayIndex), weekdayPatterns[width]);
+  return formatWeekday(serializeLocalDate(setDay(TIME_REFERENCE_DATE, weekdayIndex)), width);
 }
 
 /** Returns "Today", "Yesterday", "Tomorrow" or the medium date. `today` is the family's current date. */
@@ -88,4 +109,12 @@ export function formatSignedNumber(value: number): string {
 /** Returns the city of an IANA time zone name: "New York" for "America/New_York". */
 export function formatTimezone(timezone: string): string {
   return timezone.slice(timezone.lastIndexOf('/') + 1).replaceAll('_', ' ');
+}
+
+/** Returns "Mia, Leo and Ava". Hermes has no Intl.ListFormat. */
+export function formatList(items: string[]): string {
+  const last = items.at(-1) ?? '';
+  if (items.length < 2) return last;
+  const head = items.slice(0, -1).join(', ');
+  return i18n.t(INITIAL_I_PATTERN.test(last) ? 'common.list_beforeI' : 'common.list', { head, last });
 }

@@ -125,6 +125,7 @@ export const art = {
   bulb: 'Glühbirne',
   calendar: 'Kalender',
   target: 'Zielscheibe',
+  sunrise: 'Sonnenaufgang',
   sun: 'Sonne',
   cloud: 'Wolke',
   rain: 'Regen',

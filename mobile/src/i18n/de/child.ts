@@ -43,7 +43,7 @@ export const child = {
     stars_one: 'Stern',
     stars_other: 'Sterne',
     dueToday: 'heute',
-    dueOn: '{{date}}',
+    dueOn: 'am {{date}}',
     photo: 'Foto',
     noPhoto: 'Kein Foto',
     needed: 'nötig',

@@ -7,6 +7,8 @@ export const common = {
   delete: 'Löschen',
   done: 'Fertig',
   edit: 'Bearbeiten',
+  list: '{{head}} und {{last}}',
+  list_beforeI: '{{head}} und {{last}}',
   loading: 'Wird geladen',
   none: 'Keine',
   retry: 'Noch mal versuchen',

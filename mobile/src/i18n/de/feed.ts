@@ -18,6 +18,13 @@ export const feed = {
     balanceAfter: 'Stand {{balance}}',
     emptyTitle: 'Noch keine Sterne',
     emptyMessage: 'Hier steht jeder verdiente und ausgegebene Stern.',
-    kind: { task: 'Aufgabe', bonus: 'Bonus', penalty: 'Abzug', purchase: 'Belohnung', refund: 'Erstattung' },
+    kind: {
+      task: 'Aufgabe',
+      bonus: 'Bonus',
+      penalty: 'Abzug',
+      purchase: 'Belohnung',
+      refund: 'Erstattung',
+      reversal: 'Zurückgenommen',
+    },
   },
 };

@@ -1,3 +1,7 @@
 export const pictureMode = {
-  periods: {},
+  title: 'Bildermodus',
+  hint: 'Große Bilder und Vorlesen, für Kinder, die noch nicht lesen',
+  listen: 'Anhören',
+  readAloud: 'Vorlesen: {{text}}',
+  periods: { morning: 'Morgens', afternoon: 'Nachmittags', evening: 'Abends' },
 };

@@ -5,7 +5,7 @@ export const review = {
   offline: 'Du bist offline. Prüfen braucht Internet.',
   needsConnection: 'Prüfen braucht Internet. Versuch es bitte noch mal.',
   submitted: '{{name}} · {{time}}',
-  forDate: 'Fällig: {{date}}',
+  forDate: 'Für {{date}}',
   sentLate: 'Spät gesendet',
   fromGallery: 'Aus der Galerie',
   photo: 'Foto von {{name}}',

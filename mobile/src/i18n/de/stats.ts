@@ -1,8 +1,9 @@
 export const stats = {
   window: 'Zeitraum',
   days: '{{count}} Tage',
-  streak: '{{count}}-Tage-Serie',
   streak_zero: 'Noch keine Serie',
+  streak_one: '{{count}}-Tag-Serie',
+  streak_other: '{{count}}-Tage-Serie',
   offline: 'Du bist offline. Die Zahlen sind vielleicht nicht aktuell.',
   emptyTitle: 'Noch keine Kinder',
   emptyMessage: 'Füge ein Kind hinzu, um hier seinen Fortschritt zu sehen.',

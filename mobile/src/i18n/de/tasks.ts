@@ -13,7 +13,7 @@ export const tasks = {
   deleteTitle: '„{{title}}“ löschen?',
   deleteMessage: 'Sie verschwindet von den Listen. Verdiente Sterne und offene Prüfungen bleiben.',
   deleted: 'Aufgabe gelöscht',
-  repeats: { none: 'Einmal', daily: 'Täglich', weekdays: 'Mo–Fr', weekly: 'Tage', monthly: 'Monatlich' },
+  repeats: { none: 'Einmal', daily: 'Täglich', weekdays: 'Mo–Fr', weekly: 'Wöchentlich', monthly: 'Monatlich' },
   assignment: {
     label: 'Aufteilung',
     needsChildren: 'Ab zwei Kindern',

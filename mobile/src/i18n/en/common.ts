@@ -7,6 +7,8 @@ export const common = {
   delete: 'Delete',
   done: 'Done',
   edit: 'Edit',
+  list: '{{head}} and {{last}}',
+  list_beforeI: '{{head}} and {{last}}',
   loading: 'Loading',
   none: 'None',
   retry: 'Try again',

@@ -1,8 +1,9 @@
 export const stats = {
   window: 'Period',
   days: '{{count}} days',
-  streak: '{{count}}-day streak',
   streak_zero: 'No streak yet',
+  streak_one: '{{count}}-day streak',
+  streak_other: '{{count}}-day streak',
   offline: "You're offline. These numbers may be out of date.",
   emptyTitle: 'No children yet',
   emptyMessage: 'Add a child to follow their progress here.',

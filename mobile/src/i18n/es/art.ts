@@ -125,6 +125,7 @@ export const art = {
   bulb: 'Bombilla',
   calendar: 'Calendario',
   target: 'Diana',
+  sunrise: 'Amanecer',
   sun: 'Sol',
   cloud: 'Nube',
   rain: 'Lluvia',

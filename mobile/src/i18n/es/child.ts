@@ -43,7 +43,7 @@ export const child = {
     stars_one: 'estrella',
     stars_other: 'estrellas',
     dueToday: 'para hoy',
-    dueOn: '{{date}}',
+    dueOn: 'para el {{date}}',
     photo: 'Foto',
     noPhoto: 'Sin foto',
     needed: 'esta vez',

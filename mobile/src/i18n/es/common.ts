@@ -7,6 +7,8 @@ export const common = {
   delete: 'Eliminar',
   done: 'Listo',
   edit: 'Editar',
+  list: '{{head}} y {{last}}',
+  list_beforeI: '{{head}} e {{last}}',
   loading: 'Cargando',
   none: 'No',
   retry: 'Reintentar',

@@ -18,6 +18,13 @@ export const feed = {
     balanceAfter: 'Total {{balance}}',
     emptyTitle: 'Aún no hay estrellas',
     emptyMessage: 'Aquí verás cada estrella ganada o gastada.',
-    kind: { task: 'Tarea', bonus: 'Extra', penalty: 'Penalización', purchase: 'Premio', refund: 'Devolución' },
+    kind: {
+      task: 'Tarea',
+      bonus: 'Extra',
+      penalty: 'Penalización',
+      purchase: 'Premio',
+      refund: 'Devolución',
+      reversal: 'Anulado',
+    },
   },
 };

@@ -5,7 +5,7 @@ export const review = {
   offline: 'Sin conexión. La necesitas para revisar.',
   needsConnection: 'Necesitas conexión para revisar. Inténtalo otra vez.',
   submitted: '{{name}} · {{time}}',
-  forDate: 'Fecha: {{date}}',
+  forDate: 'Del {{date}}',
   sentLate: 'Enviada tarde',
   fromGallery: 'De la galería',
   photo: 'Foto de {{name}}',

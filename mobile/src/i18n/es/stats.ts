@@ -1,8 +1,9 @@
 export const stats = {
   window: 'Periodo',
   days: '{{count}} días',
-  streak: 'Racha de {{count}} días',
   streak_zero: 'Aún sin racha',
+  streak_one: 'Racha de {{count}} día',
+  streak_other: 'Racha de {{count}} días',
   offline: 'Sin conexión. Puede que estos datos no estén al día.',
   emptyTitle: 'Aún no hay niños',
   emptyMessage: 'Añade a un niño para ver aquí su progreso.',

@@ -2,7 +2,7 @@ import { buildTask } from '../../../testing';
 import { describeReminder, describeSchedule, hasEnded } from './taskText';
 
 jest.mock('expo-localization', () => ({
-  getLocales: () => [{ languageCode: 'en' }],
+  getLocales: () => [{ languageCode: 'en', languageTag: 'en-US' }],
   getCalendars: () => [{ uses24hourClock: false }],
 }));
 
