@@ -21,6 +21,10 @@ import (
 // doubles the heap. It is a soft limit, and GOMEMLIMIT overrides it.
 const defaultMemoryLimitBytes = 256 << 20
 
+// defaultGCPercent spends memory to save CPU: the live heap is about 10 MB, which Go's default of 100 would
+// collect every 60 requests. The memory limit still applies, and GOGC overrides it.
+const defaultGCPercent = 400
+
 func main() {
 	settings, err := config.Load(env.ToMap(os.Environ()))
 	if err != nil {
@@ -33,6 +37,9 @@ func main() {
 	redis.SetLogger(redisLogger{logger})
 	if os.Getenv("GOMEMLIMIT") == "" {
 		debug.SetMemoryLimit(defaultMemoryLimitBytes)
+	}
+	if os.Getenv("GOGC") == "" {
+		debug.SetGCPercent(defaultGCPercent)
 	}
 
 	ctx, stop := signal.NotifyContext(context.Background(), os.Interrupt, syscall.SIGTERM)

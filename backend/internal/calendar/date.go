@@ -123,7 +123,7 @@ func (d Date) Value() (driver.Value, error) {
 	if d.IsZero() {
 		return nil, nil
 	}
-	return d.String(), nil
+	return d.toUTCMidnight(), nil
 }
 
 // Scan implements sql.Scanner for a PostgreSQL date column. NULL becomes the zero value.

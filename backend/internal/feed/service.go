@@ -2,7 +2,6 @@ package feed
 
 import (
 	"context"
-	"fmt"
 	"time"
 
 	"gorm.io/gorm"
@@ -15,11 +14,14 @@ import (
 	"tidystar/backend/internal/requestcontext"
 )
 
+// namesByID is the same for every row, so PostgreSQL reads the members once instead of once for each event.
+const namesByID = `(SELECT jsonb_object_agg(id, display_name) FROM members WHERE family_id = ?)`
+
 // Names are read from the members, so that a rename or a deletion also applies to past events.
-const eventColumns = `feed_events.*,
-	(SELECT display_name FROM members WHERE id = feed_events.child_id) AS child_name,
-	(SELECT display_name FROM members WHERE id = feed_events.parent_id) AS parent_name,
-	(SELECT state FROM purchases WHERE feed_events.type = 'purchase' AND id = feed_events.ref_id) AS purchase_state`
+const eventColumns = `id, family_id, child_id, type, title, icon, amount, achievement_id, reason, created_at,
+	` + namesByID + ` ->> child_id AS child_name,
+	CASE WHEN parent_id IS NOT NULL THEN ` + namesByID + ` ->> parent_id END AS parent_name,
+	CASE WHEN type = 'purchase' THEN (SELECT state FROM purchases WHERE id = feed_events.ref_id) END AS purchase_state`
 
 type eventRow struct {
 	model.FeedEvent
@@ -38,7 +40,7 @@ type Service struct {
 func (s *Service) ListFeedEvents(ctx context.Context, params openapi.ListFeedEventsParams) (openapi.FeedEventList, error) {
 	caller := requestcontext.GetCaller(ctx)
 	db := s.DB.WithContext(ctx)
-	query := db.Table("feed_events").Select(eventColumns)
+	query := db.Table("feed_events").Select(eventColumns, caller.Family.ID, caller.Family.ID)
 	if params.ChildID == nil {
 		query = query.Where("family_id = ?", caller.Family.ID)
 	} else {
@@ -84,14 +86,14 @@ func toFeedEvent(row *eventRow, location *time.Location) openapi.FeedEvent {
 func formatText(row *eventRow) string {
 	switch {
 	case row.Type == model.FeedCompletion:
-		return fmt.Sprintf("%s completed %s", row.ChildName, row.Title)
+		return row.ChildName + " completed " + row.Title
 	case row.Type == model.FeedPurchase:
-		return fmt.Sprintf("%s bought %s", row.ChildName, row.Title)
+		return row.ChildName + " bought " + row.Title
 	case row.Type == model.FeedAchievement:
 		return row.ChildName + " earned a medal"
 	case row.Amount < 0:
-		return fmt.Sprintf("%s got a penalty: %s", row.ChildName, row.Reason)
+		return row.ChildName + " got a penalty: " + row.Reason
 	default:
-		return fmt.Sprintf("%s got a bonus: %s", row.ChildName, row.Reason)
+		return row.ChildName + " got a bonus: " + row.Reason
 	}
 }

@@ -6,6 +6,7 @@ import (
 	"gorm.io/gorm"
 
 	"tidystar/backend/internal/calendar"
+	"tidystar/backend/internal/database"
 )
 
 // AssignmentMode is how the assignees of a task share it.
@@ -154,9 +155,12 @@ const claimedByColumn = `CASE WHEN instances.assignment_mode = 'first_to_finish'
 		AND sibling.state IN ('pending', 'approved')
 ) END AS claimed_by`
 
+// instancesWithPhoto is an expression, because GORM would search a plain table name for an alias in every query.
+var instancesWithPhoto = gorm.Expr("instances LEFT JOIN photos ON photos.instance_id = instances.id")
+
 // SelectInstancesWithPhoto starts a query of InstanceWithPhoto rows.
 func SelectInstancesWithPhoto(db *gorm.DB) *gorm.DB {
-	return db.Table("instances LEFT JOIN photos ON photos.instance_id = instances.id").
-		Select("instances.*, photos.id AS photo_id, photos.session_id AS photo_session_id, photos.source AS photo_source, " +
+	return database.SelectColumns(db.Table("?", instancesWithPhoto),
+		"instances.*, photos.id AS photo_id, photos.session_id AS photo_session_id, photos.source AS photo_source, "+
 			claimedByColumn)
 }

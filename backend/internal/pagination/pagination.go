@@ -12,6 +12,7 @@ import (
 
 	"tidystar/backend/internal/apierror"
 	"tidystar/backend/internal/calendar"
+	"tidystar/backend/internal/database"
 	"tidystar/backend/internal/openapi"
 )
 
@@ -70,9 +71,9 @@ func FindPage[Row any](query *gorm.DB, order Order, request Request, getKey func
 		query = query.Where(fmt.Sprintf("(%s) %s ?", strings.Join(columns, ", "), comparison), order.listValues(key))
 	}
 
-	var rows []Row
 	orderBy := strings.Join(columns, direction+", ") + direction
-	if err := query.Order(orderBy).Limit(limit + 1).Find(&rows).Error; err != nil {
+	rows, err := database.FindRows[Row](query.Order(orderBy).Limit(limit+1), limit+1)
+	if err != nil {
 		return nil, nil, err
 	}
 	if len(rows) <= limit {

@@ -22,12 +22,13 @@ const instanceDaysQuery = `
 	GROUP BY date`
 
 // starDaysQuery takes the instants at which the days start, so it does not depend on PostgreSQL's time zone data.
+// No transaction is as late as @last_end, but without that bound PostgreSQL plans the query again for most requests.
 const starDaysQuery = `
 	SELECT width_bucket(created_at, CAST(@day_starts AS timestamptz[])) - 1 AS day_index,
 		coalesce(sum(amount) FILTER (WHERE kind IN ('task', 'bonus', 'reversal')), 0) AS earned,
 		coalesce(-sum(amount) FILTER (WHERE kind IN ('purchase', 'refund')), 0) AS spent,
 		coalesce(-sum(amount) FILTER (WHERE kind = 'penalty'), 0) AS penalized
-	FROM star_transactions WHERE child_id = @child_id AND created_at >= @first_start
+	FROM star_transactions WHERE child_id = @child_id AND created_at >= @first_start AND created_at < @last_end
 	GROUP BY day_index`
 
 // Outcomes counts decided instances. FailedCount is those missed or finally rejected.
@@ -108,6 +109,7 @@ func listStarDays(db *gorm.DB, family *model.Family, childID string, dayCount in
 		"child_id":    childID,
 		"day_starts":  database.ToArray(dayStarts),
 		"first_start": dayStarts[0],
+		"last_end":    family.DayEndsAt,
 	}).Find(&rows).Error
 
 	days := make([]starDay, dayCount)

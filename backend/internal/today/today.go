@@ -9,10 +9,17 @@ import (
 
 	"tidystar/backend/internal/access"
 	"tidystar/backend/internal/calendar"
+	"tidystar/backend/internal/database"
 	"tidystar/backend/internal/dto"
 	"tidystar/backend/internal/model"
 	"tidystar/backend/internal/openapi"
 	"tidystar/backend/internal/requestcontext"
+)
+
+// The initial capacities of the lists of rows.
+const (
+	typicalChildCount    = 2
+	typicalInstanceCount = 16
 )
 
 const childColumns = `members.*,
@@ -66,19 +73,16 @@ func (s *Service) GetToday(ctx context.Context, familyID string) (openapi.Today,
 }
 
 func listChildren(db *gorm.DB, caller *access.Caller) ([]childRow, error) {
-	var children []childRow
-	query := db.Table("members").Select(childColumns).Where("family_id = ? AND role = 'child'", caller.Family.ID)
-	err := caller.FilterVisibleChildren(query, "id").Order("created_at, id").Find(&children).Error
-	return children, err
+	query := database.SelectColumns(db.Table("members"), childColumns).Where("family_id = ? AND role = 'child'", caller.Family.ID)
+	return database.FindRows[childRow](caller.FilterVisibleChildren(query, "id").Order("created_at, id"), typicalChildCount)
 }
 
 func listCurrentInstances(db *gorm.DB, caller *access.Caller) ([]model.InstanceWithPhoto, error) {
-	var instances []model.InstanceWithPhoto
 	query := model.SelectInstancesWithPhoto(db).
 		Where(isCurrentCondition, map[string]any{"family_id": caller.Family.ID, "today": caller.Family.OpenDate})
 	// Task IDs sort by creation, which keeps tasks with the same due time in the same order every day.
-	err := caller.FilterVisibleChildren(query, "child_id").Order("due_at, task_id").Find(&instances).Error
-	return instances, err
+	query = caller.FilterVisibleChildren(query, "child_id").Order("due_at, task_id")
+	return database.FindRows[model.InstanceWithPhoto](query, typicalInstanceCount)
 }
 
 func toChildToday(child *childRow) openapi.ChildToday {
