@@ -150,3 +150,25 @@ func TestSignInAtTheDeviceLimitEndsTheAccountsOldestSession(t *testing.T) {
 	assert.Equal(t, http.StatusUnauthorized, family.Child().Get("/me").Status)
 	assert.Equal(t, http.StatusOK, tablet.Child().Get("/me").Status)
 }
+
+func TestSignUpRefusesAnAddressThatCannotReceiveMail(t *testing.T) {
+	t.Parallel()
+	client := apitest.NewServer(t).NewClient("")
+
+	for _, email := range []string{
+		"alex@example.com,", "alex@example.com.", "alex@example..com", "alex,p@example.com", "<alex@example.com>",
+		"mailto:alex@example.com",
+	} {
+		response := client.Post("/auth/signup", apitest.Object{"email": email, "password": apitest.Password})
+		response.RequireFieldError("email", openapi.FieldErrorCodeInvalid)
+	}
+}
+
+func TestSignUpAcceptsUncommonAddresses(t *testing.T) {
+	t.Parallel()
+	client := apitest.NewServer(t).NewClient("")
+
+	for _, email := range []string{"a.o'neil+chores@mail.example.co.uk", "jörg@müller.example"} {
+		client.Post("/auth/signup", apitest.Object{"email": email, "password": apitest.Password}).RequireSuccess()
+	}
+}

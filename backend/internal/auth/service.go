@@ -13,6 +13,7 @@ import (
 	"tidystar/backend/internal/database"
 	"tidystar/backend/internal/dto"
 	"tidystar/backend/internal/familytx"
+	"tidystar/backend/internal/mail"
 	"tidystar/backend/internal/model"
 	"tidystar/backend/internal/openapi"
 	"tidystar/backend/internal/ratelimit"
@@ -38,6 +39,9 @@ type Service struct {
 
 // SignUp creates an account and its first session.
 func (s *Service) SignUp(ctx context.Context, input openapi.SignUpRequest) (openapi.Tokens, error) {
+	if !mail.IsValidAddress(input.Email) {
+		return openapi.Tokens{}, apierror.InvalidField("email", openapi.FieldErrorCodeInvalid)
+	}
 	rule := ratelimit.Rule{Name: "sign_up", Limit: s.HourlySignUpLimit, Window: time.Hour}
 	if err := s.Limiter.Acquire(ctx, rule, requestcontext.GetClientAddress(ctx)); err != nil {
 		return openapi.Tokens{}, err

@@ -1,7 +1,10 @@
 // Package mail sends plain-text e-mail.
 package mail
 
-import "context"
+import (
+	"context"
+	netmail "net/mail"
+)
 
 // Message is a plain-text e-mail to one recipient.
 type Message struct {
@@ -13,4 +16,10 @@ type Message struct {
 // Sender delivers e-mail. Send can take seconds, so call it from a job and not from a request.
 type Sender interface {
 	Send(ctx context.Context, message Message) error
+}
+
+// IsValidAddress reports whether address is a bare address that a Sender accepts as a recipient.
+func IsValidAddress(address string) bool {
+	parsed, err := netmail.ParseAddress(address)
+	return err == nil && parsed.Address == address
 }
