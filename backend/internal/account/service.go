@@ -66,7 +66,7 @@ func (s *Service) ChangePassword(ctx context.Context, input openapi.PasswordChan
 	})
 }
 
-// ChangePin replaces the calling parent's PIN, and clears its lockout.
+// ChangePin replaces the calling parent's PIN, clears its lockout, and revokes their tokens on other devices.
 func (s *Service) ChangePin(ctx context.Context, pin string) error {
 	caller := requestcontext.GetCaller(ctx)
 	pinHash, err := s.Credentials.HashSecret("pin", pin)
@@ -74,17 +74,27 @@ func (s *Service) ChangePin(ctx context.Context, pin string) error {
 		return err
 	}
 	return s.Runner.Run(ctx, caller.Family.ID, func(tx *familytx.Tx) error {
+		if err := session.RevokeParentTokens(tx, caller.Parent.MemberID, caller.Session.ID); err != nil {
+			return err
+		}
 		parent := model.Member{ID: caller.Parent.MemberID, PinHash: pinHash}
 		return tx.DB.Select("pin_hash", "pin_failure_count", "pin_locked_until").Updates(&parent).Error
 	})
 }
 
-// replacePassword also voids the account's reset code, and ends its sessions other than keptSessionID.
+// replacePassword also voids the account's reset code, and ends its sessions and revokes its parent
+// tokens on the devices other than keptSessionID.
 func replacePassword(tx *familytx.Tx, accountID, passwordHash, keptSessionID string) error {
-	if _, err := roster.LockOwnFamily(tx, accountID); err != nil {
+	parent, err := roster.LockOwnFamily(tx, accountID)
+	if err != nil {
 		return err
 	}
-	err := tx.DB.Exec(`
+	if parent != nil {
+		if err := session.RevokeParentTokens(tx, parent.ID, keptSessionID); err != nil {
+			return err
+		}
+	}
+	err = tx.DB.Exec(`
 		WITH reset AS (DELETE FROM password_resets WHERE account_id = ?)
 		UPDATE accounts SET password_hash = ? WHERE id = ?`, accountID, passwordHash, accountID,
 	).Error

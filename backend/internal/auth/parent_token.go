@@ -20,6 +20,15 @@ const (
 	maxPinFailuresPerDevice = 20
 )
 
+// unlockStatement clears the PIN failures of a parent and of a device, and the revocation between them.
+const unlockStatement = `
+	WITH session AS (
+		UPDATE sessions SET pin_failure_count = 0 WHERE id = @session_id
+	), parent AS (
+		UPDATE members SET pin_failure_count = 0, pin_locked_until = NULL WHERE account_id = @account_id RETURNING id
+	)
+	DELETE FROM parent_token_revocations USING parent WHERE member_id = parent.id AND session_id = @session_id`
+
 // CheckPin exchanges the PIN of the parent memberID for a parent token.
 func (s *Service) CheckPin(ctx context.Context, memberID, pin string) (openapi.ParentToken, error) {
 	caller := requestcontext.GetCaller(ctx)
@@ -101,15 +110,11 @@ func (s *Service) CheckPassword(ctx context.Context, input openapi.PasswordCheck
 	return s.grantParentToken(ctx, caller, *accountID)
 }
 
-// grantParentToken clears the PIN failures of the parent and of the device, and signs the token.
+// grantParentToken unlocks the caller's device for the parent accountID, and signs the token.
 func (s *Service) grantParentToken(ctx context.Context, caller *access.Caller, accountID string) (openapi.ParentToken, error) {
 	if caller.HasFamily() {
 		err := s.Runner.Run(ctx, caller.Family.ID, func(tx *familytx.Tx) error {
-			return tx.DB.Exec(`
-				WITH session AS (UPDATE sessions SET pin_failure_count = 0 WHERE id = ?)
-				UPDATE members SET pin_failure_count = 0, pin_locked_until = NULL WHERE account_id = ?`,
-				caller.Session.ID, accountID,
-			).Error
+			return tx.DB.Exec(unlockStatement, map[string]any{"session_id": caller.Session.ID, "account_id": accountID}).Error
 		})
 		if err != nil {
 			return openapi.ParentToken{}, err

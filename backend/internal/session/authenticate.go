@@ -29,6 +29,7 @@ const callerQuery = `
 	FROM sessions
 	LEFT JOIN families ON families.id = sessions.family_id
 	LEFT JOIN members ON members.family_id = sessions.family_id AND members.account_id = ?
+		AND NOT EXISTS (SELECT FROM parent_token_revocations WHERE member_id = members.id AND session_id = sessions.id)
 	WHERE sessions.id = ?`
 
 type callerRow struct {
@@ -51,7 +52,7 @@ func NewService(db *gorm.DB, clock clockwork.Clock, signer *token.Signer, runner
 }
 
 // Authenticate resolves either kind of token with one query. It returns session_expired if the session is
-// gone, and parent_required for a parent token that has expired or whose holder is no longer a parent there.
+// gone, and parent_required for a parent token that is expired or revoked, or whose holder is no parent there.
 func (s *Service) Authenticate(ctx context.Context, signedToken string) (*access.Caller, error) {
 	claims, err := s.signer.ParseToken(signedToken)
 	isParentToken := claims.AccountID != ""

@@ -73,6 +73,17 @@ func EndSessions(tx *familytx.Tx, condition string, arguments ...any) error {
 	return err
 }
 
+// RevokeParentTokens makes the parent memberID enter the PIN or the password again on each device of the
+// family, other than keptSessionID.
+func RevokeParentTokens(tx *familytx.Tx, memberID, keptSessionID string) error {
+	// The row lock skips a device that signs out meanwhile, which would otherwise fail the foreign key.
+	return tx.DB.Exec(`
+		INSERT INTO parent_token_revocations (session_id, member_id)
+		SELECT id, ? FROM sessions WHERE family_id = ? AND id <> ? FOR KEY SHARE
+		ON CONFLICT DO NOTHING`, memberID, tx.Family.ID, keptSessionID,
+	).Error
+}
+
 // RenewSession marks session as seen now, and returns a new session token for it.
 func (s *Service) RenewSession(ctx context.Context, session *model.Session) (string, error) {
 	if err := s.db.WithContext(ctx).Model(session).Update("last_seen_at", s.clock.Now().UTC()).Error; err != nil {
