@@ -108,3 +108,28 @@ func TestAnotherFamilyGetsNoPush(t *testing.T) {
 
 	assert.Empty(t, listPushTypes(server))
 }
+
+func TestPhoneThatMovedToAnotherFamilyGetsNoPushOfTheFirst(t *testing.T) {
+	t.Parallel()
+	server := apitest.NewServer(t)
+	family := server.CreateFamily()
+	family.RegisterPushToken("phone-token")
+	server.CreateFamily().RegisterPushToken("phone-token")
+
+	family.JoinByCode()
+
+	assert.Empty(t, server.PushSender.ListPushes())
+}
+
+func TestChildsRegistrationKeepsTheParentsOnTheSamePhone(t *testing.T) {
+	t.Parallel()
+	server := apitest.NewServer(t)
+	family := server.CreateFamily()
+	family.RegisterPushToken("phone-token")
+	childToken := apitest.Object{"memberId": family.ChildID, "token": "phone-token", "platform": "ios"}
+	family.Child().Put("/device-tokens", childToken).RequireSuccess()
+
+	family.JoinByCode()
+
+	assert.Len(t, server.PushSender.ListPushes(), 1)
+}

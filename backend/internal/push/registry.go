@@ -4,10 +4,14 @@ import (
 	"context"
 
 	"gorm.io/gorm"
-	"gorm.io/gorm/clause"
 
 	"tidystar/backend/internal/model"
 )
+
+const registerStatement = `
+	WITH previous AS (DELETE FROM device_tokens WHERE token = @Token AND session_id <> @SessionID)
+	INSERT INTO device_tokens (session_id, member_id, token, platform) VALUES (@SessionID, @MemberID, @Token, @Platform)
+	ON CONFLICT (session_id, member_id) DO UPDATE SET token = excluded.token, platform = excluded.platform`
 
 // DeviceTokenRegistry stores the push token of each device, per member. A token is deleted with its session.
 type DeviceTokenRegistry struct {
@@ -19,9 +23,10 @@ func NewDeviceTokenRegistry(db *gorm.DB) *DeviceTokenRegistry {
 	return &DeviceTokenRegistry{db: db}
 }
 
-// Register stores deviceToken, replacing the one that its session had for its member.
+// Register stores deviceToken, replacing the one that its session had for its member. It also removes the
+// token from other sessions: a phone that was reinstalled, or signed out offline, leaves its session behind.
 func (r *DeviceTokenRegistry) Register(ctx context.Context, deviceToken model.DeviceToken) error {
-	return r.db.WithContext(ctx).Clauses(clause.OnConflict{UpdateAll: true}).Create(&deviceToken).Error
+	return r.db.WithContext(ctx).Exec(registerStatement, deviceToken).Error
 }
 
 // ListParentTokens returns each token of the family's parents once, leaving out exceptMemberID's.
