@@ -13,6 +13,8 @@ export function createBrowserDevice(apiUrl: string): DeviceServices {
       readSessionToken: async () => localStorage.getItem('tidystar.sessionToken'),
       writeSessionToken: async (token) => localStorage.setItem('tidystar.sessionToken', token),
       deleteSessionToken: async () => localStorage.removeItem('tidystar.sessionToken'),
+      readTokensToRevoke: async () => JSON.parse(localStorage.getItem('tidystar.tokensToRevoke') ?? '[]'),
+      writeTokensToRevoke: async (tokens) => localStorage.setItem('tidystar.tokensToRevoke', JSON.stringify(tokens)),
     },
     connectivity: createBrowserConnectivity(apiUrl),
     haptics: { playTap: () => {}, playSuccess: () => {}, playError: () => {} },

@@ -6,6 +6,9 @@ export interface SecureStorage {
   readSessionToken(): Promise<string | null>;
   writeSessionToken(token: string): Promise<void>;
   deleteSessionToken(): Promise<void>;
+  /** The tokens of sessions whose sign-out has not reached the server. */
+  readTokensToRevoke(): Promise<string[]>;
+  writeTokensToRevoke(tokens: string[]): Promise<void>;
 }
 
 /** "Online" means that the Tidystar server answers, not only that a network is connected. */

@@ -2,6 +2,7 @@ import { useSessionStore } from '../stores/sessionStore';
 import type { LogInRequest, Me, ParentToken, PasswordCheckRequest, SignUpRequest, Tokens } from '../types';
 import { sendRequest, type RequestOptions } from './client';
 import { endSession, renewSession } from './session';
+import { revokeSession } from './sessionRevocation';
 
 /** `GET /me` without the session token, which must stay out of the query cache. */
 export type SessionInfo = Omit<Me, 'sessionToken'>;
@@ -14,9 +15,10 @@ export function logIn(data: LogInRequest): Promise<Tokens> {
   return sendRequest('POST', '/auth/login', { data });
 }
 
-/** Also works offline: the token is deleted from the phone even if the server cannot revoke it. */
+/** Also works offline: the session ends on the phone at once, and on the server when it is reachable. */
 export function signOut(): void {
-  sendRequest('POST', '/auth/logout').catch(() => {});
+  const { sessionToken } = useSessionStore.getState();
+  if (sessionToken) revokeSession(sessionToken);
   endSession();
 }
 

@@ -14,6 +14,7 @@ import { startBackgroundLock } from './backgroundLock';
 import { httpClient } from './client';
 import { queryClient } from './queryClient';
 import { persistOptions } from './queryPersistence';
+import { startRevocationSender, useRevocationStore } from './sessionRevocation';
 
 type Unsubscribe = () => void;
 
@@ -22,6 +23,7 @@ export async function restoreStoredState(secureStorage: SecureStorage): Promise<
   // Unreadable storage counts as empty: the user signs in again, and the cache is refetched.
   await Promise.allSettled([
     secureStorage.readSessionToken().then((sessionToken) => useSessionStore.setState({ sessionToken })),
+    secureStorage.readTokensToRevoke().then((tokens) => useRevocationStore.setState({ tokens })),
     usePreferencesStore.persist.rehydrate(),
     useReminderStore.persist.rehydrate(),
     useSubmissionQueueStore.persist.rehydrate(),
@@ -67,6 +69,7 @@ export function connectDevice(apiUrl: string, device: DeviceServices): Unsubscri
   httpClient.defaults.baseURL = apiUrl;
   const subscriptions = [
     mirrorSessionToken(device.secureStorage),
+    startRevocationSender(device.secureStorage),
     persistQueryClientSubscribe(persistOptions),
     trackConnectivity(device.connectivity),
     // Registered before trackFocus, so that no refetch uses a parent token that has timed out.

@@ -10,6 +10,8 @@ export function createFakeDevice(): jest.MockedObjectDeep<DeviceServices> {
       readSessionToken: jest.fn(async () => null),
       writeSessionToken: jest.fn(async () => {}),
       deleteSessionToken: jest.fn(async () => {}),
+      readTokensToRevoke: jest.fn(async () => []),
+      writeTokensToRevoke: jest.fn(async () => {}),
     },
     connectivity: { subscribe: jest.fn(() => () => {}), refresh: jest.fn() },
     haptics: { playTap: jest.fn(), playSuccess: jest.fn(), playError: jest.fn() },

@@ -5,6 +5,7 @@ import { cleanup, configure } from '@testing-library/react-native';
 import { httpClient } from '../services/client';
 import { queryClient } from '../services/queryClient';
 import { endSession } from '../services/session';
+import { useRevocationStore } from '../services/sessionRevocation';
 import { apiStub, handleStubRequest } from './apiStub';
 import { FakeWebSocket } from './FakeWebSocket';
 
@@ -28,6 +29,7 @@ queryClient.setDefaultOptions({
 afterEach(async () => {
   await cleanup();
   endSession();
+  useRevocationStore.setState({ tokens: [] });
   apiStub.reset();
   FakeWebSocket.instances = [];
   onlineManager.setOnline(true);
