@@ -1,7 +1,7 @@
 import { useSessionStore } from '../stores/sessionStore';
 import type { LogInRequest, Me, ParentToken, PasswordCheckRequest, SignUpRequest, Tokens } from '../types';
 import { sendRequest, type RequestOptions } from './client';
-import { endSession, renewSession } from './session';
+import { endSession, renewSession, startSession } from './session';
 import { revokeSession } from './sessionRevocation';
 
 /** `GET /me` without the session token, which must stay out of the query cache. */
@@ -22,11 +22,24 @@ export function signOut(): void {
   endSession();
 }
 
+/** Only a 401 counts. Any other failure leaves the decision to the next refetch. */
+async function isSessionRevoked(): Promise<boolean> {
+  await fetchMe({ token: useSessionStore.getState().sessionToken ?? undefined }).catch(() => {});
+  return useSessionStore.getState().hasExpired;
+}
+
 /** After a deletion that may have included this session, leaves without Welcome's notice of an expired one. */
 export async function endSessionIfRevoked(): Promise<void> {
-  // A 401 sets hasExpired. Any other failure leaves the decision to the next refetch.
-  await fetchMe({ token: useSessionStore.getState().sessionToken ?? undefined }).catch(() => {});
-  if (useSessionStore.getState().hasExpired) endSession();
+  if (await isSessionRevoked()) endSession();
+}
+
+/**
+ * A password reset ends the account's sessions and returns the `tokens` of a new one. A device that belongs to a child
+ * or to another account keeps its session, so that resetting any account's password cannot sign it out.
+ */
+export async function replaceSessionIfRevoked(tokens: Tokens): Promise<void> {
+  if (await isSessionRevoked()) startSession(tokens);
+  else revokeSession(tokens.sessionToken);
 }
 
 export async function fetchMe(options: RequestOptions): Promise<SessionInfo> {

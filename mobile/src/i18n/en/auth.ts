@@ -74,8 +74,6 @@ export const auth = {
     enterPassword: "Enter {{name}}'s password",
     enterOwnPassword: 'Enter your password',
     forgotMessage: 'Then you can choose a new PIN.',
-    resetHelp: 'To reset it, sign out, tap "Sign in" and then "Forgot password?". We will e-mail you a code.',
-    resetHelpOnChildDevice: 'Reset it on your own phone with "Forgot password?". We will e-mail you a code.',
     usePin: 'Use the PIN',
     lockedTitle: 'Locked',
   },

@@ -6,32 +6,16 @@ import { View } from 'react-native';
 import { z } from 'zod';
 
 import { useApiMutation } from '../../../hooks/useApiMutation';
-import { useMe } from '../../../hooks/useMe';
-import { useUnsentCount } from '../../../hooks/useSubmissionQueue';
-import { checkPassword, signOut } from '../../../services/auth';
+import { checkPassword } from '../../../services/auth';
 import type { Member } from '../../../types';
 import { showServerError } from '../../../utils/errors';
 import { passwordRule } from '../../../utils/validation';
-import { Button, Notice, Text, TextButton } from '../../ui';
-import { FormError, FormTextField, passwordInputProps } from '../form';
+import { TextButton } from '../../ui';
+import { FormSubmit, FormTextField, passwordInputProps } from '../form';
+import { PasswordReset } from '../password/PasswordReset';
+import { PromptHeading } from '../password/PromptHeading';
 
 const passwordSchema = z.object({ password: passwordRule });
-
-/** A child's own device offers no sign-out here, because anyone holding the device can reach this notice. */
-function PasswordResetHelp(): ReactElement {
-  const { t } = useTranslation();
-  const isChildDevice = useMe().data?.device.joinedByCode;
-  const unsentCount = useUnsentCount();
-
-  if (isChildDevice) return <Notice message={t('auth.pin.resetHelpOnChildDevice')} />;
-  return (
-    <Notice
-      title={unsentCount > 0 ? t('settings.signOut.unsent', { count: unsentCount }) : undefined}
-      message={t('auth.pin.resetHelp')}
-      action={<TextButton label={t('shell.signOut')} onPress={signOut} />}
-    />
-  );
-}
 
 interface PasswordCheckProps {
   /** Omitted for an account that has no family yet. */
@@ -42,7 +26,7 @@ interface PasswordCheckProps {
 
 export function PasswordCheck({ parent, message, onVerified }: PasswordCheckProps): ReactElement {
   const { t } = useTranslation();
-  const [isResetHelpVisible, setIsResetHelpVisible] = useState(false);
+  const [resetState, setResetState] = useState<'none' | 'started' | 'done'>('none');
   const form = useForm({ resolver: zodResolver(passwordSchema), defaultValues: { password: '' } });
   const passwordCheck = useApiMutation({
     mutationFn: checkPassword,
@@ -55,14 +39,20 @@ export function PasswordCheck({ parent, message, onVerified }: PasswordCheckProp
     ),
   );
 
+  function startReset(): void {
+    form.reset();
+    setResetState('started');
+  }
+
+  if (resetState === 'started') {
+    return <PasswordReset onReset={() => setResetState('done')} onCancel={() => setResetState('none')} />;
+  }
   return (
     <View className="gap-3">
-      <View className="gap-1">
-        <Text role="heading" variant="heading" className="px-8 text-center">
-          {parent ? t('auth.pin.enterPassword', { name: parent.displayName }) : t('auth.pin.enterOwnPassword')}
-        </Text>
-        {message ? <Text className="text-center text-muted">{message}</Text> : null}
-      </View>
+      <PromptHeading
+        title={parent ? t('auth.pin.enterPassword', { name: parent.displayName }) : t('auth.pin.enterOwnPassword')}
+        message={resetState === 'done' ? t('settings.password.done') : message}
+      />
       <FormTextField
         {...passwordInputProps}
         control={form.control}
@@ -71,13 +61,13 @@ export function PasswordCheck({ parent, message, onVerified }: PasswordCheckProp
         returnKeyType="go"
         onSubmitEditing={() => submitForm()}
       />
-      <FormError control={form.control} />
-      <Button label={t('common.continue')} busy={passwordCheck.isPending} onPress={submitForm} />
-      {isResetHelpVisible ? (
-        <PasswordResetHelp />
-      ) : (
-        <TextButton label={t('auth.forgotPassword')} onPress={() => setIsResetHelpVisible(true)} />
-      )}
+      <FormSubmit
+        control={form.control}
+        label={t('common.continue')}
+        busy={passwordCheck.isPending}
+        onPress={submitForm}
+      />
+      <TextButton label={t('auth.forgotPassword')} onPress={startReset} />
     </View>
   );
 }
