@@ -74,10 +74,11 @@ export function openOwnerProfile(memberId: string): void {
   useProfileStore.setState({ profile: { role: 'parent', memberId, isNewFamily: true } });
 }
 
-/** Data of mounted screens stays behind the lock screen, since removing it would unmount an unsaved form. */
+/** The parent's screens stay mounted and return to their loading state, so a form must not be inside a QueryView. */
 export function lockParentAccess(): void {
   useSessionStore.setState({ parentToken: null });
-  queryClient.removeQueries({ queryKey: ['parent'], predicate: (query) => query.getObserversCount() === 0 });
+  // Removing a query would leave its data with the mounted screens, and resetQueries would refetch without a token.
+  for (const query of queryClient.getQueryCache().findAll({ queryKey: ['parent'] })) query.reset();
 }
 
 export function unlockParentAccess(parentToken: string): void {
