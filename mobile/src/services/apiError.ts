@@ -32,6 +32,10 @@ export function hasErrorCode(error: unknown, ...codes: ApiErrorCode[]): error is
   return error instanceof ApiError && codes.includes(error.code);
 }
 
+export function hasFieldError(error: unknown, field: string): boolean {
+  return error instanceof ApiError && error.fieldErrors.some((fieldError) => fieldError.field === field);
+}
+
 export function convertAxiosError(error: AxiosError<Partial<Problem> | undefined>): ApiError {
   if (!error.response) {
     return new ApiError(error.code === 'ETIMEDOUT' ? 'timeout' : 'network');

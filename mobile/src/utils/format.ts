@@ -106,11 +106,6 @@ export function formatSignedNumber(value: number): string {
   return `${value < 0 ? '−' : '+'}${formatNumber(Math.abs(value))}`;
 }
 
-/** Returns the city of an IANA time zone name: "New York" for "America/New_York". */
-export function formatTimezone(timezone: string): string {
-  return timezone.slice(timezone.lastIndexOf('/') + 1).replaceAll('_', ' ');
-}
-
 /** Returns "Mia, Leo and Ava". Hermes has no Intl.ListFormat. */
 export function formatList(items: string[]): string {
   const last = items.at(-1) ?? '';

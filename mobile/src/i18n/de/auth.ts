@@ -25,6 +25,7 @@ export const auth = {
     familyName: 'Familienname',
     familyNamePlaceholder: 'Familie Sommer',
     timezone: 'Eure Tage folgen der Zeitzone {{timezone}}. Das kannst du in den Optionen ändern.',
+    timezoneRefused: 'Wir kennen die Zeitzone deines Handys nicht. Wähle eine Stadt mit deiner Uhrzeit.',
     parentTitle: 'Jetzt zu dir',
     parentMessage: 'Wie nennen dich deine Kinder?',
     pinMessage: 'Ein Geheimnis, das nur Eltern kennen.',
@@ -70,10 +71,6 @@ export const auth = {
     enterPassword: 'Gib das Passwort von {{name}} ein',
     enterOwnPassword: 'Gib dein Passwort ein',
     forgotMessage: 'Danach kannst du eine neue PIN wählen.',
-    resetHelp:
-      'Zum Zurücksetzen melde dich ab, tippe auf „Anmelden“ und dann auf „Passwort vergessen?“. Wir schicken dir einen Code per E-Mail.',
-    resetHelpOnChildDevice:
-      'Setze es auf deinem Handy mit „Passwort vergessen?“ zurück. Wir schicken dir einen Code per E-Mail.',
     usePin: 'PIN verwenden',
     lockedTitle: 'Gesperrt',
   },

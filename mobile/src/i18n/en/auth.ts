@@ -29,6 +29,7 @@ export const auth = {
     familyName: 'Family name',
     familyNamePlaceholder: 'The Parkers',
     timezone: 'Your days follow {{timezone}} time. You can change that in Settings.',
+    timezoneRefused: "We don't know your phone's time zone. Pick a city that has your time.",
     parentTitle: 'Now, you',
     parentMessage: 'What do your children call you?',
     pinMessage: 'A secret that only parents know.',

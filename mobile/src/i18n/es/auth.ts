@@ -25,6 +25,7 @@ export const auth = {
     familyName: 'Nombre de la familia',
     familyNamePlaceholder: 'Los García',
     timezone: 'Tus días siguen la hora de {{timezone}}. Puedes cambiarla en Ajustes.',
+    timezoneRefused: 'No reconocemos la zona horaria de tu teléfono. Elige una ciudad que tenga tu misma hora.',
     parentTitle: 'Ahora, tú',
     parentMessage: '¿Cómo te llaman tus hijos?',
     pinMessage: 'Un secreto solo para adultos.',
@@ -70,10 +71,6 @@ export const auth = {
     enterPassword: 'Escribe la contraseña de {{name}}',
     enterOwnPassword: 'Escribe tu contraseña',
     forgotMessage: 'Después podrás elegir un PIN nuevo.',
-    resetHelp:
-      'Para cambiarla, cierra sesión, toca «Iniciar sesión» y luego «¿Olvidaste la contraseña?». Te enviaremos un código por correo.',
-    resetHelpOnChildDevice:
-      'Cámbiala en tu teléfono con «¿Olvidaste la contraseña?». Te enviaremos un código por correo.',
     usePin: 'Usar el PIN',
     lockedTitle: 'Bloqueado',
   },

@@ -1,4 +1,4 @@
-import { act, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 
 import { queryClient } from '../../services/queryClient';
 import { lockParentAccess } from '../../services/session';
@@ -85,4 +85,18 @@ it('keeps unsaved input behind the password prompt', async () => {
   await pressButton('Continue');
 
   expect(await screen.findByLabelText('Family name')).toHaveDisplayValue('The Parkers');
+});
+
+it("asks for a time zone when the server refuses the phone's", async () => {
+  apiStub.refuse('POST /families', 400, 'validation_failed', { errors: [{ field: 'timezone', code: 'invalid' }] });
+  await submitFamily();
+
+  await fillField('Search for a city or country', 'Berlin');
+  await fireEvent.press(await screen.findByRole('radio', { name: /Berlin/ }));
+  acceptFamily();
+  await pressButton('Create family');
+
+  await screen.findByText("You're all set!");
+  const expected = { timezone: 'Europe/Berlin', child: { displayName: 'Mia' } };
+  expect(apiStub.getRequests('POST /families')[1].body).toMatchObject(expected);
 });

@@ -11,11 +11,13 @@ import { Button, Card, Notice, TextButton } from '../../components/ui';
 import { useDevice } from '../../device/DeviceContext';
 import { useCreateFamily } from '../../hooks/useCreateFamily';
 import type { SetupScreenProps } from '../../navigation/types';
+import { hasFieldError } from '../../services/apiError';
 import { showServerError } from '../../utils/errors';
-import { formatTimezone } from '../../utils/format';
+import { formatTimezone } from '../../utils/timezones';
 import { nameRule } from '../../utils/validation';
 import { SetupPinEntry } from './SetupPinEntry';
 import { SetupStep } from './SetupStep';
+import { SetupTimezone } from './SetupTimezone';
 
 const STEPS = ['family', 'parent', 'pin', 'child'] as const;
 
@@ -23,7 +25,7 @@ const familySchema = z.object({ name: nameRule });
 
 export function FamilySetupScreen({ navigation }: SetupScreenProps<'FamilySetup'>): ReactElement {
   const { t } = useTranslation();
-  const timezone = useDevice().getTimezone();
+  const [timezone, setTimezone] = useState(useDevice().getTimezone);
   const [step, setStep] = useState<(typeof STEPS)[number]>('family');
   const [pin, setPin] = useState('');
   const familyForm = useForm({ resolver: zodResolver(familySchema), defaultValues: { name: '' } });
@@ -45,6 +47,16 @@ export function FamilySetupScreen({ navigation }: SetupScreenProps<'FamilySetup'
   function submitPin(chosenPin: string): void {
     setPin(chosenPin);
     setStep('child');
+  }
+
+  function selectTimezone(selectedTimezone: string): void {
+    setTimezone(selectedTimezone);
+    childForm.clearErrors();
+    familyCreation.reset();
+  }
+
+  if (hasFieldError(familyCreation.error, 'timezone')) {
+    return <SetupTimezone refusedTimezone={timezone} onSelect={selectTimezone} onBack={familyCreation.reset} />;
   }
 
   const stepIndex = STEPS.indexOf(step);

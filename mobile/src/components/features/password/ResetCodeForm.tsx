@@ -8,7 +8,7 @@ import { useDevice } from '../../../device/DeviceContext';
 import { useApiMutation } from '../../../hooks/useApiMutation';
 import { i18n } from '../../../i18n';
 import { confirmPasswordReset } from '../../../services/account';
-import { hasErrorCode } from '../../../services/apiError';
+import { hasFieldError } from '../../../services/apiError';
 import type { Tokens } from '../../../types';
 import { showServerError } from '../../../utils/errors';
 import { LIMITS } from '../../../utils/limits';
@@ -31,10 +31,6 @@ interface ResetCodeForm {
   onPress: () => void;
 }
 
-function isCodeRefused(error: Error): boolean {
-  return hasErrorCode(error, 'validation_failed') && error.fieldErrors.some(({ field }) => field === 'code');
-}
-
 /** Sets a new password with the e-mailed code. The result holds the props of the form's `FormSubmit`. */
 export function useResetCodeForm(email: string, onReset: (tokens: Tokens) => unknown): ResetCodeForm {
   const { t } = useTranslation();
@@ -44,7 +40,9 @@ export function useResetCodeForm(email: string, onReset: (tokens: Tokens) => unk
     mutationFn: confirmPasswordReset,
     onSuccess: onReset,
     onError: (error) =>
-      isCodeRefused(error) ? form.setError('code', { message: t('reset.wrongCode') }) : showServerError(form, error),
+      hasFieldError(error, 'code')
+        ? form.setError('code', { message: t('reset.wrongCode') })
+        : showServerError(form, error),
   });
   const submitForm = form.handleSubmit((values) =>
     reset.mutate({ ...values, email, deviceName: device.getDeviceName() }),
