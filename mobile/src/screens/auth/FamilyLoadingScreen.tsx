@@ -3,10 +3,10 @@ import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, View } from 'react-native';
 
 import { QueryView } from '../../components/features/QueryView';
+import { SignOutButton } from '../../components/features/SignOutButton';
 import { Screen } from '../../components/layout';
-import { Art, TextButton } from '../../components/ui';
+import { Art } from '../../components/ui';
 import { useMe } from '../../hooks/useMe';
-import { signOut } from '../../services/auth';
 import { useThemeColors } from '../../theme';
 
 /** Shown between a sign-in and the first answer of `GET /me`, which decides the next flow. */
@@ -24,7 +24,7 @@ export function FamilyLoadingScreen(): ReactElement {
   );
 
   return (
-    <Screen footer={hasFailed && <TextButton label={t('shell.signOut')} onPress={signOut} />}>
+    <Screen footer={hasFailed && <SignOutButton />}>
       <QueryView query={meQuery} skeleton={loadingIndicator}>
         {() => loadingIndicator}
       </QueryView>

@@ -2,10 +2,10 @@ import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import { SignOutButton } from '../../components/features/SignOutButton';
 import { FormScreen } from '../../components/layout';
-import { IconButton, ProgressBar, TextButton } from '../../components/ui';
+import { IconButton, ProgressBar } from '../../components/ui';
 import { useHardwareBack } from '../../hooks/useHardwareBack';
-import { signOut } from '../../services/auth';
 
 interface SetupStepProps {
   stepIndex: number;
@@ -28,7 +28,7 @@ export function SetupStep({ stepIndex, stepCount, onBack, footer, children }: Se
       <View className="flex-1">
         <ProgressBar label={t('auth.setup.progress', { step, stepCount })} value={step} max={stepCount} />
       </View>
-      {isFirstStep && <TextButton label={t('shell.signOut')} onPress={signOut} />}
+      {isFirstStep && <SignOutButton />}
     </View>
   );
 

@@ -2,11 +2,11 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { ConnectionBanner } from '../../components/features/ConnectionBanner';
+import { SignOutButton } from '../../components/features/SignOutButton';
 import { Screen, ScreenHeader } from '../../components/layout';
-import { Button, EmptyState, Notice, TextButton, useConfirm } from '../../components/ui';
+import { Button, EmptyState, Notice, useConfirm } from '../../components/ui';
 import { useApiMutation } from '../../hooks/useApiMutation';
 import { updateCachedMe, useMe } from '../../hooks/useMe';
-import { signOut } from '../../services/auth';
 import { deleteJoinRequest } from '../../services/membership';
 import type { OwnJoinRequest } from '../../types';
 import { getErrorMessage } from '../../utils/errors';
@@ -33,7 +33,7 @@ export function JoinRequestScreen({ request, onDismiss }: JoinRequestScreenProps
     },
   });
   const { familyName } = request;
-  const header = <ScreenHeader right={<TextButton label={t('shell.signOut')} onPress={signOut} />} />;
+  const header = <ScreenHeader right={<SignOutButton />} />;
 
   async function confirmWithdrawal(): Promise<void> {
     const isConfirmed = await confirm({
