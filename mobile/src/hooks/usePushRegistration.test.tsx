@@ -1,6 +1,14 @@
 import { waitFor } from '@testing-library/react-native';
 
-import { apiStub, createFakeDevice, PARENT_TOKEN, renderHookWithProviders, SESSION_TOKEN } from '../testing';
+import {
+  apiStub,
+  buildDevice,
+  buildMe,
+  createFakeDevice,
+  PARENT_TOKEN,
+  renderHookWithProviders,
+  SESSION_TOKEN,
+} from '../testing';
 import { usePushRegistration } from './usePushRegistration';
 
 it.each([
@@ -23,4 +31,13 @@ it('registers nothing on a device without a push token', async () => {
 
   expect(device.notifications.getPushToken).toHaveBeenCalled();
   expect(apiStub.getRequests('PUT /device-tokens')).toEqual([]);
+});
+
+it("does not register a parent on a child's own device", async () => {
+  const me = buildMe({ device: buildDevice({ joinedByCode: true }) });
+  const device = createFakeDevice();
+
+  await renderHookWithProviders(usePushRegistration, { profile: 'parent', me, device });
+
+  expect(device.notifications.getPushToken).not.toHaveBeenCalled();
 });
