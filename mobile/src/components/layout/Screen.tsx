@@ -4,6 +4,7 @@ import { useContext, useState, type ReactElement, type ReactNode } from 'react';
 import { RefreshControl, ScrollView, View, type RefreshControlProps } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { useIsOnline } from '../../hooks/useIsOnline';
 import { useThemeColors } from '../../theme';
 
 /** The screen margin, and the width limit that centers content on a tablet. */
@@ -13,11 +14,13 @@ export const contentColumnClasses = 'w-full max-w-content self-center px-4';
 export function useRefreshControl(onRefresh?: () => Promise<unknown>): ReactElement<RefreshControlProps> | undefined {
   const colors = useThemeColors();
   const [isRefreshing, setIsRefreshing] = useState(false);
+  // An offline refetch does not settle until the connection returns.
+  const isOnline = useIsOnline();
   if (!onRefresh) return undefined;
 
   return (
     <RefreshControl
-      refreshing={isRefreshing}
+      refreshing={isRefreshing && isOnline}
       onRefresh={() => {
         setIsRefreshing(true);
         void onRefresh().finally(() => setIsRefreshing(false));

@@ -13,7 +13,6 @@ import { Screen, ScreenHeader } from '../../components/layout';
 import { Pill, SkeletonList } from '../../components/ui';
 import { useActiveProfile } from '../../hooks/useActiveProfile';
 import { useChildDay } from '../../hooks/useChildDay';
-import { useIsOnline } from '../../hooks/useIsOnline';
 import { useTappedReminder } from '../../hooks/useReminders';
 import type { ChildTabProps } from '../../navigation/types';
 import { markPromptAnswered, useReminderStore } from '../../stores/reminderStore';
@@ -31,7 +30,6 @@ export function ChildHomeScreen({ navigation }: ChildTabProps<'Today'>): ReactEl
   const { t } = useTranslation();
   const profile = useActiveProfile();
   const query = useChildDay();
-  const isOnline = useIsOnline();
   const offersReminders = useReminderStore((state) => !state.isPromptAnswered && state.isEnabledByChildId[profile.id]);
   const dateStyle = useWindowDimensions().width < MIN_LONG_DATE_WIDTH ? 'medium' : 'long';
   const streak = (query.data?.child ?? profile).currentStreak;
@@ -44,8 +42,7 @@ export function ChildHomeScreen({ navigation }: ChildTabProps<'Today'>): ReactEl
 
   return (
     <Screen
-      // An offline refetch pauses, which would leave the spinner running.
-      onRefresh={async () => isOnline && query.refetch()}
+      onRefresh={query.refetch}
       header={
         <ScreenHeader
           left={<ProfileButton />}
