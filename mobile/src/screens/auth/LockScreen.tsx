@@ -1,11 +1,12 @@
-import { useEffect, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { BackHandler, Keyboard, View } from 'react-native';
+import { BackHandler, View } from 'react-native';
 
 import { ParentVerification } from '../../components/features/pin/ParentVerification';
 import { PasswordCheck } from '../../components/features/pin/PasswordCheck';
 import { FormScreen, ScreenHeader } from '../../components/layout';
 import { ArtTile, TextButton } from '../../components/ui';
+import { useModalLayer } from '../../components/ui/ModalLayer';
 import { useHardwareBack } from '../../hooks/useHardwareBack';
 import { signOut } from '../../services/auth';
 import { leaveProfile, unlockParentAccess } from '../../services/session';
@@ -20,8 +21,8 @@ export function LockScreen({ parent }: { parent?: Member }): ReactElement {
     <TextButton label={t('shell.signOut')} onPress={signOut} />
   );
 
-  // Neither typing nor the back button may reach the covered screen.
-  useEffect(() => Keyboard.dismiss(), []);
+  // Neither typing nor the back button may reach the covered screen or its sheets.
+  useModalLayer();
   useHardwareBack(() => BackHandler.exitApp());
 
   return (
