@@ -1,6 +1,6 @@
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { GestureDetector, usePanGesture } from 'react-native-gesture-handler';
 import { useReanimatedKeyboardAnimation } from 'react-native-keyboard-controller';
 import Animated, {
@@ -15,6 +15,7 @@ import { scheduleOnRN } from 'react-native-worklets';
 
 import { IconButton } from './IconButton';
 import { ModalLayer } from './ModalLayer';
+import { SheetScrollView } from './SheetScrollView';
 import { Text } from './Text';
 
 const CLOSE_DISTANCE = 100;
@@ -81,14 +82,7 @@ function SheetPanel({
                 )}
               </View>
             </GestureDetector>
-            <ScrollView
-              keyboardShouldPersistTaps="handled"
-              alwaysBounceVertical={false}
-              className="shrink grow-0"
-              contentContainerClassName="gap-3 px-5"
-            >
-              {children}
-            </ScrollView>
+            <SheetScrollView>{children}</SheetScrollView>
             {footer && <View className="gap-2 px-5 pt-3">{footer}</View>}
             <IconButton
               variant="plain"

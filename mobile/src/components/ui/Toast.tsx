@@ -31,7 +31,7 @@ function Toast({ message, tone, onDismiss }: ToastProps): ReactElement {
     <Pressable
       onPress={onDismiss}
       role="alert"
-      className={`mt-2 flex-row items-center gap-2.5 rounded-button px-4 py-3.5 ${tones[tone].background}`}
+      className={`pointer-events-auto mt-2 flex-row items-center gap-2.5 rounded-button px-4 py-3.5 ${tones[tone].background}`}
       style={{ width: Math.min(width - 2 * SCREEN_MARGIN, MAX_WIDTH) }}
     >
       <Icon name={tones[tone].icon} size={22} color="on-fill" />
