@@ -5,7 +5,6 @@ import { OverlayHost } from '../components/ui/OverlayHost';
 import { ActiveProfileContext } from '../hooks/useActiveProfile';
 import { useNavigationTheme } from '../theme';
 import type { Flow } from './flow';
-import { navigationRef } from './navigationRef';
 
 /** The key makes a flow's screens, sheets and dialogs unmount together, before its profile is gone. */
 export function FlowContainer({ flow, children }: { flow: Flow; children: ReactNode }): ReactElement {
@@ -14,7 +13,7 @@ export function FlowContainer({ flow, children }: { flow: Flow; children: ReactN
   return (
     <ActiveProfileContext key={flow.activeProfile?.member.id ?? flow.name} value={flow.activeProfile ?? null}>
       <OverlayHost>
-        <NavigationContainer ref={navigationRef} theme={theme} documentTitle={{ enabled: false }}>
+        <NavigationContainer theme={theme} documentTitle={{ enabled: false }}>
           {children}
         </NavigationContainer>
       </OverlayHost>

@@ -89,6 +89,15 @@ describe('editor', () => {
     expect(actual).toEqual({ title: 'Ice cream', icon: 'ice-cream', cost: 25, handover: false, keepStock: true });
   });
 
+  it('saves a reward that has no icon with the default one', async () => {
+    await openRewards({ rewards: [buildReward({ icon: '' })] });
+    await pressButton(/Ice cream/);
+
+    const actual = await saveReward('PUT /rewards/reward-1');
+
+    expect(actual.icon).toBe('gift');
+  });
+
   it('sends a changed stock', async () => {
     await openRewards();
     await pressButton(/Ice cream/);
