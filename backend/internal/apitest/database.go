@@ -3,28 +3,36 @@ package apitest
 import (
 	"context"
 	"crypto/rand"
-	"crypto/sha256"
+	"database/sql"
 	"fmt"
-	"io/fs"
 	"net/url"
 	"strings"
 	"sync"
 	"testing"
+	"time"
 
 	"github.com/stretchr/testify/require"
 	"gorm.io/gorm"
 
 	"tidystar/backend/dev/devdb"
 	"tidystar/backend/internal/database"
-	"tidystar/backend/migrations"
 )
 
+// A test binary uses at most 3 x 4 + 3 connections while it runs, and 1 while it waits for a run slot. With
+// one slot per 25 connections, all packages fit PostgreSQL's default of 100 on any number of cores.
 const (
-	// The test binaries of all packages share PostgreSQL's 100 connections, so each keeps to 3 x 4 + 2.
 	maxConcurrentDatabaseCount = 3
 	connectionsPerDatabase     = 4
-	adminConnectionCount       = 2
+	adminConnectionCount       = 3
+	connectionsPerRunSlot      = 25
+	runSlotPollInterval        = 200 * time.Millisecond
 )
+
+const lockRunSlotQuery = `
+	SELECT EXISTS (
+		SELECT FROM generate_series(1, greatest(1, CAST(current_setting('max_connections') AS integer) / $2)) AS slot
+		WHERE pg_try_advisory_lock(hashtext($1), slot)
+	)`
 
 var (
 	databaseSlots = make(chan struct{}, maxConcurrentDatabaseCount)
@@ -32,6 +40,8 @@ var (
 	openAdminDatabase = sync.OnceValues(func() (*gorm.DB, error) {
 		return openDatabase("postgres", adminConnectionCount)
 	})
+	// holdRunSlot keeps its connection, and so the slot, until the process ends.
+	holdRunSlot     = sync.OnceValues(waitForRunSlot)
 	prepareTemplate = sync.OnceValues(createTemplate)
 )
 
@@ -41,6 +51,8 @@ func NewDatabase(t testing.TB) *gorm.DB {
 	t.Helper()
 	admin, err := openAdminDatabase()
 	require.NoError(t, err, "the tests need the PostgreSQL server that DATABASE_URL names")
+	_, err = holdRunSlot()
+	require.NoError(t, err)
 	templateName, err := prepareTemplate()
 	require.NoError(t, err)
 
@@ -57,65 +69,37 @@ func NewDatabase(t testing.TB) *gorm.DB {
 	return db
 }
 
-// createTemplate returns the name of a database that holds the current migrations, and creates it if no
-// earlier run has. An advisory lock makes the test binaries of other packages wait meanwhile.
-func createTemplate() (string, error) {
-	admin, err := openAdminDatabase()
-	if err != nil {
-		return "", err
-	}
-	digest, err := hashMigrations()
-	if err != nil {
-		return "", err
-	}
-
-	name := fmt.Sprintf("tidystar_template_%x", digest[:8])
-	return name, admin.Transaction(func(lock *gorm.DB) error {
-		if err := lock.Exec("SELECT pg_advisory_xact_lock(hashtext(?))", name).Error; err != nil {
-			return err
-		}
-		var databaseCount int64
-		err := lock.Table("pg_database").Where("datname = ?", name).Count(&databaseCount).Error
-		if err != nil || databaseCount > 0 {
-			return err
-		}
-		// The final name appears only once the migrations have succeeded.
-		partialName := name + "_partial"
-		if err := createMigratedDatabase(admin, partialName); err != nil {
-			return err
-		}
-		return admin.Exec("ALTER DATABASE " + partialName + " RENAME TO " + name).Error
-	})
-}
-
-func createMigratedDatabase(admin *gorm.DB, name string) error {
-	for _, statement := range []string{"DROP DATABASE IF EXISTS ", "CREATE DATABASE "} {
-		if err := admin.Exec(statement + name).Error; err != nil {
-			return err
-		}
-	}
-	db, err := openDatabase(name, connectionsPerDatabase)
-	if err != nil {
-		return err
-	}
-	defer func() { _ = database.Close(db) }()
-	return database.Migrate(context.Background(), db)
-}
-
-func hashMigrations() ([]byte, error) {
-	names, err := fs.Glob(migrations.Files, "*.sql")
+// waitForRunSlot returns a connection that holds one of the advisory locks that all test binaries share.
+func waitForRunSlot() (*sql.Conn, error) {
+	connection, err := openAdminConnection()
 	if err != nil {
 		return nil, err
 	}
-	digest := sha256.New()
-	for _, name := range names {
-		content, err := migrations.Files.ReadFile(name)
-		if err != nil {
-			return nil, err
+	for {
+		isLocked, err := lockRunSlot(connection, "tidystar_test_run", connectionsPerRunSlot)
+		if err != nil || isLocked {
+			return connection, err
 		}
-		digest.Write(content)
+		time.Sleep(runSlotPollInterval)
 	}
-	return digest.Sum(nil), nil
+}
+
+// lockRunSlot reports whether connection got a free slot of lockName, which has one per connectionsPerSlot.
+func lockRunSlot(connection *sql.Conn, lockName string, connectionsPerSlot int) (isLocked bool, err error) {
+	err = connection.QueryRowContext(context.Background(), lockRunSlotQuery, lockName, connectionsPerSlot).Scan(&isLocked)
+	return isLocked, err
+}
+
+func openAdminConnection() (*sql.Conn, error) {
+	admin, err := openAdminDatabase()
+	if err != nil {
+		return nil, err
+	}
+	pool, err := admin.DB()
+	if err != nil {
+		return nil, err
+	}
+	return pool.Conn(context.Background())
 }
 
 func openDatabase(name string, connectionCount int) (*gorm.DB, error) {
