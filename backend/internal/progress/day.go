@@ -49,6 +49,7 @@ const changedDaysQuery = `
 		AND day.date <= @today AND computed.status <> stored.status
 	ORDER BY day.date`
 
+// No day is after @today, but without that bound PostgreSQL plans the statement again for each execution.
 const renumberStatement = `
 	UPDATE child_days SET ordinal = coalesce((
 		SELECT ordinal FROM child_days AS earlier
@@ -57,7 +58,7 @@ const renumberStatement = `
 		SELECT count(*) FROM child_days AS renumbered
 		WHERE child_id = child_days.child_id AND date BETWEEN @first_date AND child_days.date AND status <> 'empty'
 	)
-	WHERE child_id IN @child_ids AND date >= @first_date`
+	WHERE child_id IN @child_ids AND date BETWEEN @first_date AND @today`
 
 // closedDatesQuery returns the dates whose instances were due, or could be resubmitted, since @first_date.
 // Each half has an index that skips the family's history.
@@ -92,7 +93,7 @@ func RefreshDays(db *gorm.DB, family *model.Family, now time.Time, dates ...cale
 	}
 
 	childIDs := listChildIDs(days)
-	if err := saveDays(db, childIDs, days); err != nil {
+	if err := saveDays(db, family.OpenDate, childIDs, days); err != nil {
 		return false, fmt.Errorf("save the status of days: %w", err)
 	}
 	return updateStreaks(db, now, childIDs, dates)
@@ -113,7 +114,7 @@ func ListClosedDates(db *gorm.DB, family *model.Family, previousOpenDate calenda
 }
 
 // saveDays stores days, which are sorted by date.
-func saveDays(db *gorm.DB, childIDs []string, days []childDay) error {
+func saveDays(db *gorm.DB, today calendar.Date, childIDs []string, days []childDay) error {
 	err := db.Clauses(clause.OnConflict{
 		Columns:   []clause.Column{{Name: "child_id"}, {Name: "date"}},
 		DoUpdates: clause.AssignmentColumns([]string{"status"}),
@@ -125,7 +126,11 @@ func saveDays(db *gorm.DB, childIDs []string, days []childDay) error {
 	if firstIndex == -1 {
 		return nil
 	}
-	return db.Exec(renumberStatement, map[string]any{"child_ids": childIDs, "first_date": days[firstIndex].Date}).Error
+	return db.Exec(renumberStatement, map[string]any{
+		"child_ids":  childIDs,
+		"first_date": days[firstIndex].Date,
+		"today":      today,
+	}).Error
 }
 
 func listChildIDs(days []childDay) []string {

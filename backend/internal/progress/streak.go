@@ -7,6 +7,7 @@ import (
 	"gorm.io/gorm"
 
 	"tidystar/backend/internal/calendar"
+	"tidystar/backend/internal/database"
 	"tidystar/backend/internal/model"
 )
 
@@ -20,7 +21,7 @@ const updateStreaksStatement = `
 		), '-infinity') AS date
 		FROM members WHERE id IN @child_ids
 		UNION ALL
-		SELECT child_id, false, date FROM child_days WHERE child_id IN @child_ids AND date IN @dates
+		SELECT id, false, date FROM members, unnest((SELECT CAST(@dates AS date[]))) AS changed (date) WHERE id IN @child_ids
 	), runs AS (
 		SELECT child_id, is_current, coalesce((
 			SELECT ordinal - 1 FROM child_days
@@ -52,7 +53,10 @@ type updatedChild struct {
 // updateStreaks reports whether a streak of any of the children has changed.
 func updateStreaks(db *gorm.DB, now time.Time, childIDs []string, changedDates []calendar.Date) (bool, error) {
 	var children []updatedChild
-	err := db.Raw(updateStreaksStatement, map[string]any{"child_ids": childIDs, "dates": changedDates}).Find(&children).Error
+	err := db.Raw(updateStreaksStatement, map[string]any{
+		"child_ids": childIDs,
+		"dates":     database.ToArray(changedDates),
+	}).Find(&children).Error
 	if err != nil {
 		return false, fmt.Errorf("update streaks: %w", err)
 	}

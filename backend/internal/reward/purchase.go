@@ -6,6 +6,7 @@ import (
 
 	"tidystar/backend/internal/apierror"
 	"tidystar/backend/internal/calendar"
+	"tidystar/backend/internal/database"
 	"tidystar/backend/internal/dto"
 	"tidystar/backend/internal/familytx"
 	"tidystar/backend/internal/ledger"
@@ -41,7 +42,7 @@ func (s *Service) ListPurchases(ctx context.Context, params openapi.ListPurchase
 		query = query.Where("child_id = ?", *params.ChildID)
 	}
 	if params.State != nil {
-		query = query.Where("state = ?", *params.State)
+		query = database.WhereEnum(query, "state", *params.State)
 	}
 
 	page := pagination.Request{Cursor: params.Cursor, Limit: params.Limit}

@@ -7,6 +7,7 @@ import (
 	"gorm.io/gorm"
 
 	"tidystar/backend/internal/calendar"
+	"tidystar/backend/internal/database"
 	"tidystar/backend/internal/dto"
 	"tidystar/backend/internal/model"
 	"tidystar/backend/internal/openapi"
@@ -65,7 +66,7 @@ func (s *Service) ListInstances(ctx context.Context, params openapi.ListInstance
 		query = query.Where("date <= ?", *params.To)
 	}
 	if params.State != nil {
-		query = query.Where("state = ?", *params.State)
+		query = database.WhereEnum(query, "state", *params.State)
 	}
 
 	page := pagination.Request{Cursor: params.Cursor, Limit: params.Limit}
