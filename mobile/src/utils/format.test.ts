@@ -9,6 +9,7 @@ import {
   formatSignedNumber,
   formatTime,
   formatWeekdayIndex,
+  joinSentences,
 } from './format';
 
 jest.mock('expo-localization', () => ({
@@ -100,4 +101,8 @@ it.each([
   await i18n.changeLanguage(languageTag);
 
   expect(formatList(items)).toBe(expected);
+});
+
+it('keeps one period after a sentence that ends in an abbreviation', () => {
+  expect(joinSentences(['Bis 12. Jan..', false, 'Mia fängt an.'])).toBe('Bis 12. Jan. Mia fängt an.');
 });

@@ -113,3 +113,8 @@ export function formatList(items: string[]): string {
   const head = items.slice(0, -1).join(', ');
   return i18n.t(INITIAL_I_PATTERN.test(last) ? 'common.list_beforeI' : 'common.list', { head, last });
 }
+
+/** Skips falsy entries, and keeps one period where a sentence ends in an abbreviation ("Jan.", "p.m."). */
+export function joinSentences(sentences: (string | false | undefined)[]): string {
+  return sentences.flatMap((sentence) => (sentence ? sentence.replace(/\.\.$/, '.') : [])).join(' ');
+}

@@ -1,5 +1,6 @@
 export const ideas = {
   title: 'Ideen',
+  sections: { tasks: 'Aufgaben', rewards: 'Belohnungen' },
   browse: 'Ideen ansehen',
   suggested: 'Passend für {{name}}',
   otherAges: 'Für andere Altersstufen',

@@ -1,6 +1,7 @@
 import { adjustment } from './adjustment';
 import { art } from './art';
 import { auth } from './auth';
+import { checklist } from './checklist';
 import { child } from './child';
 import { common } from './common';
 import { dataExport } from './dataExport';
@@ -23,11 +24,13 @@ import { shop } from './shop';
 import { stats } from './stats';
 import { tasks } from './tasks';
 import { ui } from './ui';
+import { undo } from './undo';
 
 export const de = {
   adjustment,
   art,
   auth,
+  checklist,
   child,
   common,
   dataExport,
@@ -50,4 +53,5 @@ export const de = {
   stats,
   tasks,
   ui,
+  undo,
 };

@@ -1,5 +1,6 @@
 export const ideas = {
   title: 'Ideas',
+  sections: { tasks: 'Tasks', rewards: 'Rewards' },
   browse: 'Browse ideas',
   suggested: "Suggested for {{name}}'s age",
   otherAges: 'For other ages',

@@ -1,8 +1,7 @@
 export const parentHome = {
   caption: '{{familyName}} · {{weekday}}',
   child: 'Child',
-  doneRatio: '{{doneCount}}/{{totalCount}}',
-  done: 'done',
+  doneRatio: '<ratio>{{doneCount}}/{{totalCount}}</ratio> done',
   toReview: '{{count}} to review',
   addChild: 'Add child',
   newChild: 'New child',

@@ -1,5 +1,6 @@
 export const ideas = {
   title: 'Ideas',
+  sections: { tasks: 'Tareas', rewards: 'Premios' },
   browse: 'Ver ideas',
   suggested: 'Para la edad de {{name}}',
   otherAges: 'Para otras edades',

@@ -94,7 +94,7 @@ export function IdeasScreen({ navigation, route }: ParentScreenProps<'Ideas'>): 
     >
       <SegmentedControl
         label={t('ideas.title')}
-        options={SECTIONS.map((value) => ({ value, label: t(`shell.tabs.${value}`) }))}
+        options={SECTIONS.map((value) => ({ value, label: t(`ideas.sections.${value}`) }))}
         value={section}
         onChange={(value) => navigation.setParams({ section: value })}
       />

@@ -11,14 +11,14 @@ import { useChildren } from '../../hooks/useMe';
 import type { ParentScreenProps } from '../../navigation/types';
 import { fetchDevices } from '../../services/devices';
 import type { Device } from '../../types';
-import { formatRelativeTime } from '../../utils/format';
+import { formatList, formatRelativeTime } from '../../utils/format';
 
 function DeviceCard({ device, onPress }: { device: Device; onPress: () => void }): ReactElement {
   const { t } = useTranslation();
   const allowedNames = useChildren()
     .filter(({ id }) => device.allowedChildIds?.includes(id))
     .map(({ displayName }) => displayName);
-  const limitLabel = allowedNames.length > 0 ? allowedNames.join(', ') : t('settings.devices.parentsOnly');
+  const limitLabel = allowedNames.length > 0 ? formatList(allowedNames) : t('settings.devices.parentsOnly');
 
   return (
     <Card onPress={onPress} className="flex-row items-center gap-3">

@@ -1,6 +1,6 @@
 import { cn } from '@gluestack-ui/utils/nativewind-utils';
 import type { ReactElement, ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
+import { Trans, useTranslation } from 'react-i18next';
 import { useWindowDimensions, View } from 'react-native';
 
 import { useColumnCount } from '../../../hooks/useColumnCount';
@@ -31,7 +31,12 @@ function ChildCard({ child, onPress }: ChildCardProps): ReactElement {
           {displayName}
         </Text>
         <Text variant="caption">
-          <Text variant="strong">{t('parentHome.doneRatio', { doneCount, totalCount })}</Text> {t('parentHome.done')}
+          <Trans
+            t={t}
+            i18nKey="parentHome.doneRatio"
+            values={{ doneCount, totalCount }}
+            components={{ ratio: <Text variant="strong" /> }}
+          />
         </Text>
         {pendingCount > 0 ? (
           <Text variant="captionStrong" className="text-pending">

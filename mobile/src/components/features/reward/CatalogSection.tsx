@@ -8,6 +8,7 @@ import { useRewards } from '../../../hooks/useRewards';
 import { invalidateTopics } from '../../../services/queryClient';
 import { resolveArtKey } from '../../../theme';
 import type { Reward } from '../../../types';
+import { formatList } from '../../../utils/format';
 import { ArtTile, Badge, Card, EmptyState, StarCount, Text } from '../../ui';
 import { IdeasButton } from '../idea/IdeasButton';
 import { QueryView } from '../QueryView';
@@ -18,10 +19,11 @@ import { RewardList } from './RewardList';
 function RewardRow({ reward, onPress }: { reward: Reward; onPress: () => void }): ReactElement {
   const { t } = useTranslation();
   const { icon, title, cost, stock, handover, childIds } = reward;
-  const names = useChildren()
-    .filter(({ id }) => childIds?.includes(id))
-    .map(({ displayName }) => displayName)
-    .join(', ');
+  const names = formatList(
+    useChildren()
+      .filter(({ id }) => childIds?.includes(id))
+      .map(({ displayName }) => displayName),
+  );
 
   return (
     <Card onPress={onPress} className="mb-2.5 flex-row items-center gap-3">

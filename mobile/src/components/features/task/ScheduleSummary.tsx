@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useChildren } from '../../../hooks/useMe';
-import { formatRelativeDate } from '../../../utils/format';
+import { formatRelativeDate, joinSentences } from '../../../utils/format';
 import { findNextDate, type TaskSchedule } from '../../../utils/recurrence';
 import { Text } from '../../ui';
 import { getAssignmentMode, skipsWeeks, type TaskValues } from './taskForm';
@@ -38,7 +38,7 @@ export function ScheduleSummary({ values, schedule, today, isNewTask }: Schedule
 
   return (
     <Text variant="caption" aria-live="polite" className="px-1">
-      {sentences.filter(Boolean).join(' ')}
+      {joinSentences(sentences)}
     </Text>
   );
 }
