@@ -10,8 +10,15 @@ import (
 	"tidystar/backend/internal/apitest"
 )
 
-func (m *machine) changeExcuses(t *rapid.T) {
-	drawOne(t, []func(*rapid.T){m.createDayOff, m.excuseAny, m.removeDayOff, m.revokeAnyExcuse}, "change")(t)
+func (m *machine) listExcusedInstances() []*instance {
+	return m.filterInstances(func(i *instance) bool { return i.isExcused || i.isDayOff })
+}
+
+// listRecentDaysOff returns the days off that the server still lists.
+func (m *machine) listRecentDaysOff() []*dayOff {
+	return slices.DeleteFunc(slices.Clone(m.daysOff), func(d *dayOff) bool {
+		return d.intervalWeeks == 0 && d.lastDay < m.today-maxExcuseDayCount
+	})
 }
 
 func (m *machine) excuseAny(t *rapid.T) {
@@ -21,7 +28,7 @@ func (m *machine) excuseAny(t *rapid.T) {
 }
 
 func (m *machine) revokeAnyExcuse(t *rapid.T) {
-	instance := drawOne(t, m.filterInstances(func(i *instance) bool { return i.isExcused || i.isDayOff }), "excused instance")
+	instance := drawOne(t, m.listExcusedInstances(), "excused instance")
 	response := m.family.Parent().Delete(m.findInstancePath(t, instance) + "/excuse")
 	requireOutcome(t, m.revokeExcuse(instance), response)
 }
@@ -51,10 +58,9 @@ func (m *machine) createDayOff(t *rapid.T) {
 }
 
 func (m *machine) removeDayOff(t *rapid.T) {
-	earliestDay := m.today - maxExcuseDayCount
-	m.daysOff = slices.DeleteFunc(m.daysOff, func(d *dayOff) bool { return d.intervalWeeks == 0 && d.lastDay < earliestDay })
+	m.daysOff = m.listRecentDaysOff()
 	removed := drawOne(t, m.daysOff, "day off")
-	firstDay := drawOne(t, []int{m.today, earliestDay}, "first day")
+	firstDay := drawOne(t, []int{m.today, m.today - maxExcuseDayCount}, "first day")
 
 	requireOutcome(t, true, m.family.Parent().Delete(fmt.Sprintf("/days-off/%s?includePast=%t", removed.id, firstDay < m.today)))
 	m.daysOff = slices.DeleteFunc(m.daysOff, func(d *dayOff) bool { return d == removed })

@@ -38,7 +38,7 @@ func (r *reference) updateProgress() {
 		for strings.Contains(r.formatDays(child), strings.Repeat("C", child.longestStreak+1)) {
 			child.longestStreak++
 		}
-		approvedCount := len(r.filterInstances(func(i *instance) bool { return i.child == child && i.state == "approved" }))
+		approvedCount := r.countApproved(child)
 		for medal, isReached := range map[string]bool{
 			"tasks_1":   approvedCount >= 1,
 			"tasks_10":  approvedCount >= 10,

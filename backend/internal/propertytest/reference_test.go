@@ -32,9 +32,10 @@ type task struct {
 	weekdays       []int
 	intervalWeeks  int
 	// monthDay is 0 for a weekly task.
-	monthDay  int
-	assignees []*child
-	mode      string
+	monthDay    int
+	assignees   []*child
+	mode        string
+	autoApprove bool
 }
 
 type instance struct {
@@ -44,6 +45,10 @@ type instance struct {
 	day, lastSubmitDay, stars, dueHour int
 	mode                               string
 	isExcused, isDayOff                bool
+	autoApprove, wasReversed           bool
+	// submittedAt is zero without a submission.
+	submittedAt time.Time
+	reviewDay   int
 }
 
 type reward struct {
@@ -69,7 +74,7 @@ func (r *reference) getTime(day, hour int) time.Time {
 func (r *reference) addInstance(task *task, child *child) {
 	r.instances = append(r.instances, &instance{
 		task: task, child: child, state: "open", day: r.today, lastSubmitDay: r.today, stars: task.stars, dueHour: task.dueHour,
-		mode: task.mode, isDayOff: r.isAway(child, r.today),
+		mode: task.mode, isDayOff: r.isAway(child, r.today), autoApprove: task.autoApprove,
 	})
 }
 
@@ -100,6 +105,7 @@ func (r *reference) applyEdit(task *task) {
 		case existing.state != "open":
 		case isScheduled && (isOldDueAhead || isNewDueAhead):
 			existing.stars, existing.dueHour, existing.mode = task.stars, task.dueHour, task.mode
+			existing.autoApprove = task.autoApprove
 		case !isScheduled && isOldDueAhead:
 			r.instances = slices.Delete(r.instances, index, index+1)
 		}
@@ -136,7 +142,11 @@ func (r *reference) submit(instance *instance, completedAt *time.Time) bool {
 	if r.isFailed(instance) && (completedAt == nil || r.getTime(r.today, r.hour).Sub(*completedAt) > 7*24*time.Hour) {
 		return false
 	}
-	instance.state = "pending"
+	isAutomatic := instance.autoApprove && instance.state == "open" && !instance.wasReversed
+	instance.state, instance.submittedAt = "pending", r.getTime(r.today, r.hour)
+	if isAutomatic {
+		r.approve(instance)
+	}
 	return true
 }
 
@@ -145,11 +155,10 @@ func (r *reference) review(instance *instance, decision string) bool {
 	case instance.state != "pending":
 		return false
 	case decision != "approve":
-		instance.state, instance.lastSubmitDay = "rejected", r.today
+		instance.state, instance.lastSubmitDay, instance.reviewDay = "rejected", r.today, r.today
 		instance.isExcused = instance.isExcused || decision == "excuse"
 	default:
-		instance.state = "approved"
-		instance.child.earn(instance.stars)
+		r.approve(instance)
 	}
 	return true
 }
