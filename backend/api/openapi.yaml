@@ -625,7 +625,7 @@ paths:
     post:
       operationId: markInstanceDone
       tags: [review]
-      summary: Approve an instance without a submission, up to 7 days after its date
+      summary: Approve an instance without a submission, up to 7 days after its `lastSubmitDate`
       security: [parentToken: []]
       parameters:
         - $ref: '#/components/parameters/IdempotencyKey'

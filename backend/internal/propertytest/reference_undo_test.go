@@ -13,7 +13,7 @@ func (r *reference) approve(instance *instance) {
 }
 
 func (r *reference) markDone(instance *instance) bool {
-	if instance.state == "approved" || instance.day < r.today-maxMarkDoneDayCount || r.isClaimed(instance) {
+	if instance.state == "approved" || instance.lastSubmitDay < r.today-maxMarkDoneDayCount || r.isClaimed(instance) {
 		return false
 	}
 	r.approve(instance)

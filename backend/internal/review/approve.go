@@ -12,7 +12,7 @@ import (
 	"tidystar/backend/internal/requestcontext"
 )
 
-// maxMarkDoneDayCount is how many days after its date an instance can be marked done.
+// maxMarkDoneDayCount is how many days after its LastSubmitDate an instance can be marked done.
 const maxMarkDoneDayCount = 7
 
 // ApproveSubmissions approves those of submissions that are still pending and have not been replaced.
@@ -77,7 +77,7 @@ func (s *Service) MarkInstanceDone(ctx context.Context, instanceID string) (open
 
 func canMarkDone(family *model.Family, instance *model.Instance) bool {
 	return instance.State != model.InstanceApproved && !family.OpenDate.Before(instance.FirstSubmitDate) &&
-		!instance.Date.Before(family.OpenDate.AddDays(-maxMarkDoneDayCount))
+		!instance.LastSubmitDate.Before(family.OpenDate.AddDays(-maxMarkDoneDayCount))
 }
 
 // canApproveAutomatically is false once a parent has rejected the instance or undone its approval, so that a
