@@ -98,7 +98,7 @@ export const child = {
   refusal: {
     title: 'Wir konnten „{{title}}“ nicht senden',
     removed: 'Deine Eltern haben sie von deiner Liste genommen.',
-    closed: 'Sie wurde schon gesendet, oder ihr Tag ist vorbei. Sag deinen Eltern, dass du sie erledigt hast!',
+    closed: 'Sie ist schon abgehakt, oder ihr Tag ist vorbei. Sag deinen Eltern, wenn deine Sterne fehlen.',
     photo: 'Sie braucht ein neues Foto. Versuch es bitte noch mal.',
     other: 'Versuch es noch mal, oder sag deinen Eltern, dass du sie erledigt hast.',
     dismiss: 'OK',

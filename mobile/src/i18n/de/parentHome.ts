@@ -15,7 +15,7 @@ export const parentHome = {
     free: 'Heute ist nichts zu tun',
     freeEarlier: 'Keine Aufgaben an diesem Tag',
     picker: 'Tag',
-    hint: 'Tippe auf eine Aufgabe, um sie abzuhaken oder eine Prüfung zurückzunehmen.',
+    hint: 'Tippe auf eine Aufgabe, um sie abzuhaken, zu entschuldigen oder eine Prüfung zurückzunehmen.',
     comingUp: 'Demnächst',
     lastWeek: 'Letzte 7 Tage',
   },

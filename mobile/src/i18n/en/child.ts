@@ -94,7 +94,7 @@ export const child = {
   refusal: {
     title: "We couldn't send “{{title}}”",
     removed: 'A parent took it off your list.',
-    closed: 'It was already sent, or its day is over. Tell a parent that you did it!',
+    closed: 'It was already marked done, or its day is over. Tell a parent if your stars are missing.',
     photo: 'It needs a new photo. Please try once more.',
     other: 'Please try once more, or tell a parent that you did it.',
     dismiss: 'OK',

@@ -15,7 +15,7 @@ export const parentHome = {
     free: 'Nothing to do today',
     freeEarlier: 'No tasks on this day',
     picker: 'Day',
-    hint: 'Tap a task to mark it as done or to undo a review.',
+    hint: 'Tap a task to mark it as done, excuse it or undo a review.',
     comingUp: 'Coming up',
     lastWeek: 'Last 7 days',
   },

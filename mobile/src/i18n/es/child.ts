@@ -94,7 +94,7 @@ export const child = {
   refusal: {
     title: 'No pudimos enviar «{{title}}»',
     removed: 'Un adulto la quitó de tu lista.',
-    closed: 'Ya se envió, o su día ya pasó. ¡Dile a un adulto que la hiciste!',
+    closed: 'Ya estaba marcada como hecha, o su día ya pasó. Si faltan tus estrellas, dile a un adulto.',
     photo: 'Necesita una foto nueva. Inténtalo otra vez.',
     other: 'Inténtalo otra vez, o dile a un adulto que la hiciste.',
     dismiss: 'Entendido',

@@ -15,7 +15,7 @@ export const parentHome = {
     free: 'Hoy no hay tareas',
     freeEarlier: 'Sin tareas este día',
     picker: 'Día',
-    hint: 'Toca una tarea para marcarla como hecha o deshacer una revisión.',
+    hint: 'Toca una tarea para marcarla como hecha, justificarla o deshacer una revisión.',
     comingUp: 'Muy pronto',
     lastWeek: 'Últimos 7 días',
   },

@@ -29,9 +29,10 @@ export function TaskDetailScreen({ navigation, route }: ChildScreenProps<'TaskDe
   const { pictureMode } = useActiveProfile();
   const query = useChildDay();
   const entry = useDayEntry(query.data, instanceId);
+  const hasChecklist = entry?.instance.steps !== undefined && isSubmittable(entry.status);
   // On a short screen the picture shrinks and the facts move down, so that a parent's note needs no scrolling.
   // A checklist needs the same room.
-  const isCompact = useWindowDimensions().height < MIN_REGULAR_HEIGHT || entry?.instance.steps !== undefined;
+  const isCompact = useWindowDimensions().height < MIN_REGULAR_HEIGHT || hasChecklist;
   const header = <ScreenHeader onBack={navigation.goBack} right={pictureMode && entry && <TaskReader {...entry} />} />;
   const backAction = { label: t('child.task.backToToday'), onPress: navigation.goBack };
 
@@ -77,7 +78,7 @@ export function TaskDetailScreen({ navigation, route }: ChildScreenProps<'TaskDe
       <RefusalNotices instanceId={instanceId} />
       {status === 'open' && <AssignmentNotice mode={instance.assignmentMode} />}
       {status !== 'open' && <TaskStatusCard instance={instance} status={status} today={today} />}
-      {isSubmittable(status) && <TaskChecklist instance={instance} />}
+      {hasChecklist && <TaskChecklist instance={instance} />}
       {isCompact && <TaskFacts instance={instance} today={today} />}
       {isSubmittable(status) && <ConnectionBanner />}
     </Screen>
