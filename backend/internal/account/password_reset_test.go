@@ -1,6 +1,7 @@
 package account_test
 
 import (
+	"fmt"
 	"net/http"
 	"regexp"
 	"strings"
@@ -10,6 +11,7 @@ import (
 	"github.com/stretchr/testify/assert"
 
 	"tidystar/backend/internal/apitest"
+	"tidystar/backend/internal/app"
 	"tidystar/backend/internal/openapi"
 )
 
@@ -133,4 +135,25 @@ func TestAnAddressGetsFiveResetCodesAnHour(t *testing.T) {
 	}
 
 	requestReset(server, family.Email).RequireProblem(http.StatusTooManyRequests, openapi.ErrorCodeRateLimited)
+}
+
+func TestPasswordChangeVoidsTheResetCode(t *testing.T) {
+	t.Parallel()
+	server := apitest.NewServer(t)
+	family := server.CreateFamily()
+	code := requestResetCode(server, family)
+
+	changePassword(family, apitest.Password, newPassword).RequireSuccess()
+
+	confirmReset(server, family, code).RequireFieldError("code", openapi.FieldErrorCodeInvalid)
+}
+
+func TestOneClientGetsTwentyResetMailsAnHour(t *testing.T) {
+	t.Parallel()
+	server := apitest.NewServer(t, func(dependencies *app.Dependencies) { dependencies.HourlySignUpLimit = 0 })
+	for index := range 20 {
+		requestReset(server, fmt.Sprintf("parent%d@example.com", index)).RequireSuccess()
+	}
+
+	requestReset(server, "another@example.com").RequireProblem(http.StatusTooManyRequests, openapi.ErrorCodeRateLimited)
 }

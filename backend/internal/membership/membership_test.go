@@ -204,3 +204,27 @@ func TestParentOfAnotherFamilyCannotAskToJoin(t *testing.T) {
 
 	response.RequireProblem(http.StatusConflict, openapi.ErrorCodeInvalidState)
 }
+
+func TestApprovalBeyondTheMemberLimitIsRefused(t *testing.T) {
+	t.Parallel()
+	server := apitest.NewServer(t)
+	family := server.CreateFamily()
+	path := "/join-requests/" + family.RequestToJoin(server.SignUp()) + "/approve"
+	for range model.MaxMemberCount - 2 {
+		family.AddChild("Leo")
+	}
+
+	family.Parent().Post(path, nil).RequireProblem(http.StatusConflict, openapi.ErrorCodeLimitReached)
+}
+
+func TestApprovalBeyondTheDeviceLimitIsRefused(t *testing.T) {
+	t.Parallel()
+	server := apitest.NewServer(t)
+	family := server.CreateFamily()
+	path := "/join-requests/" + family.RequestToJoin(server.SignUp()) + "/approve"
+	for range model.MaxDeviceCount - 1 {
+		family.AddChildDevice()
+	}
+
+	family.Parent().Post(path, nil).RequireProblem(http.StatusConflict, openapi.ErrorCodeLimitReached)
+}

@@ -14,10 +14,10 @@ import (
 	"tidystar/backend/internal/reviewmail"
 )
 
-type failingSender struct{}
+type senderFunc func(context.Context, mail.Message) error
 
-func (failingSender) Send(context.Context, mail.Message) error {
-	return errors.New("connection refused")
+func (send senderFunc) Send(ctx context.Context, message mail.Message) error {
+	return send(ctx, message)
 }
 
 func listMailsAfter(server *apitest.Server, duration time.Duration) []mail.Message {
@@ -77,9 +77,29 @@ func TestFailedMailIsSentByTheNextRun(t *testing.T) {
 	family := server.CreateFamily()
 	family.Submit(family.CreateInstance(nil).ID)
 	server.Clock.Advance(2 * time.Hour)
-	failingService := reviewmail.Service{DB: server.DB, Clock: server.Clock, MailSender: failingSender{}}
+	failingSender := senderFunc(func(context.Context, mail.Message) error { return errors.New("connection refused") })
+	failingService := reviewmail.Service{DB: server.DB, Clock: server.Clock, MailSender: failingSender}
 
 	require.Error(t, failingService.SendDueMails(t.Context()))
 
 	assert.Len(t, listMailsAfter(server, time.Minute), 1)
+}
+
+func TestOverlappingRunsSendEachMailOnce(t *testing.T) {
+	t.Parallel()
+	server := apitest.NewServer(t)
+	family := server.CreateFamily()
+	family.AddParent()
+	family.Submit(family.CreateInstance(nil).ID)
+	server.Clock.Advance(2 * time.Hour)
+	// The second run starts after the first has listed both parents and claimed one.
+	overlappingSender := senderFunc(func(ctx context.Context, message mail.Message) error {
+		server.RunJobs()
+		return server.MailSender.Send(ctx, message)
+	})
+	service := reviewmail.Service{DB: server.DB, Clock: server.Clock, MailSender: overlappingSender}
+
+	require.NoError(t, service.SendDueMails(t.Context()))
+
+	assert.Len(t, server.MailSender.ListMessages(), 2)
 }
