@@ -1,6 +1,14 @@
 import { PARENT } from '../support/family';
 import { askToJoin, SECOND_PARENT } from '../support/settingsSteps';
-import { fillField, joinByCode, openParentProfile, pressButton, signIn } from '../support/steps';
+import {
+  enterPin,
+  fillField,
+  joinByCode,
+  openParentProfile,
+  pressButton,
+  selectProfile,
+  signIn,
+} from '../support/steps';
 import { expect, test } from '../support/test';
 
 test("a child's device joins with the code as it is typed and shows only that child", async ({ family, openPhone }) => {
@@ -65,3 +73,36 @@ test('a parent resets the password with the e-mailed code', async ({ family, ser
   await expect(page.getByRole('heading', { name: "Who's here?" })).toBeVisible();
   await expect(family.api.GET('/me')).rejects.toThrow('session_expired');
 });
+
+for (const device of ["a parent's phone", "a child's device"]) {
+  test(`a parent who forgot the PIN and the password resets both on ${device}`, async ({
+    family,
+    server,
+    openPhone,
+  }) => {
+    const { page } = await openPhone();
+    await (device === "a parent's phone" ? signIn(page) : joinByCode(page, family.inviteCode, ['Mia']));
+    await selectProfile(page, PARENT.displayName);
+    await pressButton(page, 'Forgot PIN?');
+    await pressButton(page, 'Forgot password?');
+    await fillField(page, 'E-mail', PARENT.email);
+    await pressButton(page, 'Send code');
+    await expect.poll(() => server.listMails()).toHaveLength(1);
+    const [mail] = await server.listMails();
+
+    await fillField(page, 'Code from the e-mail', mail?.text.match(/\d{4}[ -]?\d{4}/)?.[0] ?? '');
+    await fillField(page, 'New password', 'a brand new password');
+    await pressButton(page, 'Save');
+    await expect(page.getByLabel('Code from the e-mail')).toBeHidden();
+    if (device === "a parent's phone") {
+      await selectProfile(page, PARENT.displayName);
+      await pressButton(page, 'Forgot PIN?');
+    }
+    await fillField(page, 'Password', 'a brand new password');
+    await pressButton(page, 'Continue');
+    await expect(page.getByLabel('Password', { exact: true })).toBeHidden();
+    await enterPin(page, '13571357');
+
+    await expect(page.getByRole('tab', { name: 'Settings' })).toBeVisible();
+  });
+}

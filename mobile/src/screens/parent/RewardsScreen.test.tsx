@@ -86,7 +86,14 @@ describe('editor', () => {
 
     const actual = await saveReward('PUT /rewards/reward-1');
 
-    expect(actual).toEqual({ title: 'Ice cream', icon: 'ice-cream', cost: 25, handover: false, keepStock: true });
+    expect(actual).toEqual({
+      title: 'Ice cream',
+      icon: 'ice-cream',
+      cost: 25,
+      childIds: [],
+      handover: false,
+      keepStock: true,
+    });
   });
 
   it('saves a reward that has no icon with the default one', async () => {
@@ -105,7 +112,14 @@ describe('editor', () => {
 
     const actual = await saveReward('PUT /rewards/reward-1');
 
-    expect(actual).toEqual({ title: 'Ice cream', icon: 'ice-cream', cost: 20, handover: false, stock: 0 });
+    expect(actual).toEqual({
+      title: 'Ice cream',
+      icon: 'ice-cream',
+      cost: 20,
+      childIds: [],
+      handover: false,
+      stock: 0,
+    });
   });
 
   it('keeps the input when saving fails', async () => {
