@@ -31,7 +31,13 @@ func createTemplate() (string, error) {
 		return "", err
 	}
 
-	name := fmt.Sprintf("%s%x", templatePrefix, digest[:8])
+	// Only its owner may copy a template, so each role has its own.
+	var roleID int64
+	if err := admin.Raw("SELECT oid::bigint FROM pg_roles WHERE rolname = current_user").Scan(&roleID).Error; err != nil {
+		return "", err
+	}
+
+	name := fmt.Sprintf("%s%d_%x", templatePrefix, roleID, digest[:8])
 	return name, admin.Transaction(func(lock *gorm.DB) error {
 		if err := lock.Exec("SELECT pg_advisory_xact_lock(hashtext(?))", name).Error; err != nil {
 			return err
@@ -72,6 +78,7 @@ func dropUnusedTemplates(admin *gorm.DB) error {
 	cutoff := time.Now().UTC().Add(-templateLifetime).Format(time.RFC3339)
 	var names []string
 	err := admin.Table("pg_database").
+		Where("pg_has_role(datdba, 'MEMBER')").
 		Where("starts_with(datname, ?) AND shobj_description(oid, 'pg_database') < ?", templatePrefix, cutoff).
 		Pluck("datname", &names).Error
 	for _, name := range names {
