@@ -130,3 +130,14 @@ func TestExcuseReachesSevenDaysBack(t *testing.T) {
 	family.Parent().Put("/instances/"+instances[1].ID+"/excuse", nil).RequireSuccess()
 	family.Parent().Put("/instances/"+instances[0].ID+"/excuse", nil).RequireProblem(http.StatusConflict, openapi.ErrorCodeInvalidState)
 }
+
+func TestExcuseDoesNotFollowAOneOffTaskToAnotherDate(t *testing.T) {
+	t.Parallel()
+	family := apitest.NewServer(t).CreateFamily()
+	instance := family.Excuse(family.CreateInstance(apitest.Object{"repeat": "none"}).ID)
+
+	moved := family.NewTaskInput(apitest.Object{"repeat": "none", "deadlineDate": "2027-03-06"})
+	family.Parent().Put("/tasks/"+instance.TaskID, moved).RequireSuccess()
+
+	assert.Nil(t, family.GetInstance(instance.ID).Excuse)
+}

@@ -26,7 +26,9 @@ func addHistory(family *apitest.Family) {
 	family.Parent().WithKey("review").Post("/instances/"+instance.ID+"/review", apitest.Object{"decision": "approve"}).RequireSuccess()
 	family.Parent().WithKey("bonus").Post("/adjustments", family.NewAdjustmentInput("bonus", 100)).RequireSuccess()
 
-	reward := family.CreateReward(nil)
+	family.Parent().WithKey("day off").Post("/days-off", family.NewDayOffInput(nil)).RequireSuccess()
+
+	reward := family.CreateReward(apitest.Object{"childIds": []string{family.ChildID}})
 	family.Parent().WithKey("refund").Post("/purchases/"+family.Buy(reward).ID+"/refund", nil).RequireSuccess()
 	family.Child().Put("/members/"+family.ChildID+"/goal", apitest.Object{"rewardId": reward.ID}).RequireSuccess()
 	family.Child().Put("/device-tokens", apitest.Object{"memberId": family.ChildID, "token": "push-token", "platform": "ios"}).RequireSuccess()

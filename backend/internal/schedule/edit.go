@@ -75,6 +75,8 @@ func planEdit(stored, scheduled []model.Instance, now time.Time) (saved []model.
 		isStillScheduled[previous.ID] = true
 		if previous.State == model.InstanceOpen && (previous.DueAt.After(now) || instance.DueAt.After(now)) {
 			instance.ID = previous.ID
+			// An excuse is given for one date, so it does not move with a one-off task.
+			instance.IsExcused = previous.IsExcused && previous.Date == instance.Date
 			saved = append(saved, instance)
 		}
 	}

@@ -18,10 +18,11 @@ const HorizonDayCount = 14
 // insertBatchSize keeps a statement below PostgreSQL's limit of 65,535 parameters.
 const insertBatchSize = 1000
 
-// scheduledColumns are the columns that buildInstances derives from the task, the time zone and the days off.
+// scheduledColumns are the columns that an edit of the task, the time zone or the days off can change.
 var scheduledColumns = []string{
 	"date", "due_at", "due_time", "title", "description", "icon", "stars", "photo_required", "reminder_minutes",
 	"is_one_off", "first_submit_date", "last_submit_date", "assignment_mode", "day_off_reason", "steps", "auto_approve",
+	"is_excused",
 }
 
 // beforeAnyDueTime is a value of now at which no instance is overdue.
