@@ -23,7 +23,7 @@ const defaultMemoryLimitBytes = 256 << 20
 
 // defaultGCPercent spends memory to save CPU: the live heap is about 10 MB, which Go's default of 100 would
 // collect every 60 requests. The memory limit still applies, and GOGC overrides it.
-const defaultGCPercent = 400
+const defaultGCPercent = 300
 
 func main() {
 	settings, err := config.Load(env.ToMap(os.Environ()))
