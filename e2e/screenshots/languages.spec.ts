@@ -114,6 +114,9 @@ for (const scenario of LANGUAGES) {
     await fillField(page, texts.tasks.editor.title, tasks.rejected);
     await page.getByRole('radio', { name: texts.tasks.repeats.weekly, exact: true }).click();
     await captureScreen(page, `${language}-task-editor`);
+    await pressButton(page, texts.tasks.editor.moreOptions);
+    await page.getByText(texts.review.automatic.label).scrollIntoViewIfNeeded();
+    await captureScreen(page, `${language}-task-options`);
     await pressButton(page, texts.common.close);
     await pressButton(page, texts.shell.discard.confirm);
 
@@ -125,5 +128,26 @@ for (const scenario of LANGUAGES) {
     await captureScreen(page, `${language}-settings`);
     await page.getByRole('switch', { name: texts.settings.personal.label }).scrollIntoViewIfNeeded();
     await captureScreen(page, `${language}-settings-device`);
+
+    await pressButton(page, texts.daysOff.title);
+    await pressButton(page, texts.daysOff.add);
+    await captureScreen(page, `${language}-days-off-editor`);
+  });
+
+  test(`a child's day and ideas in ${language}`, async ({ family, openPhone }) => {
+    await arrangeDay(family, scenario);
+    const { page } = await openPhone({ locale });
+    await signInWithTexts(page, texts);
+    await openParentProfileWithTexts(page, texts);
+
+    await pressButton(page, new RegExp(`^${childName} 1/3`));
+    await expect(getTaskRow(page, tasks.rejected)).toBeVisible();
+    await captureScreen(page, `${language}-child-day`);
+    await pressButton(page, texts.common.back);
+
+    await openTab(page, tabs.tasks);
+    await pressButton(page, texts.ideas.browse);
+    await page.getByRole('checkbox', { name: texts.ideas.tasks.morningTeeth }).click();
+    await captureScreen(page, `${language}-ideas`);
   });
 }

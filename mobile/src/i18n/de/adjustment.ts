@@ -1,5 +1,5 @@
 export const adjustment = {
-  open: 'Anpassen',
+  open: 'Sterne',
   title: 'Sterne anpassen',
   kind: 'Bonus oder Abzug',
   kinds: { bonus: 'Bonus', penalty: 'Abzug' },

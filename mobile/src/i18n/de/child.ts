@@ -20,7 +20,7 @@ export const child = {
     lateMessage: 'Diesmal war jemand bei „{{title}}“ schneller. Deine Serie bleibt.',
   },
   home: {
-    greeting: 'Hallo, {{name}}!',
+    greeting: 'Hi, {{name}}!',
     streak_one: '{{count}} Tag',
     streak_other: '{{count}} Tage',
     streakLabel_one: '{{count}} Tag in Folge',

@@ -3,7 +3,7 @@ export const rewards = {
   sectionsLabel: 'Bereiche der Belohnungen',
   sections: { prizes: 'Auswahl', handover: 'Übergabe', history: 'Verlauf' },
   add: 'Neu',
-  addLabel: 'Neue Belohnung',
+  addLabel: 'Neu: Belohnung',
   addFirst: 'Erste Belohnung anlegen',
   emptyTitle: 'Noch keine Belohnungen',
   emptyMessage: 'Etwas Süßes oder ein Ausflug: Worauf lohnt sich das Sparen?',

@@ -8,7 +8,7 @@ export const shell = {
     tasks: 'Aufgaben',
     rewards: 'Shop',
     feed: 'Neues',
-    stats: 'Statistik',
+    stats: 'Trends',
     settings: 'Optionen',
   },
   switchProfile: 'Profil wechseln',

@@ -1,6 +1,6 @@
 export const tasks = {
   add: 'Neu',
-  addLabel: 'Neue Aufgabe',
+  addLabel: 'Neu: Aufgabe',
   addFirst: 'Erste Aufgabe anlegen',
   emptyTitle: 'Noch keine Aufgaben',
   emptyMessage: 'Fang klein an, etwa mit Zähneputzen oder Bettmachen.',
@@ -13,7 +13,7 @@ export const tasks = {
   deleteTitle: '„{{title}}“ löschen?',
   deleteMessage: 'Sie verschwindet von den Listen. Verdiente Sterne und offene Prüfungen bleiben.',
   deleted: 'Aufgabe gelöscht',
-  repeats: { none: 'Einmal', daily: 'Täglich', weekdays: 'Mo–Fr', weekly: 'Wöchentlich', monthly: 'Monatlich' },
+  repeats: { none: 'Einmal', daily: 'Täglich', weekdays: 'Mo–Fr', weekly: 'Woche', monthly: 'Monatlich' },
   assignment: {
     label: 'Aufteilung',
     needsChildren: 'Ab zwei Kindern',

@@ -17,8 +17,8 @@ export const undo = {
     hint: 'Die Aufgabe wartet dann wieder auf deine Prüfung.',
     done: 'Ablehnung aufgehoben',
   },
-  spent_one: 'Das geht nicht mehr: {{name}} hat den Stern dafür nicht mehr.',
-  spent_other: 'Das geht nicht mehr: {{name}} hat die {{count}} Sterne dafür nicht mehr.',
+  spent_one: 'Das geht nicht: {{name}} hat den Stern für diese Aufgabe nicht mehr.',
+  spent_other: 'Das geht nicht: {{name}} hat die {{count}} Sterne für diese Aufgabe nicht mehr.',
   expired: 'Eine Bestätigung lässt sich nur am selben Tag aufheben.',
   changed: 'Diese Aufgabe hat sich inzwischen geändert. Schau bitte noch mal.',
 };

@@ -2,7 +2,7 @@ export const parentHome = {
   caption: '{{familyName}} · {{weekday}}',
   child: 'Niño',
   doneRatio: '<ratio>{{doneCount}}/{{totalCount}}</ratio> hechas',
-  toReview: '{{count}} por revisar',
+  toReview: '{{count}} en espera',
   addChild: 'Añadir niño',
   newChild: 'Nuevo perfil',
   saveChild: 'Guardar perfil',

@@ -8,7 +8,7 @@ export const shell = {
     tasks: 'Tareas',
     rewards: 'Premios',
     feed: 'Familia',
-    stats: 'Progreso',
+    stats: 'Datos',
     settings: 'Ajustes',
   },
   switchProfile: 'Cambiar de perfil',

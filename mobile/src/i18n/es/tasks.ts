@@ -13,7 +13,7 @@ export const tasks = {
   deleteTitle: '¿Eliminar «{{title}}»?',
   deleteMessage: 'Sale de las listas. Se conservan las estrellas ganadas y las revisiones pendientes.',
   deleted: 'Tarea eliminada',
-  repeats: { none: 'Una vez', daily: 'Diaria', weekdays: 'Lun–vie', weekly: 'Semanal', monthly: 'Mensual' },
+  repeats: { none: 'Una vez', daily: 'Diaria', weekdays: 'L–V', weekly: 'Semanal', monthly: 'Mensual' },
   assignment: {
     label: 'Reparto',
     needsChildren: 'Para dos niños o más',

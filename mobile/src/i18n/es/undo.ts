@@ -13,8 +13,8 @@ export const undo = {
     done: 'Aprobación deshecha',
   },
   rejected: { action: 'Deshacer rechazo', hint: 'Vuelve a tu lista por revisar.', done: 'Rechazo deshecho' },
-  spent_one: 'No se puede deshacer: {{name}} ya no tiene la estrella que ganó.',
-  spent_other: 'No se puede deshacer: {{name}} ya no tiene las {{count}} estrellas que ganó.',
+  spent_one: 'No se puede deshacer: {{name}} ya no tiene la estrella de esta tarea.',
+  spent_other: 'No se puede deshacer: {{name}} ya no tiene las {{count}} estrellas de esta tarea.',
   expired: 'Una aprobación solo se puede deshacer el mismo día.',
   changed: 'Esta tarea cambió mientras tanto. Mírala otra vez.',
 };

@@ -33,7 +33,7 @@ export const InstanceRow = memo(function InstanceRow({
         <ArtTile name={resolveArtKey(instance.icon, 'task')} />
         <View className="flex-1 gap-1">
           <View className="flex-row items-start gap-2">
-            <Text variant="rowTitle" className="flex-1">
+            <Text variant="rowTitle" className="min-w-0 flex-1">
               {instance.title}
             </Text>
             <StarCount count={instance.stars} />

@@ -20,7 +20,7 @@ function GoalProgress({ goal: { reward, progressPercent } }: { goal: PinnedGoal 
   return (
     <View className="gap-1.5">
       <View className="flex-row items-end gap-2">
-        <Text variant="rowTitle" className="flex-1 text-on-hero">
+        <Text variant="rowTitle" className="min-w-0 flex-1 text-on-hero">
           {reward.title}
         </Text>
         <Text variant="label" className="text-on-hero">

@@ -26,7 +26,7 @@ export function TaskRow({ task, today, onPress }: TaskRowProps): ReactElement {
       <ArtTile name={resolveArtKey(task.icon, 'task')} muted={isEnded} />
       <View className="flex-1">
         <View className="flex-row items-start gap-2">
-          <Text variant="rowTitle" className="flex-1">
+          <Text variant="rowTitle" className="min-w-0 flex-1">
             {task.title}
           </Text>
           <StarCount count={task.stars} />
