@@ -98,3 +98,10 @@ export async function setAppVisibility(page: Page, visibilityState: 'hidden' | '
     document.dispatchEvent(new Event('visibilitychange', { bubbles: true }));
   }, visibilityState);
 }
+
+/** Opens the sheet of the row `rowLabel`, and selects one of its options. */
+export async function chooseOption(page: Page, rowLabel: string, optionLabel: string): Promise<void> {
+  await pressButton(page, new RegExp(`^${rowLabel}`));
+  await page.getByRole('dialog').getByRole('radio', { name: optionLabel }).click();
+  await expect(page.getByRole('dialog')).toBeHidden();
+}

@@ -30,6 +30,9 @@ it.each([
   ['Ask a parent to add tasks', { hasTasks: false }],
   ['Nothing to do today', { hasTasks: true }],
   ['All done for today!', { instances: [buildInstance({ state: 'pending' })] }],
+  ['Get well soon!', { instances: [buildInstance({ excuse: 'sick' })] }],
+  ['Already done', { instances: [buildInstance({ assignmentMode: 'first_to_finish', claimedBy: 'leo' })] }],
+  ['0 of 1 done', { instances: [buildInstance(), buildInstance({ id: 'instance-2', excuse: 'single' })] }],
   ['Coming up', { comingUp: [buildInstance({ date: '2027-01-15', firstSubmitDate: '2027-01-12' })] }],
 ])('shows "%s"', async (expected, child) => {
   stubToday(child);

@@ -20,11 +20,11 @@ const APPROVE_BUTTON = 'Approve Brush teeth for Mia';
 const REJECT_BUTTON = 'Reject Brush teeth for Mia';
 const SUBMITTED_AT = '2027-01-12T14:29:00.123456Z';
 
-async function renderHome({ instance: overrides = {}, family = {} } = {}) {
+async function renderHome({ instance: overrides = {}, family = {}, time = '09:41' } = {}) {
   const instance = buildInstance({ state: 'pending', submittedAt: SUBMITTED_AT, ...overrides });
   apiStub.respond(
     'GET /families/family-1/today',
-    buildToday({ children: [buildChildToday({ instances: [instance] })] }),
+    buildToday({ time, children: [buildChildToday({ instances: [instance] })] }),
   );
   apiStub.respond('GET /instances', buildPage([instance]));
   apiStub.respond(REVIEW_ROUTE, instance);
@@ -41,6 +41,24 @@ function getReviewBodies() {
 }
 
 describe('Review Queue', () => {
+  it('offers to excuse instead of rejecting in the evening', async () => {
+    await renderHome({ time: '18:00' });
+
+    await pressButton(REJECT_BUTTON);
+    await pressButton('Excuse instead');
+
+    await waitFor(() => expect(getReviewBodies()).toMatchObject([{ decision: 'excuse' }]));
+  });
+
+  it('offers no excuse before the evening', async () => {
+    await renderHome({ time: '17:59' });
+
+    await pressButton(REJECT_BUTTON);
+
+    await screen.findByRole('button', { name: 'Send back' });
+    expect(screen.queryByRole('button', { name: 'Excuse instead' })).toBeNull();
+  });
+
   it('counts the pending reviews on the tab', async () => {
     await renderHome();
 
