@@ -1,3 +1,4 @@
+import { openChildDay, runInstanceAction } from '../support/childDaySteps';
 import { getTaskRow, openChildHome, submitWithPhoto, waitForOfflineCache } from '../support/childSteps';
 import { openParentPhone } from '../support/parentPhone';
 import { fillField, pressButton } from '../support/steps';
@@ -12,7 +13,7 @@ test("a sick day reaches the child's phone, and so does its removal", async ({ o
   await openChildHome(childPhone);
   const { page } = await openParentPhone(openPhone);
 
-  await pressButton(page, /^Mia/);
+  await openChildDay(page);
   await pressButton(page, /^Days off/);
   await pressButton(page, 'Add days off');
   await pressButton(page, 'Save days off');
@@ -44,14 +45,12 @@ test('a day off for yesterday repairs the streak', async ({ family, clock, openP
 
 test('a parent excuses one task and takes that back', async ({ openPhone }) => {
   const { page } = await openParentPhone(openPhone);
-  await pressButton(page, /^Mia/);
+  await openChildDay(page);
 
-  await pressButton(page, new RegExp(TITLE));
-  await pressButton(page, 'Excuse');
+  await runInstanceAction(page, TITLE, 'Excuse');
   await expect(getTaskRow(page, TITLE)).toContainText('Excused');
 
-  await pressButton(page, new RegExp(TITLE));
-  await pressButton(page, 'Take back the excuse');
+  await runInstanceAction(page, TITLE, 'Take back the excuse');
   await expect(getTaskRow(page, TITLE)).toContainText('To do');
 });
 

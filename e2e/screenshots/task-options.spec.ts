@@ -30,6 +30,9 @@ test('more options in the Task Editor', async ({ openPhone }) => {
 
   await chooseOption(page, 'Less often', 'Monthly');
   await fillField(page, 'Day of the month', '31');
+  await pressButton(page, 'More options');
+  await pressButton(page, 'More options');
+  await expect(page.getByRole('textbox', { name: 'Day of the month' })).toBeInViewport();
   await captureScreen(page, 'task-editor-more-options');
 
   await pressButton(page, /^Sharing/);

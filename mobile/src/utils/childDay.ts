@@ -35,6 +35,7 @@ const SORT_RANKS: Record<InstanceStatus, number> = {
 function compareEntries(first: DayEntry, second: DayEntry): number {
   return (
     SORT_RANKS[first.status] - SORT_RANKS[second.status] ||
+    Number(isOptional(first.instance)) - Number(isOptional(second.instance)) ||
     Date.parse(first.instance.dueAt) - Date.parse(second.instance.dueAt)
   );
 }

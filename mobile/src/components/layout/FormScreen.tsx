@@ -1,7 +1,11 @@
 import { cn } from '@gluestack-ui/utils/nativewind-utils';
-import { useState, type ReactElement } from 'react';
+import { useState, type ReactElement, type Ref } from 'react';
 import { View } from 'react-native';
-import { KeyboardAwareScrollView, KeyboardStickyView } from 'react-native-keyboard-controller';
+import {
+  KeyboardAwareScrollView,
+  KeyboardStickyView,
+  type KeyboardAwareScrollViewRef,
+} from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { contentColumnClasses, type ScreenProps } from './Screen';
@@ -9,10 +13,12 @@ import { contentColumnClasses, type ScreenProps } from './Screen';
 // Leaves room for the error message below the focused field.
 const FOCUSED_FIELD_MARGIN = 48;
 
-type FormScreenProps = Pick<ScreenProps, 'header' | 'footer' | 'contentClassName' | 'children'>;
+interface FormScreenProps extends Pick<ScreenProps, 'header' | 'footer' | 'contentClassName' | 'children'> {
+  scrollRef?: Ref<KeyboardAwareScrollViewRef>;
+}
 
 /** A stack screen that keeps the focused field and the `footer` above the keyboard. */
-export function FormScreen({ header, footer, contentClassName, children }: FormScreenProps): ReactElement {
+export function FormScreen({ header, footer, contentClassName, scrollRef, children }: FormScreenProps): ReactElement {
   const insets = useSafeAreaInsets();
   const [footerHeight, setFooterHeight] = useState(0);
 
@@ -28,6 +34,7 @@ export function FormScreen({ header, footer, contentClassName, children }: FormS
     >
       {header && <View className={contentColumnClasses}>{header}</View>}
       <KeyboardAwareScrollView
+        ref={scrollRef}
         bottomOffset={footerHeight + FOCUSED_FIELD_MARGIN}
         keyboardShouldPersistTaps="handled"
         keyboardDismissMode="interactive"

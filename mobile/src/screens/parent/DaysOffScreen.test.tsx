@@ -39,8 +39,8 @@ it('keeps the form when saving fails', async () => {
 });
 
 it.each([
-  [/^End them today/, false],
-  [/^Remove them all/, true],
+  [/End them today/, false],
+  [/Remove them all/, true],
 ])('removes a running range through %s with includePast %s', async (choice, includePast) => {
   apiStub.respond('DELETE /days-off/day-off-1');
   await openDaysOff([vacation]);

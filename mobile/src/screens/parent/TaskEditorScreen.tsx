@@ -1,7 +1,8 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import type { ReactElement } from 'react';
+import { useRef, type ReactElement } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+import type { KeyboardAwareScrollViewRef } from 'react-native-keyboard-controller';
 
 import { ConnectionBanner } from '../../components/features/ConnectionBanner';
 import { FormError } from '../../components/features/form';
@@ -36,6 +37,7 @@ import { serializeLocalDate } from '../../utils/format';
 export function TaskEditorScreen({ navigation, route }: ParentScreenProps<'TaskEditor'>): ReactElement {
   const { t } = useTranslation();
   const showToast = useToast();
+  const scrollRef = useRef<KeyboardAwareScrollViewRef>(null);
   const task = route.params?.task;
   const children = useChildren();
   const today = useToday().data?.date;
@@ -71,6 +73,7 @@ export function TaskEditorScreen({ navigation, route }: ParentScreenProps<'TaskE
 
   return (
     <FormScreen
+      scrollRef={scrollRef}
       contentClassName="gap-2.5"
       header={
         <ScreenHeader
@@ -93,7 +96,12 @@ export function TaskEditorScreen({ navigation, route }: ParentScreenProps<'TaskE
       <RepeatField form={form} />
       <ScheduleSummary values={currentValues} schedule={schedule} today={firstDate} isNewTask={!task} />
       <TaskOptionFields form={form} firstDate={firstDate} offersStartTomorrow={offersStartTomorrow} />
-      <MoreOptions form={form} schedule={schedule} today={firstDate} />
+      <MoreOptions
+        form={form}
+        schedule={schedule}
+        today={firstDate}
+        onExpanded={() => scrollRef.current?.scrollToEnd()}
+      />
     </FormScreen>
   );
 }

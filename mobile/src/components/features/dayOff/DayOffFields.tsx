@@ -53,12 +53,12 @@ export function ReasonField({ control }: FieldProps): ReactElement {
             aria-checked={field.value === reason}
             onPress={() => field.onChange(reason)}
             className={cn(
-              'min-w-[88px] grow items-center gap-1 rounded-card border-2 px-1 py-3',
+              'grow items-center gap-1 rounded-card border-2 px-1 py-3',
               field.value === reason ? 'border-selection bg-primary-soft' : 'border-border bg-card',
             )}
           >
             <Art name={reasonArt[reason]} size={44} />
-            <Text variant="label" className="min-w-[80px] text-center text-[14px]">
+            <Text variant="label" className="min-w-[76px] text-center text-[13px]">
               {t(`daysOff.reasons.${reason}`)}
             </Text>
           </Pressable>

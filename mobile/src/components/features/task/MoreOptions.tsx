@@ -1,6 +1,7 @@
-import { useState, type ReactElement } from 'react';
+import { useRef, useState, type ReactElement } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 
 import { findNextDate, type TaskSchedule } from '../../../utils/recurrence';
 import { Icon, ListGroup, Pressable, Text } from '../../ui';
@@ -15,19 +16,32 @@ interface MoreOptionsProps {
   schedule: TaskSchedule;
   /** The family's current date. */
   today: string;
+  /** Called when a press has laid the fields out, which may be below the edge of the screen. */
+  onExpanded: () => void;
 }
 
 /** The fields that most tasks do not need. Starts collapsed, unless the task uses one of them. */
-export function MoreOptions({ form, schedule, today }: MoreOptionsProps): ReactElement {
+export function MoreOptions({ form, schedule, today, onExpanded }: MoreOptionsProps): ReactElement {
   const { t } = useTranslation();
   const values = useWatch({ control: form.control, compute: (current: TaskValues) => current });
   const [isExpanded, setIsExpanded] = useState(usesMoreOptions(values));
+  const isExpanding = useRef(false);
+
+  function toggleFields(): void {
+    isExpanding.current = !isExpanded;
+    setIsExpanded(!isExpanded);
+  }
+
+  function handleLayout(): void {
+    if (isExpanding.current) onExpanded();
+    isExpanding.current = false;
+  }
 
   return (
     <>
       <Pressable
         aria-expanded={isExpanded}
-        onPress={() => setIsExpanded(!isExpanded)}
+        onPress={toggleFields}
         className="min-h-11 flex-row items-center justify-center gap-1"
       >
         <Text variant="label" className="shrink text-accent">
@@ -36,7 +50,7 @@ export function MoreOptions({ form, schedule, today }: MoreOptionsProps): ReactE
         <Icon name={isExpanded ? 'chevron-up' : 'chevron-down'} size={18} color="accent" />
       </Pressable>
       {isExpanded && (
-        <>
+        <View onLayout={handleLayout} className="gap-2.5">
           <ListGroup>
             <AssignmentModeRow form={form} values={values} />
             <IntervalRow form={form} values={values} today={today} />
@@ -54,7 +68,7 @@ export function MoreOptions({ form, schedule, today }: MoreOptionsProps): ReactE
             <AutoApproveRow form={form} />
           </ListGroup>
           <StepsField form={form} />
-        </>
+        </View>
       )}
     </>
   );

@@ -42,8 +42,8 @@ export function RepeatField({ form: { control } }: { form: TaskForm }): ReactEle
   const { t } = useTranslation();
   const repeat = useController({ control, name: 'repeat' }).field;
   const { field: repeatDays, fieldState } = useController({ control, name: 'repeatDays' });
-  // Monthly is chosen under "More options", and has a segment only while it is selected.
-  const repeats = repeat.value === 'monthly' ? [...REPEATS, repeat.value] : REPEATS;
+  // Monthly is chosen under "More options", and takes the segment of Weekly while it is selected.
+  const repeats = REPEATS.map((value) => (value === 'weekly' && repeat.value === 'monthly' ? repeat.value : value));
 
   return (
     <>
