@@ -23,11 +23,15 @@ export const stats = {
   completionSummary: 'Diagramm der letzten {{dayCount}} Tage: {{percent}} % der Aufgaben erledigt.',
   completionSummaryEmpty: 'Diagramm der letzten {{dayCount}} Tage: Noch keine Aufgabe wurde bestätigt oder verpasst.',
   starsSummary: 'Diagramm der Sterne in den letzten {{dayCount}} Tagen: {{value}}.',
-  lastWeek: 'letzte Woche',
-  lastMonth: 'letzten Monat',
   insights: {
-    rate_up: '{{name}} hat mehr geschafft als {{previousWindow}}',
-    rate_down: '{{name}} hat weniger geschafft als {{previousWindow}}',
+    rate_up: {
+      week: '{{name}} hat mehr geschafft als letzte Woche',
+      month: '{{name}} hat mehr geschafft als letzten Monat',
+    },
+    rate_down: {
+      week: '{{name}} hat weniger geschafft als letzte Woche',
+      month: '{{name}} hat weniger geschafft als letzten Monat',
+    },
     most_missed: '„{{taskTitle}}“ wird am häufigsten verpasst',
     best_weekday: '{{weekday}} ist der beste Tag von {{name}}',
     not_enough_data: 'Nach ein paar Tagen mit Aufgaben siehst du hier Trends',

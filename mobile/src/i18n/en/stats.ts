@@ -23,11 +23,9 @@ export const stats = {
   completionSummary: 'Chart of the last {{dayCount}} days: {{percent}}% of tasks completed.',
   completionSummaryEmpty: 'Chart of the last {{dayCount}} days: no task has been approved or missed yet.',
   starsSummary: 'Chart of stars in the last {{dayCount}} days: {{value}}.',
-  lastWeek: 'last week',
-  lastMonth: 'last month',
   insights: {
-    rate_up: '{{name}} finished more than {{previousWindow}}',
-    rate_down: '{{name}} finished less than {{previousWindow}}',
+    rate_up: { week: '{{name}} finished more than last week', month: '{{name}} finished more than last month' },
+    rate_down: { week: '{{name}} finished less than last week', month: '{{name}} finished less than last month' },
     most_missed: '“{{taskTitle}}” is missed most often',
     best_weekday: "{{weekday}} is {{name}}'s best day",
     not_enough_data: 'Insights appear after a few days of tasks',

@@ -23,11 +23,9 @@ export const stats = {
   completionSummary: 'Gráfico de los últimos {{dayCount}} días: {{percent}} % de tareas hechas.',
   completionSummaryEmpty: 'Gráfico de los últimos {{dayCount}} días: aún no hay tareas aprobadas ni sin hacer.',
   starsSummary: 'Gráfico de estrellas de los últimos {{dayCount}} días: {{value}}.',
-  lastWeek: 'la semana pasada',
-  lastMonth: 'el mes pasado',
   insights: {
-    rate_up: '{{name}} hizo más que {{previousWindow}}',
-    rate_down: '{{name}} hizo menos que {{previousWindow}}',
+    rate_up: { week: '{{name}} hizo más que la semana pasada', month: '{{name}} hizo más que el mes pasado' },
+    rate_down: { week: '{{name}} hizo menos que la semana pasada', month: '{{name}} hizo menos que el mes pasado' },
     most_missed: '«{{taskTitle}}» es la que más queda sin hacer',
     best_weekday: 'El {{weekday}} es el mejor día de {{name}}',
     not_enough_data: 'Verás tendencias tras unos días de tareas',

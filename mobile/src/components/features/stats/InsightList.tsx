@@ -25,9 +25,11 @@ export function InsightList({ insights, childName, days }: InsightListProps): Re
   const { t } = useTranslation();
 
   function describeInsight({ kind, taskTitle = '', weekday }: Insight): string {
+    if (kind === 'rate_up' || kind === 'rate_down') {
+      return t(`stats.insights.${kind}.${days === 7 ? 'week' : 'month'}`, { name: childName });
+    }
     return t(`stats.insights.${kind}`, {
       name: childName,
-      previousWindow: t(days === 7 ? 'stats.lastWeek' : 'stats.lastMonth'),
       taskTitle,
       weekday: weekday ? formatWeekdayIndex(weekday) : '',
     });
