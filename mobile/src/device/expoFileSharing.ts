@@ -11,19 +11,21 @@ function deleteDirectory(directory: Directory): void {
 
 export function createExpoFileSharing(): Sharing['shareDownload'] {
   const directory = new Directory(Paths.cache, 'exports');
-  // A file remains when the system ends the app while the share sheet is open.
+  // An Android app may read the file after the share sheet has closed, so it stays until the next start or export.
   deleteDirectory(directory);
 
   return async function shareDownload({ url, token, fileName, mimeType }) {
     const file = new File(directory, fileName);
-    directory.create({ idempotent: true });
+    deleteDirectory(directory);
+    directory.create();
     try {
       // Rejects on an error status and on an incomplete body. File.downloadFileAsync times out after 10 s on Android.
       const options = { headers: { Authorization: `Bearer ${token}` }, sessionType: 'foreground' } as const;
       await File.createDownloadTask(url, file, options).downloadAsync();
       await shareAsync(file.uri, { mimeType, UTI: uniformTypeIdentifiers[mimeType] });
-    } finally {
+    } catch (error) {
       deleteDirectory(directory);
+      throw error;
     }
   };
 }

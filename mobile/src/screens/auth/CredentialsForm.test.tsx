@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 
 import { useSessionStore } from '../../stores/sessionStore';
 import { apiStub, buildMe, fillField, PARENT_TOKEN, pressButton, SESSION_TOKEN } from '../../testing';
@@ -27,6 +27,19 @@ describe('sign-up', () => {
     expect(await screen.findByText('Name your family')).toBeOnTheScreen();
     const expected = { email: 'mom@example.com', password: 'correct horse', deviceName: 'Test phone' };
     expect(apiStub.getRequests('POST /auth/signup')[0].body).toEqual(expected);
+  });
+
+  it('ignores the return key while the form is being sent', async () => {
+    let sendResponse;
+    apiStub.respond('POST /auth/signup', () => new Promise((resolve) => (sendResponse = resolve)));
+    apiStub.respond('GET /me', buildMe({ family: null, members: [] }));
+    await signUp();
+
+    await fireEvent(screen.getByLabelText('Password'), 'submitEditing');
+    sendResponse(TOKENS);
+
+    await screen.findByText('Name your family');
+    expect(apiStub.getRequests('POST /auth/signup')).toHaveLength(1);
   });
 
   it('rejects a short password without a request', async () => {

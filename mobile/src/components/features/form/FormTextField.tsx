@@ -1,3 +1,4 @@
+import { useQueryClient } from '@tanstack/react-query';
 import type { ReactElement } from 'react';
 import { useController, type Control, type FieldPathByValue, type FieldValues } from 'react-hook-form';
 
@@ -14,10 +15,12 @@ export interface FormTextFieldProps<Values extends FieldValues, Output> extends 
 export function FormTextField<Values extends FieldValues, Output>({
   control,
   name,
+  onSubmitEditing,
   ...props
 }: FormTextFieldProps<Values, Output>): ReactElement {
   const { field, fieldState } = useController({ control, name });
   const { ref, value, onChange, onBlur } = field;
+  const queryClient = useQueryClient();
 
   return (
     <TextField
@@ -26,6 +29,8 @@ export function FormTextField<Values extends FieldValues, Output>({
       value={value}
       onChangeText={onChange}
       onBlur={onBlur}
+      // Like a busy button, the keyboard's return key must not send a form again.
+      onSubmitEditing={(event) => queryClient.isMutating() === 0 && onSubmitEditing?.(event)}
       error={fieldState.error?.message}
     />
   );
