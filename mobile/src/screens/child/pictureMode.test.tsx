@@ -1,0 +1,61 @@
+import { screen } from '@testing-library/react-native';
+
+import {
+  apiStub,
+  buildChild,
+  buildChildToday,
+  buildInstance,
+  buildMe,
+  buildParent,
+  buildToday,
+  pressButton,
+} from '../../testing';
+import { renderApp } from '../../testing/renderApp';
+
+async function openHome({ pictureMode = true, ...overrides } = {}) {
+  const child = buildChildToday({ instances: [buildInstance({ description: '', ...overrides })] });
+  apiStub.respond('GET /families/family-1/today', buildToday({ children: [child] }));
+  const { device } = await renderApp({ me: buildMe({ members: [buildParent(), buildChild({ pictureMode })] }) });
+  return device.speech;
+}
+
+async function openTask(options) {
+  const speech = await openHome(options);
+  await pressButton(/^Brush teeth/);
+  await screen.findByRole('button', { name: 'Done' });
+  return speech;
+}
+
+it("reads a tile's title aloud in the app's language", async () => {
+  const speech = await openHome();
+
+  await pressButton('Read aloud: Brush teeth');
+
+  expect(speech.speak.mock.calls).toEqual([['Brush teeth', 'en']]);
+});
+
+it('reads the title and the steps when a task opens', async () => {
+  const speech = await openTask({ steps: ['Top teeth', 'Rinse!'] });
+
+  expect(speech.speak.mock.calls).toEqual([['Brush teeth. Top teeth. Rinse!', 'en']]);
+});
+
+it("reads a parent's note on a rejected task", async () => {
+  const speech = await openTask({ state: 'rejected', reviewNote: 'Missed back teeth' });
+
+  expect(speech.speak).toHaveBeenLastCalledWith('Brush teeth. Try again. Missed back teeth.', 'en');
+});
+
+it('stops reading when the task closes', async () => {
+  const speech = await openTask();
+
+  await pressButton('Back');
+
+  expect(speech.stop).toHaveBeenCalled();
+});
+
+it('reads nothing aloud without picture mode', async () => {
+  const speech = await openTask({ pictureMode: false });
+
+  expect(speech.speak).not.toHaveBeenCalled();
+});
