@@ -11,7 +11,7 @@ import { TaskBackground, TaskFacts, TaskHeading } from '../../components/feature
 import { WithdrawButton } from '../../components/features/child/WithdrawButton';
 import { ConnectionBanner } from '../../components/features/ConnectionBanner';
 import { AssignmentNotice } from '../../components/features/instance/AssignmentBadge';
-import { TaskReader } from '../../components/features/picture/ReadAloud';
+import { ReadAloudButton, TaskReader } from '../../components/features/picture/ReadAloud';
 import { QueryView } from '../../components/features/QueryView';
 import { Screen, ScreenHeader } from '../../components/layout';
 import { Button, EmptyState, SkeletonList } from '../../components/ui';
@@ -78,7 +78,12 @@ export function TaskDetailScreen({ navigation, route }: ChildScreenProps<'TaskDe
       <RefusalNotices instanceId={instanceId} />
       {status === 'open' && <AssignmentNotice mode={instance.assignmentMode} />}
       {status !== 'open' && <TaskStatusCard instance={instance} status={status} today={today} />}
-      {hasChecklist && <TaskChecklist instance={instance} />}
+      {hasChecklist && (
+        <TaskChecklist
+          instance={instance}
+          renderStepAction={(text) => pictureMode && <ReadAloudButton text={text} />}
+        />
+      )}
       {isCompact && <TaskFacts instance={instance} today={today} />}
       {isSubmittable(status) && <ConnectionBanner />}
     </Screen>

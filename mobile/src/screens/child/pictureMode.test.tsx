@@ -1,5 +1,6 @@
-import { screen } from '@testing-library/react-native';
+import { screen, userEvent } from '@testing-library/react-native';
 
+import { i18n } from '../../i18n';
 import {
   apiStub,
   buildChild,
@@ -21,7 +22,7 @@ async function openHome({ pictureMode = true, ...overrides } = {}) {
 
 async function openTask(options) {
   const speech = await openHome(options);
-  await pressButton(/^Brush teeth/);
+  await userEvent.press(await screen.findByText('Brush teeth'));
   await screen.findByRole('button', { name: 'Done' });
   return speech;
 }
@@ -31,19 +32,19 @@ it("reads a tile's title aloud in the app's language", async () => {
 
   await pressButton('Read aloud: Brush teeth');
 
-  expect(speech.speak.mock.calls).toEqual([['Brush teeth', 'en']]);
+  expect(speech.speak.mock.calls).toEqual([['Brush teeth', i18n.language]]);
 });
 
 it('reads the title and the steps when a task opens', async () => {
   const speech = await openTask({ steps: ['Top teeth', 'Rinse!'] });
 
-  expect(speech.speak.mock.calls).toEqual([['Brush teeth. Top teeth. Rinse!', 'en']]);
+  expect(speech.speak.mock.calls).toEqual([['Brush teeth. Top teeth. Rinse!', i18n.language]]);
 });
 
 it("reads a parent's note on a rejected task", async () => {
   const speech = await openTask({ state: 'rejected', reviewNote: 'Missed back teeth' });
 
-  expect(speech.speak).toHaveBeenLastCalledWith('Brush teeth. Try again. Missed back teeth.', 'en');
+  expect(speech.speak).toHaveBeenLastCalledWith('Brush teeth. Try again. Missed back teeth.', i18n.language);
 });
 
 it('stops reading when the task closes', async () => {
