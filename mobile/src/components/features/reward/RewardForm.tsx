@@ -44,9 +44,20 @@ export function useRewardForm(reward: Reward | undefined): RewardForm {
   });
 }
 
-/** An unchanged stock is sent as `keepStock`, so that saving cannot undo a purchase made while the editor was open. */
-export function buildRewardInput({ stock, ...values }: RewardValues, reward: Reward | undefined): RewardInput {
-  return stock === reward?.stock ? { ...values, keepStock: true } : { ...values, stock };
+/**
+ * Leaves out an unchanged stock and unchanged children, so that saving cannot undo a purchase or another parent's
+ * restriction made while the editor was open.
+ */
+export function buildRewardInput(
+  { stock, childIds, ...values }: RewardValues,
+  reward: Reward | undefined,
+): RewardInput {
+  const areChildrenChanged = childIds.join() !== (reward?.childIds ?? []).join();
+  return {
+    ...values,
+    ...(stock === reward?.stock ? { keepStock: true } : { stock }),
+    ...(areChildrenChanged && { childIds }),
+  };
 }
 
 /** Unlike a ListRow, it moves a five-digit stepper to its own line when the label would break. */
