@@ -85,7 +85,7 @@ func TestEveryColumnIsExportedOrLeftOutOnPurpose(t *testing.T) {
 	t.Parallel()
 	omittedTables := []string{
 		"accounts", "password_resets", "join_requests", "device_tokens", "photos", "child_days", "idempotency_records",
-		"parent_token_revocations", "rate_limits", "goose_db_version",
+		"parent_token_revocations", "rate_limits", "parent_token_revocations", "goose_db_version",
 	}
 	omittedColumns := []string{
 		"families.invite_code", "families.invite_code_expires_at", "families.open_date", "families.day_ends_at",
