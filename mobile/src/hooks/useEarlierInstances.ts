@@ -1,26 +1,21 @@
 import type { UseQueryResult } from '@tanstack/react-query';
-import { addDays } from 'date-fns';
 
 import { fetchChildInstances } from '../services/reviews';
 import type { Instance } from '../types';
-import { parseLocalDate, serializeLocalDate } from '../utils/format';
+import { shiftDate } from '../utils/format';
 import { useApiQuery } from './useApiQuery';
 
 /** How many days back the server lets a parent change an instance. */
 const EARLIER_DAY_COUNT = 7;
 
-function subtractDays(date: string, dayCount: number): string {
-  return serializeLocalDate(addDays(parseLocalDate(date), -dayCount));
-}
-
 /** Returns `today` and the earlier dates that a parent can still change, oldest first. */
 export function listRecentDates(today: string): string[] {
-  return Array.from({ length: EARLIER_DAY_COUNT + 1 }, (_, index) => subtractDays(today, EARLIER_DAY_COUNT - index));
+  return Array.from({ length: EARLIER_DAY_COUNT + 1 }, (_, index) => shiftDate(today, index - EARLIER_DAY_COUNT));
 }
 
 /** A child's instances of the dates of `listRecentDates` before `today`. */
 export function useEarlierInstances(childId: string, today: string): UseQueryResult<Instance[]> {
-  const params = { childId, from: subtractDays(today, EARLIER_DAY_COUNT), to: subtractDays(today, 1) };
+  const params = { childId, from: shiftDate(today, -EARLIER_DAY_COUNT), to: shiftDate(today, -1) };
   return useApiQuery({
     queryKey: ['earlierInstances', params],
     topics: ['instances'],

@@ -1,4 +1,4 @@
-import { differenceInCalendarDays, differenceInMinutes, format, parse, parseISO, setDay } from 'date-fns';
+import { addDays, differenceInCalendarDays, differenceInMinutes, format, parse, parseISO, setDay } from 'date-fns';
 import { getCalendars } from 'expo-localization';
 
 import { i18n } from '../i18n';
@@ -40,6 +40,11 @@ export function parseLocalDate(date: string): Date {
 
 export function serializeLocalDate(value: Date): string {
   return format(value, 'yyyy-MM-dd');
+}
+
+/** Returns the date `dayCount` days after `date`. `dayCount` may be negative. */
+export function shiftDate(date: string, dayCount: number): string {
+  return serializeLocalDate(addDays(parseLocalDate(date), dayCount));
 }
 
 /** Converts "HH:mm" to a Date with that wall-clock time, for the native picker. */

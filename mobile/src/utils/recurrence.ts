@@ -1,7 +1,7 @@
-import { addDays, differenceInCalendarISOWeeks, getDate, getDaysInMonth, getISODay } from 'date-fns';
+import { differenceInCalendarISOWeeks, getDate, getDaysInMonth, getISODay } from 'date-fns';
 
 import type { Task } from '../types';
-import { parseLocalDate, serializeLocalDate } from './format';
+import { parseLocalDate, shiftDate } from './format';
 
 // The server creates the instances. These functions only preview its rules in the Task Editor.
 
@@ -43,8 +43,8 @@ export function occursOn(schedule: TaskSchedule, date: string): boolean {
 
 /** Returns the first date of a repeating task from `today` on, or undefined if it has none. */
 export function findNextDate(schedule: TaskSchedule, today: string): string | undefined {
-  const firstDay = parseLocalDate(schedule.startDate > today ? schedule.startDate : today);
-  return Array.from({ length: MAX_GAP_DAY_COUNT }, (_, dayIndex) =>
-    serializeLocalDate(addDays(firstDay, dayIndex)),
-  ).find((date) => occursOn(schedule, date));
+  const firstDate = schedule.startDate > today ? schedule.startDate : today;
+  return Array.from({ length: MAX_GAP_DAY_COUNT }, (_, dayIndex) => shiftDate(firstDate, dayIndex)).find((date) =>
+    occursOn(schedule, date),
+  );
 }

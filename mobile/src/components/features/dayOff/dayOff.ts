@@ -1,20 +1,16 @@
-import { addDays, differenceInCalendarDays } from 'date-fns';
+import { differenceInCalendarDays } from 'date-fns';
 import { daysInWeek } from 'date-fns/constants';
 import { z } from 'zod';
 
 import { i18n } from '../../../i18n';
 import type { ArtKey } from '../../../theme';
 import type { DayOff, DayOffInput, DayOffReason } from '../../../types';
-import { formatDate, parseLocalDate, serializeLocalDate } from '../../../utils/format';
+import { formatDate, parseLocalDate, shiftDate } from '../../../utils/format';
 
 export const REASONS = ['sick', 'vacation', 'other_home'] as const;
 export const reasonArt: Record<DayOffReason, ArtKey> = { sick: 'medicine', vacation: 'beach', other_home: 'house' };
 
 const MAX_PAST_DAY_COUNT = 7;
-
-export function shiftDate(date: string, dayCount: number): string {
-  return serializeLocalDate(addDays(parseLocalDate(date), dayCount));
-}
 
 function countDaysBetween(firstDate: string, lastDate: string): number {
   return differenceInCalendarDays(parseLocalDate(lastDate), parseLocalDate(firstDate));

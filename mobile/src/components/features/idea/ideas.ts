@@ -1,8 +1,6 @@
-import { addDays } from 'date-fns';
-
 import { i18n } from '../../../i18n';
 import type { Member, RewardInput } from '../../../types';
-import { formatWeekday, parseLocalDate, serializeLocalDate } from '../../../utils/format';
+import { formatWeekday, parseLocalDate, shiftDate } from '../../../utils/format';
 import { occursOn } from '../../../utils/recurrence';
 import { getNewTaskValues, type TaskValues } from '../task/taskForm';
 import type { RewardIdea, TaskIdea } from './catalog';
@@ -41,7 +39,7 @@ export function buildRewardIdeaInput({ id, icon, cost }: RewardIdea): RewardInpu
 
 /** Returns "Starts tomorrow", or names the weekday if a task with `values` does not occur tomorrow. */
 export function describeLaterStart(values: TaskValues, today: string): string {
-  const nextDates = NEXT_WEEK_OFFSETS.map((offset) => serializeLocalDate(addDays(parseLocalDate(today), offset)));
+  const nextDates = NEXT_WEEK_OFFSETS.map((offset) => shiftDate(today, offset));
   const firstDate = nextDates.find((date) => occursOn({ ...values, startDate: today }, date));
   return firstDate && firstDate !== nextDates[0]
     ? i18n.t('ideas.startsOn', { weekday: formatWeekday(firstDate) })

@@ -1,11 +1,10 @@
-import { addDays } from 'date-fns';
 import type { UseFormReturn } from 'react-hook-form';
 import { z } from 'zod';
 
 import { i18n } from '../../../i18n';
 import { defaultArtKeys } from '../../../theme';
 import type { AssignmentMode, Member, Task, TaskInput } from '../../../types';
-import { parseLocalDate, serializeLocalDate } from '../../../utils/format';
+import { shiftDate } from '../../../utils/format';
 import { LIMITS } from '../../../utils/limits';
 import { occursOn, type TaskSchedule } from '../../../utils/recurrence';
 import { createTextRule, nameRule } from '../../../utils/validation';
@@ -135,7 +134,7 @@ function isDatedByStart({ repeat, deadlineDate }: Task | TaskValues): boolean {
 
 /** Undefined means today for a new task, and the stored date for an edited one. */
 function getStartDate(values: TaskValues, today: string, editedTask?: Task): string | undefined {
-  if (values.startsTomorrow) return serializeLocalDate(addDays(parseLocalDate(today), 1));
+  if (values.startsTomorrow) return shiftDate(today, 1);
   const pickedStartDate = getPickedStartDate(values);
   if (pickedStartDate) return pickedStartDate;
   // A task that becomes a one-off without a deadline is dated by its start date, which must not be in the past.
