@@ -6,6 +6,7 @@ export const ideas = {
   otherAges: 'Für andere Altersstufen',
   noBirthYear: 'Trag in den Optionen das Geburtsjahr von {{name}} ein, dann passen die Ideen zum Alter.',
   noChild: 'Füge ein Kind hinzu, um Aufgaben zu wählen',
+  rewardsForEveryone: 'Alle Kinder können diese Belohnungen kaufen. Das kannst du später ändern.',
   startsTomorrow: 'Ab morgen',
   startsOn: 'Ab {{weekday}}',
   alreadyAdded: 'Schon dabei',

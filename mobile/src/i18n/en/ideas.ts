@@ -6,6 +6,7 @@ export const ideas = {
   otherAges: 'For other ages',
   noBirthYear: "Add {{name}}'s birth year in Settings to get suggestions by age.",
   noChild: 'Add a child to pick tasks',
+  rewardsForEveryone: 'Every child can buy these rewards. You can change that later.',
   startsTomorrow: 'Starts tomorrow',
   startsOn: 'Starts {{weekday}}',
   alreadyAdded: 'Already added',

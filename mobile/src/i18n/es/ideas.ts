@@ -6,6 +6,7 @@ export const ideas = {
   otherAges: 'Para otras edades',
   noBirthYear: 'Añade en Ajustes el año de nacimiento de {{name}} para ver ideas por edad.',
   noChild: 'Añade a un niño para elegir tareas',
+  rewardsForEveryone: 'Todos los niños pueden comprar estos premios. Puedes cambiarlo más tarde.',
   startsTomorrow: 'Empieza mañana',
   startsOn: 'Empieza el {{weekday}}',
   alreadyAdded: 'Ya en la lista',

@@ -8,7 +8,7 @@ import { useIdeaSelection } from '../../components/features/idea/useIdeaSelectio
 import { ChildChips } from '../../components/features/member/ChildChips';
 import { QueryView } from '../../components/features/QueryView';
 import { Screen, ScreenHeader } from '../../components/layout';
-import { Button, EmptyState, Notice, SegmentedControl } from '../../components/ui';
+import { Button, EmptyState, Notice, SegmentedControl, Text } from '../../components/ui';
 import { useApiMutation } from '../../hooks/useApiMutation';
 import { useCloseWithToast } from '../../hooks/useCloseWithToast';
 import { useChildren } from '../../hooks/useMe';
@@ -101,6 +101,11 @@ export function IdeasScreen({ navigation, route }: ParentScreenProps<'Ideas'>): 
       <ScrollView key={section} showsVerticalScrollIndicator={false} contentContainerClassName="grow gap-3 pb-2">
         {todayQuery.data && <ConnectionBanner message={t('parentHome.offlineForm')} />}
         {children.length > 1 && <ChildChips value={child?.id} onChange={setChildId} />}
+        {children.length > 1 && section === 'rewards' && (
+          <Text variant="caption" className="px-1">
+            {t('ideas.rewardsForEveryone')}
+          </Text>
+        )}
         <QueryView query={todayQuery}>{({ date }) => renderIdeas(date)}</QueryView>
       </ScrollView>
     </Screen>

@@ -6,7 +6,7 @@ import { useColumnCount } from '../../../hooks/useColumnCount';
 import { getArt, resolveArtKey, useThemeColors, type ArtKey } from '../../../theme';
 import type { Instance } from '../../../types';
 import type { DayEntry } from '../../../utils/childDay';
-import { isSubmitted } from '../../../utils/instanceStatus';
+import { isSubmittable, isSubmitted } from '../../../utils/instanceStatus';
 import { Art, ArtTile, Card, Icon, StarCount, Text } from '../../ui';
 import { StatusBadge } from '../instance/StatusBadge';
 import { groupByDayPeriod, type DayPeriod } from './dayPeriods';
@@ -23,13 +23,15 @@ interface PictureTilesProps {
 function PictureTile({ instance, status, onPress }: DayEntry & { onPress: () => void }): ReactElement {
   const artKey = resolveArtKey(instance.icon, 'task');
   const isDone = isSubmitted(status);
-  const backgroundColor = useThemeColors()[isDone ? 'success-soft' : getArt(artKey).tint];
+  // Only a task that still needs the child has a colored tile.
+  const isToDo = isSubmittable(status);
+  const backgroundColor = useThemeColors()[isToDo ? getArt(artKey).tint : 'input'];
 
   return (
     <View className="grow">
       <Card onPress={onPress} className="grow gap-1.5 p-2 pb-2.5">
         <View className="h-32 items-center justify-center rounded-tile" style={{ backgroundColor }}>
-          <Art name={artKey} size={92} />
+          <Art name={artKey} size={92} muted={!isToDo && !isDone} />
           {isDone && (
             <View className="absolute bottom-1.5 left-1.5 h-11 w-11 items-center justify-center rounded-full bg-success-fill">
               <Icon name="checkmark-sharp" size={30} color="on-fill" />
