@@ -17,11 +17,11 @@ import (
 // byteOrderMark makes Excel read the file as UTF-8 instead of the system's code page.
 const byteOrderMark = "\uFEFF"
 
+// The names are subqueries, because for a join PostgreSQL reads the members of all families.
 const starHistoryStatement = `
-	SELECT entry.created_at, child.display_name, kind, amount, balance_after, title, reason, coalesce(parent.display_name, '')
+	SELECT created_at, (SELECT display_name FROM members WHERE id = entry.child_id), kind, amount, balance_after,
+		title, reason, coalesce((SELECT display_name FROM members WHERE id = entry.parent_id), '')
 	FROM star_transactions AS entry
-	JOIN members AS child ON child.id = entry.child_id
-	LEFT JOIN members AS parent ON parent.id = entry.parent_id
 	WHERE ` + ofChildren + `
 	ORDER BY entry.child_id, entry.created_at, entry.id`
 
