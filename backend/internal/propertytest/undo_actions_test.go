@@ -36,7 +36,7 @@ func (m *machine) approveSeveral(t *rapid.T) {
 	var submissions []openapi.Instance
 	for _, instance := range instances {
 		submission := openapi.Instance{ID: path.Base(m.findInstancePath(t, instance)), SubmittedAt: &instance.submittedAt}
-		if rapid.IntRange(0, 4).Draw(t, "stale if 4") == 4 {
+		if instance.submittedAt.IsZero() || rapid.IntRange(0, 4).Draw(t, "stale if 4") == 4 {
 			submission.SubmittedAt = new(m.getTime(-1, 0))
 		} else {
 			m.review(instance, "approve")
