@@ -4,6 +4,7 @@ import (
 	"context"
 	"errors"
 	"fmt"
+	"time"
 
 	"golang.org/x/sync/errgroup"
 	"gorm.io/gorm"
@@ -11,14 +12,29 @@ import (
 	"tidystar/backend/internal/model"
 )
 
-// closeConcurrency leaves most of the connection pool to requests when a time zone reaches midnight.
-const closeConcurrency = 2
+// When a time zone reaches midnight, these limits leave half of the default connection pool to the
+// requests of families whose day is already closed.
+const (
+	jobCloseConcurrency     = 2
+	requestCloseConcurrency = 8
+)
+
+const closeTimeout = 30 * time.Second
 
 // CloseElapsedDays closes the elapsed days of family, if it has any, and refreshes it.
 func (r *Runner) CloseElapsedDays(ctx context.Context, family *model.Family) error {
 	if !family.HasDayEnded(r.clock.Now()) {
 		return nil
 	}
+	if err := r.closeSlots.Acquire(ctx, 1); err != nil {
+		return fmt.Errorf("wait to close the day: %w", err)
+	}
+	defer r.closeSlots.Release(1)
+
+	// A close that has begun outlives its request. Otherwise an overloaded server would keep discarding
+	// the work that ends the overload.
+	ctx, cancel := context.WithTimeout(context.WithoutCancel(ctx), closeTimeout)
+	defer cancel()
 	return r.Run(ctx, family.ID, func(tx *Tx) error {
 		*family = *tx.Family
 		return nil
@@ -36,7 +52,7 @@ func (r *Runner) CloseDueFamilies(ctx context.Context) error {
 	}
 
 	var group errgroup.Group
-	group.SetLimit(closeConcurrency)
+	group.SetLimit(jobCloseConcurrency)
 	for _, familyID := range familyIDs {
 		group.Go(func() error {
 			err := r.Run(ctx, familyID, func(*Tx) error { return nil })

@@ -4,6 +4,7 @@ import (
 	"context"
 
 	"github.com/jonboulle/clockwork"
+	"golang.org/x/sync/semaphore"
 	"gorm.io/gorm"
 
 	"tidystar/backend/internal/push"
@@ -17,11 +18,14 @@ type Runner struct {
 	clock     clockwork.Clock
 	publisher realtime.Publisher
 	notifier  *push.Notifier
+	// closeSlots bounds how many requests close a day at once.
+	closeSlots *semaphore.Weighted
 }
 
 // NewRunner returns a Runner.
 func NewRunner(db *gorm.DB, clock clockwork.Clock, publisher realtime.Publisher, notifier *push.Notifier) *Runner {
-	return &Runner{db: db, clock: clock, publisher: publisher, notifier: notifier}
+	closeSlots := semaphore.NewWeighted(requestCloseConcurrency)
+	return &Runner{db: db, clock: clock, publisher: publisher, notifier: notifier, closeSlots: closeSlots}
 }
 
 // Write runs change on the caller's family. If the request has an Idempotency-Key, the result is recorded
