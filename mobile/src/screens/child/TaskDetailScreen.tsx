@@ -32,7 +32,9 @@ export function TaskDetailScreen({ navigation, route }: ChildScreenProps<'TaskDe
   const hasChecklist = entry?.instance.steps !== undefined && isSubmittable(entry.status);
   // On a short screen the picture shrinks and the facts move down, so that a parent's note needs no scrolling.
   // A checklist needs the same room.
-  const isCompact = useWindowDimensions().height < MIN_REGULAR_HEIGHT || hasChecklist;
+  const isShortScreen = useWindowDimensions().height < MIN_REGULAR_HEIGHT;
+  const isCompact = isShortScreen || hasChecklist;
+  const compactPictureSize = pictureMode && !isShortScreen ? 148 : 80;
   const header = <ScreenHeader onBack={navigation.goBack} right={pictureMode && entry && <TaskReader {...entry} />} />;
   const backAction = { label: t('child.task.backToToday'), onPress: navigation.goBack };
 
@@ -72,7 +74,7 @@ export function TaskDetailScreen({ navigation, route }: ChildScreenProps<'TaskDe
         )
       }
     >
-      <TaskPicture icon={instance.icon} size={isCompact ? 80 : 184} isDone={isSubmitted(status)} />
+      <TaskPicture icon={instance.icon} size={isCompact ? compactPictureSize : 184} isDone={isSubmitted(status)} />
       <TaskHeading instance={instance} isCompact={isCompact} />
       {!isCompact && <TaskFacts instance={instance} today={today} />}
       <RefusalNotices instanceId={instanceId} />
