@@ -21,13 +21,23 @@ function arrangeFiles({ exists = false, downloadAsync = async () => {} } = {}) {
   return directory;
 }
 
-it('keeps the file exactly as long as the share sheet is open', async () => {
+beforeEach(() => jest.useFakeTimers());
+afterEach(() => jest.useRealTimers());
+
+it('keeps the file for the receiving app when the share sheet closes', async () => {
   const directory = arrangeFiles();
-  shareAsync.mockImplementation(async () => directory.exists);
 
   await createExpoFileSharing()(DOWNLOAD);
 
-  await expect(shareAsync.mock.results[0].value).resolves.toBe(true);
+  expect(directory.exists).toBe(true);
+});
+
+it('deletes the file five minutes after the share sheet has closed', async () => {
+  const directory = arrangeFiles();
+  await createExpoFileSharing()(DOWNLOAD);
+
+  jest.advanceTimersByTime(5 * 60_000);
+
   expect(directory.exists).toBe(false);
 });
 

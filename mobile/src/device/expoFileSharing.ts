@@ -3,6 +3,9 @@ import { shareAsync } from 'expo-sharing';
 
 import type { Sharing } from './types';
 
+// An Android app may still read the file after the share sheet has closed.
+const DELETION_DELAY_MS = 5 * 60_000;
+
 const uniformTypeIdentifiers = { 'application/json': 'public.json', 'text/csv': 'public.comma-separated-values-text' };
 
 function deleteDirectory(directory: Directory): void {
@@ -11,11 +14,13 @@ function deleteDirectory(directory: Directory): void {
 
 export function createExpoFileSharing(): Sharing['shareDownload'] {
   const directory = new Directory(Paths.cache, 'exports');
-  // An Android app may read the file after the share sheet has closed, so it stays until the next start or export.
+  let deletionTimer: ReturnType<typeof setTimeout> | undefined;
+  // A file remains when the system ends the app before the timer fires.
   deleteDirectory(directory);
 
   return async function shareDownload({ url, token, fileName, mimeType }) {
     const file = new File(directory, fileName);
+    clearTimeout(deletionTimer);
     deleteDirectory(directory);
     directory.create();
     try {
@@ -23,6 +28,7 @@ export function createExpoFileSharing(): Sharing['shareDownload'] {
       const options = { headers: { Authorization: `Bearer ${token}` }, sessionType: 'foreground' } as const;
       await File.createDownloadTask(url, file, options).downloadAsync();
       await shareAsync(file.uri, { mimeType, UTI: uniformTypeIdentifiers[mimeType] });
+      deletionTimer = setTimeout(() => deleteDirectory(directory), DELETION_DELAY_MS);
     } catch (error) {
       deleteDirectory(directory);
       throw error;
