@@ -1,6 +1,5 @@
 import { screen, userEvent } from '@testing-library/react-native';
 
-import { i18n } from '../../i18n';
 import {
   apiStub,
   buildChild,
@@ -32,19 +31,19 @@ it("reads a tile's title aloud in the app's language", async () => {
 
   await pressButton('Read aloud: Brush teeth');
 
-  expect(speech.speak.mock.calls).toEqual([['Brush teeth', i18n.language]]);
+  expect(speech.speak.mock.calls).toEqual([['Brush teeth', 'en']]);
 });
 
 it('reads the title and the steps when a task opens', async () => {
   const speech = await openTask({ steps: ['Top teeth', 'Rinse!'] });
 
-  expect(speech.speak.mock.calls).toEqual([['Brush teeth. Top teeth. Rinse!', i18n.language]]);
+  expect(speech.speak.mock.calls).toEqual([['Brush teeth. Top teeth. Rinse!', 'en']]);
 });
 
 it("reads a parent's note on a rejected task", async () => {
   const speech = await openTask({ state: 'rejected', reviewNote: 'Missed back teeth' });
 
-  expect(speech.speak).toHaveBeenLastCalledWith('Brush teeth. Try again. Missed back teeth.', i18n.language);
+  expect(speech.speak).toHaveBeenLastCalledWith('Brush teeth. Try again. Missed back teeth.', 'en');
 });
 
 it('stops reading when the task closes', async () => {

@@ -83,7 +83,6 @@ describe('editor', () => {
       title: 'Ice cream',
       icon: 'ice-cream',
       cost: 25,
-      childIds: [],
       handover: false,
       keepStock: true,
     });
@@ -109,7 +108,6 @@ describe('editor', () => {
       title: 'Ice cream',
       icon: 'ice-cream',
       cost: 20,
-      childIds: [],
       handover: false,
       stock: 0,
     });
