@@ -146,6 +146,16 @@ func TestDayOffTellsDevicesToRefetch(t *testing.T) {
 	assert.Contains(t, events, realtime.Event{FamilyID: family.ID, Type: "instances"})
 }
 
+func TestDayOffMakesPhonesRefetchTheirSchedule(t *testing.T) {
+	t.Parallel()
+	server := apitest.NewServer(t)
+	family := server.CreateFamily()
+
+	events := server.CaptureEvents(func() { family.CreateDayOff(nil) })
+
+	assert.Contains(t, events, realtime.Event{FamilyID: family.ID, Type: "tasks"})
+}
+
 func TestNewDayOffIsListedAtOnce(t *testing.T) {
 	t.Parallel()
 	family := apitest.NewServer(t).CreateFamily()

@@ -28,6 +28,7 @@ func finishExcuseChange(tx *familytx.Tx, dates ...calendar.Date) error {
 	if err := schedule.RescheduleTurns(tx.DB, tx.Family, tx.Now); err != nil {
 		return err
 	}
-	tx.Publish(openapi.LiveEventTypeInstances)
+	// A phone refetches the coming days, from which it plans its reminders, only on a tasks event.
+	tx.Publish(openapi.LiveEventTypeTasks, openapi.LiveEventTypeInstances)
 	return tx.RefreshProgress(append(dates, tx.Family.OpenDate)...)
 }

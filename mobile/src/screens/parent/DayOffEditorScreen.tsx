@@ -37,7 +37,7 @@ export function DayOffEditorScreen({ navigation, route }: ParentScreenProps<'Day
 
   const saving = useApiMutation({
     mutationFn: createDayOff,
-    topics: ['instances', 'stars'],
+    topics: ['tasks', 'instances', 'stars'],
     onSuccess: () => {
       showToast(t('daysOff.saved'));
       goBackAfterSave();

@@ -25,7 +25,7 @@ export function DayOffRow({ dayOff, today }: { dayOff: DayOff; today: string }):
 
   const deletion = useApiMutation({
     mutationFn: deleteDayOff,
-    topics: ['instances', 'stars'],
+    topics: ['tasks', 'instances', 'stars'],
     onSuccess: () => showToast(t('daysOff.removed')),
     onError: (error) => showToast(getErrorMessage(error), 'error'),
   });
