@@ -35,6 +35,12 @@ it("shows a rejection with the parent's name and note", async () => {
   expect(screen.getByText('Missed back teeth')).toBeOnTheScreen();
 });
 
+it("shows the parent's note on a submission that was excused instead of rejected", async () => {
+  await openTask({ state: 'rejected', excuse: 'single', reviewedBy: 'mom', reviewNote: 'Off to bed now' });
+
+  expect(await screen.findByText('Off to bed now')).toBeOnTheScreen();
+});
+
 it.each(['pending', 'approved'])('offers no Done button when %s', async (state) => {
   await openTask({ state });
 

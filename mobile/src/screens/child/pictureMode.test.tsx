@@ -46,6 +46,12 @@ it("reads a parent's note on a rejected task", async () => {
   expect(speech.speak).toHaveBeenLastCalledWith('Brush teeth. Try again. Missed back teeth.', 'en');
 });
 
+it('reads the steps again after a rejection', async () => {
+  const speech = await openTask({ state: 'rejected', steps: ['Top teeth'] });
+
+  expect(speech.speak).toHaveBeenLastCalledWith('Brush teeth. Try again. Top teeth.', i18n.language);
+});
+
 it('stops reading when the task closes', async () => {
   const speech = await openTask();
 

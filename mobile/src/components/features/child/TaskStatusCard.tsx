@@ -21,7 +21,7 @@ const appearances: Record<ShownStatus, { frame?: string; caption?: string; art: 
   rejected: { frame: 'border-error-border bg-error-soft', caption: 'text-error', art: 'target', isReview: true },
   finallyRejected: { art: 'cloud', isReview: true },
   missed: { art: 'sun' },
-  excused: { art: 'beach' },
+  excused: { art: 'beach', isReview: true },
   claimed: { art: 'heart' },
   unclaimed: { art: 'sun' },
 };

@@ -3,7 +3,6 @@ import { useTranslation } from 'react-i18next';
 
 import { useDevice } from '../../../device/DeviceContext';
 import { useSpeak } from '../../../hooks/useSpeak';
-import type { Instance } from '../../../types';
 import type { DayEntry } from '../../../utils/childDay';
 import { Button, IconButton } from '../../ui';
 
@@ -23,25 +22,23 @@ export function ReadAloudButton({ text, className }: { text: string; className?:
 }
 
 /** The punctuation makes the voice pause between the parts. */
-function joinSentences(parts: (string | undefined)[]): string {
+function buildSpokenText(parts: (string | undefined)[]): string {
   return parts.flatMap((part) => (part ? part.replace(/[^.!?]$/u, '$&.') : [])).join(' ');
 }
 
-function listInstructions({ title, description, steps = [] }: Instance): string[] {
-  return [title, description, ...steps];
+function listSpokenParts({ instance, status }: DayEntry, statusText: string): (string | undefined)[] {
+  const { title, description, reviewNote, steps = [] } = instance;
+  if (status === 'open' || status === 'overdue') return [title, description, ...steps];
+  // The steps are ticked again after a rejection.
+  return [title, statusText, reviewNote, ...(status === 'rejected' ? steps : [])];
 }
 
 /** Reads a task aloud when it opens, when its status changes and when pressed. Closing the screen stops it. */
-export function TaskReader({ instance, status }: DayEntry): ReactElement {
+export function TaskReader(entry: DayEntry): ReactElement {
   const { t } = useTranslation();
   const { speech } = useDevice();
   const speak = useSpeak();
-  const statusText = t(`child.status.${status}`);
-  const text = joinSentences(
-    status === 'open' || status === 'overdue'
-      ? listInstructions(instance)
-      : [instance.title, statusText, instance.reviewNote],
-  );
+  const text = buildSpokenText(listSpokenParts(entry, t(`child.status.${entry.status}`)));
 
   useEffect(() => {
     speak(text);
