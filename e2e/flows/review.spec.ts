@@ -56,7 +56,7 @@ test.describe('with a pending submission', () => {
 
     await pressButton(page, APPROVE_BUTTON);
 
-    await expect(page.getByText('That one has already been reviewed.')).toBeVisible();
+    await expect(page.getByText('That one was already reviewed or taken back.')).toBeVisible();
     expect((await family.getChildToday()).starBalance).toBe(5);
   });
 });

@@ -23,6 +23,7 @@ export const review = {
     confirm: 'Alle bestätigen',
     approved_one: '{{count}} Aufgabe bestätigt',
     approved_other: '{{count}} Aufgaben bestätigt',
+    outdated: 'Die Liste hat sich gerade geändert, daher wurde nichts bestätigt. Versuch es bitte noch mal.',
     partlyApproved: '{{approvedCount}} von {{totalCount}} bestätigt. Der Rest hat sich inzwischen geändert.',
   },
   automatic: {
@@ -41,5 +42,5 @@ export const review = {
   notePlaceholder: 'Was fehlt noch?',
   sendBack: 'Zurückgeben',
   rejected: 'An {{name}} zurückgegeben',
-  alreadyReviewed: 'Die wurde schon geprüft.',
+  outdated: 'Die wurde schon geprüft oder zurückgezogen.',
 };

@@ -23,6 +23,7 @@ export const review = {
     confirm: 'Approve all',
     approved_one: '{{count}} task approved',
     approved_other: '{{count}} tasks approved',
+    outdated: 'The list has just changed, so nothing was approved. Please try again.',
     partlyApproved: '{{approvedCount}} of {{totalCount}} approved. The rest changed in the meantime.',
   },
   automatic: {
@@ -41,5 +42,5 @@ export const review = {
   notePlaceholder: 'What is still missing?',
   sendBack: 'Send back',
   rejected: 'Sent back to {{name}}',
-  alreadyReviewed: 'That one has already been reviewed.',
+  outdated: 'That one was already reviewed or taken back.',
 } as const;

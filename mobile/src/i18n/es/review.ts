@@ -23,6 +23,7 @@ export const review = {
     confirm: 'Aprobar todas',
     approved_one: '{{count}} tarea aprobada',
     approved_other: '{{count}} tareas aprobadas',
+    outdated: 'La lista acaba de cambiar y no se aprobó nada. Inténtalo otra vez.',
     partlyApproved: 'Aprobadas: {{approvedCount}} de {{totalCount}}. El resto cambió mientras tanto.',
   },
   automatic: {
@@ -41,5 +42,5 @@ export const review = {
   notePlaceholder: '¿Qué falta?',
   sendBack: 'Devolver',
   rejected: 'Devuelta a {{name}}',
-  alreadyReviewed: 'Esa ya se revisó.',
+  outdated: 'Esa ya se revisó o se retiró.',
 };

@@ -112,7 +112,17 @@ describe('Review Queue', () => {
 
     await pressButton(APPROVE_BUTTON);
 
-    expect(await screen.findByText('That one has already been reviewed.')).toBeOnTheScreen();
+    expect(await screen.findByText('That one was already reviewed or taken back.')).toBeOnTheScreen();
+  });
+
+  it('closes the rejection of an instance that has been deleted', async () => {
+    await renderHome();
+    apiStub.refuse(REVIEW_ROUTE, 404, 'not_found');
+
+    await pressButton(REJECT_BUTTON);
+    await pressButton('Send back');
+
+    await waitFor(() => expect(screen.queryByLabelText('Note (optional)')).toBeNull());
   });
 
   it('disables approval while offline', async () => {
@@ -169,6 +179,37 @@ describe('Review Queue', () => {
     await fireEvent(await screen.findByText('Brush teeth'), 'endReached');
 
     expect(await screen.findByText('Feed Biscuit')).toBeOnTheScreen();
+  });
+});
+
+describe('Approve all', () => {
+  const kept = buildInstance({ state: 'pending', submittedAt: SUBMITTED_AT });
+  const deleted = { ...kept, id: 'instance-2', title: 'Feed Biscuit' };
+
+  async function openConfirmation() {
+    apiStub.respond('GET /families/family-1/today', buildToday());
+    apiStub.respond('GET /instances', buildPage([kept, deleted]));
+    await renderWithProviders(<ParentNavigator />, { profile: 'parent' });
+    await pressButton('Approve all (2)');
+  }
+
+  it('says that nothing was approved when a listed instance has been deleted', async () => {
+    await openConfirmation();
+    apiStub.refuse('POST /approvals', 404, 'not_found');
+
+    await pressButton('Approve all');
+
+    expect(await screen.findByText(/nothing was approved/)).toBeOnTheScreen();
+  });
+
+  it('drops a deleted instance from the list', async () => {
+    await openConfirmation();
+    apiStub.refuse('POST /approvals', 404, 'not_found');
+    apiStub.respond('GET /instances', buildPage([kept]));
+
+    await pressButton('Approve all');
+
+    await waitFor(() => expect(screen.queryByText('Feed Biscuit')).toBeNull());
   });
 });
 

@@ -7,6 +7,7 @@ import type { Instance } from '../../../types';
 import { getErrorMessage } from '../../../utils/errors';
 import { isOptional } from '../../../utils/instanceStatus';
 import { Button, Notice, useToast } from '../../ui';
+import { isInstanceOutdated } from '../review/reviewError';
 
 interface ExcuseButtonProps {
   instance: Instance;
@@ -22,12 +23,16 @@ export function ExcuseButton({ instance, today, onDone }: ExcuseButtonProps): Re
   const { id, title, state, date, excuse } = instance;
   const change = useApiMutation({
     mutationFn: excuse ? revokeExcuse : excuseInstance,
-    topics: ['instances', 'stars'],
+    topics: ['tasks', 'instances', 'stars'],
     onSuccess: (changed) => {
       showToast(t(changed.excuse ? 'daysOff.excused' : 'daysOff.revoked', { title }));
       onDone();
     },
-    onError: (error) => showToast(getErrorMessage(error), 'error'),
+    onError: (error) => {
+      if (!isInstanceOutdated(error)) return showToast(getErrorMessage(error), 'error');
+      showToast(t('undo.changed'), 'info');
+      onDone();
+    },
   });
 
   if (state === 'pending' || state === 'approved' || (!excuse && isOptional(instance))) return null;

@@ -9,6 +9,7 @@ import { hasErrorCode } from '../../../services/apiError';
 import type { RequestOptions } from '../../../services/client';
 import { getErrorMessage } from '../../../utils/errors';
 import { Button, Notice, Text, useToast, type ButtonProps } from '../../ui';
+import { isInstanceOutdated } from '../review/reviewError';
 
 interface InstanceActionProps extends Pick<ButtonProps, 'label' | 'icon' | 'variant'> {
   /** Says what the action does. */
@@ -43,7 +44,7 @@ export function InstanceAction({
       showToast(successMessage);
     },
     onError: (refusal) => {
-      if (!hasErrorCode(refusal, 'invalid_state')) return;
+      if (!isInstanceOutdated(refusal)) return;
       onClose();
       showToast(t('undo.changed'), 'info');
     },

@@ -7,7 +7,7 @@ import { useApproveSubmissions } from '../../../hooks/useReviews';
 import type { ChildToday, Instance } from '../../../types';
 import { LIMITS } from '../../../utils/limits';
 import { TextButton, useConfirm, useToast } from '../../ui';
-import { getReviewErrorMessage } from './reviewError';
+import { getReviewErrorMessage, isInstanceOutdated } from './reviewError';
 
 interface ApproveAllButtonProps {
   /** The loaded part of the Review Queue. */
@@ -30,7 +30,11 @@ export function ApproveAllButton({ instances, summaries }: ApproveAllButtonProps
       if (approvedCount === totalCount) showToast(t('review.approveAll.approved', { count: approvedCount }));
       else showToast(t('review.approveAll.partlyApproved', { approvedCount, totalCount }), 'info');
     },
-    onError: (error) => showToast(getReviewErrorMessage(error), 'error'),
+    // The server refuses the whole batch if one instance is deleted. The queue is then refetched without it.
+    onError: (error) => {
+      if (isInstanceOutdated(error)) showToast(t('review.approveAll.outdated'), 'info');
+      else showToast(getReviewErrorMessage(error), 'error');
+    },
   });
 
   function formatPayout({ id, displayName: name }: ChildToday): string[] {

@@ -15,7 +15,7 @@ import { LIMITS } from '../../../utils/limits';
 import { createTextRule } from '../../../utils/validation';
 import { BottomSheet, Button, Notice, Text, useToast } from '../../ui';
 import { FormError, FormTextField } from '../form';
-import { getReviewErrorMessage, isAlreadyReviewed } from './reviewError';
+import { getReviewErrorMessage, isInstanceOutdated } from './reviewError';
 
 // From then on, a child may have no time left to try again before the day closes.
 const EVENING_START = '18:00';
@@ -43,7 +43,7 @@ export function RejectSheet({ instance, childName: name, onClose }: RejectSheetP
       showToast(excuse ? t('daysOff.excused', { title: instance.title }) : t('review.rejected', { name }), 'info');
     },
     onError: (error) => {
-      if (!isAlreadyReviewed(error)) return showServerError(form, error);
+      if (!isInstanceOutdated(error)) return showServerError(form, error);
       onClose();
       showToast(getReviewErrorMessage(error), 'info');
     },

@@ -10,7 +10,7 @@ import type { Instance, Member } from '../../../types';
 import { formatDate, formatRelativeTime } from '../../../utils/format';
 import { Avatar, Badge, Button, Card, StarCount, Text, useToast } from '../../ui';
 import { ProofPhoto } from '../photo/ProofPhoto';
-import { getReviewErrorMessage, isAlreadyReviewed } from './reviewError';
+import { getReviewErrorMessage, isInstanceOutdated } from './reviewError';
 
 interface ReviewCardProps {
   instance: Instance;
@@ -51,7 +51,7 @@ export function ReviewCard({ instance, child, today, onReject }: ReviewCardProps
       haptics.playSuccess();
       showToast(t('review.approved', { name, count: stars }));
     },
-    onError: (error) => showToast(getReviewErrorMessage(error), isAlreadyReviewed(error) ? 'info' : 'error'),
+    onError: (error) => showToast(getReviewErrorMessage(error), isInstanceOutdated(error) ? 'info' : 'error'),
   });
 
   return (

@@ -2,13 +2,13 @@ import { i18n } from '../../../i18n';
 import { hasErrorCode } from '../../../services/apiError';
 import { getErrorMessage } from '../../../utils/errors';
 
-/** True if another parent has reviewed the submission, which the child may have replaced since. */
-export function isAlreadyReviewed(error: Error): boolean {
-  return hasErrorCode(error, 'invalid_state');
+/** True if the instance has been reviewed, withdrawn, resubmitted or deleted since it was fetched. */
+export function isInstanceOutdated(error: Error): boolean {
+  return hasErrorCode(error, 'invalid_state', 'not_found');
 }
 
 export function getReviewErrorMessage(error: Error): string {
-  if (isAlreadyReviewed(error)) return i18n.t('review.alreadyReviewed');
+  if (isInstanceOutdated(error)) return i18n.t('review.outdated');
   if (hasErrorCode(error, 'network')) return i18n.t('review.needsConnection');
   return getErrorMessage(error);
 }
