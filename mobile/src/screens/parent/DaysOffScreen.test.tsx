@@ -1,7 +1,8 @@
-import { screen, userEvent } from '@testing-library/react-native';
+import { act, screen, userEvent, waitFor } from '@testing-library/react-native';
 
 import { ParentNavigator } from '../../navigation/ParentNavigator';
 import { apiStub, buildPage, buildToday, pressButton, renderWithProviders } from '../../testing';
+import { parseLocalDate } from '../../utils/format';
 
 const vacation = { id: 'day-off-1', reason: 'vacation', startDate: '2027-01-10', endDate: '2027-01-15' };
 
@@ -9,9 +10,15 @@ async function openDaysOff(daysOff = []) {
   apiStub.respond('GET /families/family-1/today', buildToday());
   apiStub.respond('GET /instances', buildPage([]));
   apiStub.respond('GET /days-off', buildPage(daysOff));
-  await renderWithProviders(<ParentNavigator />, { profile: 'parent' });
+  const { device } = await renderWithProviders(<ParentNavigator />, { profile: 'parent' });
   await userEvent.press(await screen.findByRole('tab', { name: 'Settings' }));
   await pressButton('Days off');
+  return device;
+}
+
+async function pickLastDay(device, date) {
+  await pressButton(/^Last day/);
+  await act(async () => device.DateTimePicker.mock.lastCall[0].onSelect(parseLocalDate(date)));
 }
 
 it("saves a day off for everyone on the family's today", async () => {
@@ -36,6 +43,19 @@ it('keeps the form when saving fails', async () => {
 
   await screen.findByText(/can't reach Tidystar/);
   expect(screen.getByRole('radio', { name: 'Sick' })).toBeChecked();
+});
+
+it('clears the error of a range that is too long to repeat once it is shortened', async () => {
+  const device = await openDaysOff();
+  await pressButton('Add days off');
+  await pickLastDay(device, '2027-01-25');
+  await userEvent.press(screen.getByRole('radio', { name: 'Every week' }));
+  await pressButton('Save days off');
+  await screen.findByText(/^To repeat/);
+
+  await pickLastDay(device, '2027-01-13');
+
+  await waitFor(() => expect(screen.queryByText(/^To repeat/)).toBeNull());
 });
 
 it.each([

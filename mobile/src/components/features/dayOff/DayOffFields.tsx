@@ -10,6 +10,8 @@ import { DateRow } from '../form';
 import { describeInterval, getEarliestDate, reasonArt, REASONS, type DayOffValues } from './dayOff';
 
 const INTERVALS = [0, 1, 2];
+// A range that is too long for its interval is an error of the interval, which a new date must clear.
+const RANGE_RULES = { deps: 'intervalWeeks' } as const;
 
 interface FieldProps {
   control: Control<DayOffValues>;
@@ -71,8 +73,8 @@ export function ReasonField({ control }: FieldProps): ReactElement {
 /** `today` is the family's current date. */
 export function RangeFields({ control, today }: FieldProps & { today: string }): ReactElement {
   const { t } = useTranslation();
-  const { field: start, fieldState: startState } = useController({ control, name: 'startDate' });
-  const { field: end, fieldState: endState } = useController({ control, name: 'endDate' });
+  const { field: start, fieldState: startState } = useController({ control, name: 'startDate', rules: RANGE_RULES });
+  const { field: end, fieldState: endState } = useController({ control, name: 'endDate', rules: RANGE_RULES });
 
   function changeStart(date: string): void {
     // A single day moves as a whole, so that "sick yesterday" takes one pick.

@@ -8,6 +8,7 @@ import {
   buildPage,
   buildTask,
   buildToday,
+  fillField,
   pressButton,
   renderWithProviders,
 } from '../../../testing';
@@ -59,4 +60,23 @@ it('stops taking turns when the task becomes a one-off', async () => {
   await userEvent.press(screen.getByRole('radio', { name: 'Once' }));
 
   expect(await saveTask()).toMatchObject({ assignmentMode: 'everyone' });
+});
+
+it('expands when saving fails on one of its fields', async () => {
+  await openEditor({ steps: ['Rinse'] });
+  await fillField('Step 1', 'a'.repeat(61));
+  await pressButton(/More options/);
+
+  await pressButton('Save task');
+
+  expect(await screen.findByText('Use 60 characters or fewer.')).toBeOnTheScreen();
+});
+
+it('keeps each of its options through an edit', async () => {
+  const options = { assignmentMode: 'first_to_finish', autoApprove: true, steps: ['Rinse'], intervalWeeks: 2 };
+  await openEditor({ repeat: 'weekly', repeatDays: [6], ...options });
+
+  await pressButton(/More options/);
+
+  expect(await saveTask()).toMatchObject(options);
 });

@@ -1,5 +1,5 @@
 import { useRef, useState, type ReactElement } from 'react';
-import { useWatch } from 'react-hook-form';
+import { useFormState, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
@@ -24,8 +24,12 @@ interface MoreOptionsProps {
 export function MoreOptions({ form, schedule, today, onExpanded }: MoreOptionsProps): ReactElement {
   const { t } = useTranslation();
   const values = useWatch({ control: form.control, compute: (current: TaskValues) => current });
+  const { errors } = useFormState({ control: form.control, name: 'steps' });
   const [isExpanded, setIsExpanded] = useState(usesMoreOptions(values));
   const isExpanding = useRef(false);
+
+  // A step with an error must be visible, or saving fails for no apparent reason.
+  if (errors.steps && !isExpanded) setIsExpanded(true);
 
   function toggleFields(): void {
     isExpanding.current = !isExpanded;
