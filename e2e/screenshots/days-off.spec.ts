@@ -29,12 +29,26 @@ test('days off: empty, editor, list and removal', async ({ family, openPhone }) 
   await captureScreen(page, 'days-off-remove');
 });
 
-test('days off: error', async ({ family: _family, openPhone }) => {
+test('days off: loading and error', async ({ family: _family, openPhone }) => {
   const { page } = await openParentPhone(openPhone, 'Settings');
-  await page.route('**/days-off', (route) => route.fulfill({ status: 503 }));
+  const response = Promise.withResolvers<void>();
+  await page.route('**/days-off', (route) => response.promise.then(() => route.fulfill({ status: 503 })));
   await pressButton(page, 'Days off');
+  await captureScreen(page, 'days-off-loading');
+
+  response.resolve();
   await expect(page.getByRole('button', { name: 'Try again' })).toBeVisible();
   await captureScreen(page, 'days-off-error');
+});
+
+test('days off: offline', async ({ family, openPhone }) => {
+  await family.api.POST('/days-off', { body: { reason: 'vacation', startDate: '2027-02-13', endDate: '2027-02-21' } });
+  const phone = await openParentPhone(openPhone, 'Settings');
+  await pressButton(phone.page, 'Days off');
+  await expect(phone.page.getByText('Everyone · Vacation')).toBeVisible();
+
+  await phone.goOffline();
+  await captureScreen(phone.page, 'days-off-offline');
 });
 
 test("a child's day off", async ({ family, openPhone }) => {
