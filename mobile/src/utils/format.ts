@@ -1,12 +1,11 @@
 import { addDays, differenceInCalendarDays, differenceInMinutes, format, parse, parseISO, setDay } from 'date-fns';
+import { minutesInDay, minutesInHour } from 'date-fns/constants';
 import { getCalendars } from 'expo-localization';
 
 import { i18n } from '../i18n';
 
 // A `date` ("YYYY-MM-DD") or `time` ("HH:mm") is already in the family's time zone and is never converted.
 
-const MINUTES_PER_HOUR = 60;
-const MINUTES_PER_DAY = 24 * MINUTES_PER_HOUR;
 // No time zone changes its offset on this date, so every wall-clock time exists on it.
 const TIME_REFERENCE_DATE = new Date(2001, 0, 10);
 // Spanish "y" becomes "e" before the vowel i: "Ana e Inés".
@@ -96,9 +95,9 @@ export function formatRelativeDate(date: string, today: string): string {
 export function formatRelativeTime(instant: string, now: Date = new Date()): string {
   const minutes = differenceInMinutes(now, parseISO(instant));
   if (minutes < 1) return i18n.t('common.justNow');
-  if (minutes < MINUTES_PER_HOUR) return i18n.t('common.minutesAgo', { count: minutes });
-  if (minutes < MINUTES_PER_DAY) return i18n.t('common.hoursAgo', { count: Math.floor(minutes / MINUTES_PER_HOUR) });
-  return i18n.t('common.daysAgo', { count: Math.floor(minutes / MINUTES_PER_DAY) });
+  if (minutes < minutesInHour) return i18n.t('common.minutesAgo', { count: minutes });
+  if (minutes < minutesInDay) return i18n.t('common.hoursAgo', { count: Math.floor(minutes / minutesInHour) });
+  return i18n.t('common.daysAgo', { count: Math.floor(minutes / minutesInDay) });
 }
 
 export function formatNumber(value: number): string {

@@ -5,26 +5,21 @@ import { ConnectionBanner } from '../../components/features/ConnectionBanner';
 import { FormSubmit } from '../../components/features/form';
 import { ChildFields, useChildForm } from '../../components/features/member/ChildForm';
 import { FormScreen, ScreenHeader } from '../../components/layout';
-import { useToast } from '../../components/ui';
 import { useApiMutation } from '../../hooks/useApiMutation';
-import { useDiscardGuard } from '../../hooks/useDiscardGuard';
+import { useCloseWithToast } from '../../hooks/useCloseWithToast';
 import type { ParentScreenProps } from '../../navigation/types';
 import { createChild } from '../../services/family';
 import { showServerError } from '../../utils/errors';
 
 export function AddChildScreen({ navigation }: ParentScreenProps<'AddChild'>): ReactElement {
   const { t } = useTranslation();
-  const showToast = useToast();
   const form = useChildForm();
-  const goBackAfterSave = useDiscardGuard(form.formState.isDirty);
+  const closeWithToast = useCloseWithToast(form.formState.isDirty);
 
   const creation = useApiMutation({
     mutationFn: createChild,
     topics: ['family'],
-    onSuccess: (child) => {
-      showToast(t('parentHome.childAdded', { name: child.displayName }));
-      goBackAfterSave();
-    },
+    onSuccess: (child) => closeWithToast(t('parentHome.childAdded', { name: child.displayName })),
     onError: (error) => showServerError(form, error),
   });
   const submit = form.handleSubmit((input) => creation.mutate(input));

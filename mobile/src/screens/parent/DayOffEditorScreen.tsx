@@ -8,19 +8,17 @@ import { buildDayOffInput, dayOffSchema, type DayOffValues } from '../../compone
 import { ChildField, IntervalField, RangeFields, ReasonField } from '../../components/features/dayOff/DayOffFields';
 import { FormError } from '../../components/features/form';
 import { FormScreen, ScreenHeader } from '../../components/layout';
-import { Button, FieldError, useToast } from '../../components/ui';
+import { Button, FieldError } from '../../components/ui';
 import { useApiMutation } from '../../hooks/useApiMutation';
-import { useDiscardGuard } from '../../hooks/useDiscardGuard';
-import { useToday } from '../../hooks/useToday';
+import { useCloseWithToast } from '../../hooks/useCloseWithToast';
+import { useFamilyDate } from '../../hooks/useFamilyDate';
 import type { ParentScreenProps } from '../../navigation/types';
 import { createDayOff } from '../../services/daysOff';
 import { showServerError } from '../../utils/errors';
-import { serializeLocalDate } from '../../utils/format';
 
 export function DayOffEditorScreen({ navigation, route }: ParentScreenProps<'DayOffEditor'>): ReactElement {
   const { t } = useTranslation();
-  const showToast = useToast();
-  const today = useToday().data?.date ?? serializeLocalDate(new Date());
+  const today = useFamilyDate();
   const childId = route.params?.childId ?? null;
   const form = useForm<DayOffValues>({
     resolver: zodResolver(dayOffSchema),
@@ -33,15 +31,12 @@ export function DayOffEditorScreen({ navigation, route }: ParentScreenProps<'Day
     },
   });
   const { isDirty, errors } = form.formState;
-  const goBackAfterSave = useDiscardGuard(isDirty);
+  const closeWithToast = useCloseWithToast(isDirty);
 
   const saving = useApiMutation({
     mutationFn: createDayOff,
     topics: ['tasks', 'instances', 'stars'],
-    onSuccess: () => {
-      showToast(t('daysOff.saved'));
-      goBackAfterSave();
-    },
+    onSuccess: () => closeWithToast(t('daysOff.saved')),
     onError: (error) => showServerError(form, error),
   });
   const submit = form.handleSubmit((values) => saving.mutate(buildDayOffInput(values)));

@@ -7,15 +7,14 @@ import { QueryView } from '../../components/features/QueryView';
 import { Screen, ScreenHeader } from '../../components/layout';
 import { Button, EmptyState, Text } from '../../components/ui';
 import { useDaysOff } from '../../hooks/useDaysOff';
-import { useToday } from '../../hooks/useToday';
+import { useFamilyDate } from '../../hooks/useFamilyDate';
 import type { ParentScreenProps } from '../../navigation/types';
 import type { DayOff } from '../../types';
-import { serializeLocalDate } from '../../utils/format';
 
 export function DaysOffScreen({ navigation, route }: ParentScreenProps<'DaysOff'>): ReactElement {
   const { t } = useTranslation();
   const query = useDaysOff();
-  const today = useToday().data?.date ?? serializeLocalDate(new Date());
+  const today = useFamilyDate();
 
   function renderDaysOff(daysOff: DayOff[]): ReactElement {
     return (

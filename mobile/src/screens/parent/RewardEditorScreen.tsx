@@ -6,8 +6,8 @@ import { FormSubmit } from '../../components/features/form';
 import { RewardIdeasLink } from '../../components/features/idea/EditorIdeas';
 import { buildRewardInput, RewardFields, useRewardForm } from '../../components/features/reward/RewardForm';
 import { FormScreen, ScreenHeader } from '../../components/layout';
-import { TextButton, useConfirm, useToast } from '../../components/ui';
-import { useDiscardGuard } from '../../hooks/useDiscardGuard';
+import { TextButton, useConfirm } from '../../components/ui';
+import { useCloseWithToast } from '../../hooks/useCloseWithToast';
 import { useDeleteReward, useSaveReward } from '../../hooks/useRewards';
 import type { ParentScreenProps } from '../../navigation/types';
 import type { Reward } from '../../types';
@@ -16,21 +16,15 @@ import { showServerError } from '../../utils/errors';
 export function RewardEditorScreen({ navigation, route }: ParentScreenProps<'RewardEditor'>): ReactElement {
   const { t } = useTranslation();
   const confirm = useConfirm();
-  const showToast = useToast();
   const reward = route.params?.reward;
   const form = useRewardForm(reward);
-  const goBackAfterSave = useDiscardGuard(form.formState.isDirty);
+  const closeWithToast = useCloseWithToast(form.formState.isDirty);
   const saveMutation = useSaveReward(reward?.id);
   const deleteMutation = useDeleteReward();
 
-  function closeWithMessage(message: string): void {
-    showToast(message);
-    goBackAfterSave();
-  }
-
   const submitForm = form.handleSubmit((values) =>
     saveMutation.mutate(buildRewardInput(values, reward), {
-      onSuccess: () => closeWithMessage(t('rewards.editor.saved')),
+      onSuccess: () => closeWithToast(t('rewards.editor.saved')),
       onError: (error) => showServerError(form, error),
     }),
   );
@@ -44,7 +38,7 @@ export function RewardEditorScreen({ navigation, route }: ParentScreenProps<'Rew
     });
     if (!isConfirmed) return;
     deleteMutation.mutate(id, {
-      onSuccess: () => closeWithMessage(t('rewards.editor.deleted')),
+      onSuccess: () => closeWithToast(t('rewards.editor.deleted')),
       onError: (error) => showServerError(form, error),
     });
   }

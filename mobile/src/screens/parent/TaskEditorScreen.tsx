@@ -26,13 +26,13 @@ import { FormScreen, ScreenHeader } from '../../components/layout';
 import { Button, FieldError, useToast } from '../../components/ui';
 import { useApiMutation } from '../../hooks/useApiMutation';
 import { useDiscardGuard } from '../../hooks/useDiscardGuard';
+import { useFamilyDate } from '../../hooks/useFamilyDate';
 import { useChildren } from '../../hooks/useMe';
 import { useToday } from '../../hooks/useToday';
 import type { ParentScreenProps } from '../../navigation/types';
 import { createTask, updateTask } from '../../services/tasks';
 import type { TaskInput } from '../../types';
 import { showServerError } from '../../utils/errors';
-import { serializeLocalDate } from '../../utils/format';
 
 export function TaskEditorScreen({ navigation, route }: ParentScreenProps<'TaskEditor'>): ReactElement {
   const { t } = useTranslation();
@@ -52,7 +52,7 @@ export function TaskEditorScreen({ navigation, route }: ParentScreenProps<'TaskE
   // An edit never creates an overdue instance, so only a new task gets the offer.
   const offersStartTomorrow = isOverdueAtOnce(currentValues) && !task;
   const startsTomorrow = offersStartTomorrow && currentValues.startsTomorrow;
-  const firstDate = today ?? serializeLocalDate(new Date());
+  const firstDate = useFamilyDate();
   const schedule = previewSchedule({ ...currentValues, startsTomorrow }, firstDate, task);
 
   const saving = useApiMutation({

@@ -10,11 +10,10 @@ import { TaskRow } from '../../components/features/task/TaskRow';
 import { hasEnded } from '../../components/features/task/taskText';
 import { Screen, ScreenHeader, useRefreshControl } from '../../components/layout';
 import { Button } from '../../components/ui';
+import { useFamilyDate } from '../../hooks/useFamilyDate';
 import { useTasks } from '../../hooks/useTasks';
-import { useToday } from '../../hooks/useToday';
 import type { ParentTabProps } from '../../navigation/types';
 import type { Task } from '../../types';
-import { serializeLocalDate } from '../../utils/format';
 
 /** Orders by due time, with the tasks that have ended last. */
 function sortTasks(tasks: Task[], today: string): Task[] {
@@ -27,7 +26,7 @@ function sortTasks(tasks: Task[], today: string): Task[] {
 export function TasksScreen({ navigation }: ParentTabProps<'Tasks'>): ReactElement {
   const { t } = useTranslation();
   const tasksQuery = useTasks();
-  const today = useToday().data?.date ?? serializeLocalDate(new Date());
+  const today = useFamilyDate();
   const tasks = sortTasks(tasksQuery.data ?? [], today);
   const refreshControl = useRefreshControl(tasksQuery.refetch);
 

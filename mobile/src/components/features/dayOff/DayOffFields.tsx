@@ -5,9 +5,10 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { useChildren } from '../../../hooks/useMe';
+import { getEarliestDate } from '../../../utils/recentDates';
 import { Art, Chip, FieldError, ListGroup, Pressable, SectionHeader, SegmentedControl, Text } from '../../ui';
 import { DateRow } from '../form';
-import { describeInterval, getEarliestDate, reasonArt, REASONS, type DayOffValues } from './dayOff';
+import { describeInterval, reasonArt, REASONS, type DayOffValues } from './dayOff';
 
 const INTERVALS = [0, 1, 2];
 // A range that is too long for its interval is an error of the interval, which a new date must clear.

@@ -10,14 +10,8 @@ import { formatDate, parseLocalDate, shiftDate } from '../../../utils/format';
 export const REASONS = ['sick', 'vacation', 'other_home'] as const;
 export const reasonArt: Record<DayOffReason, ArtKey> = { sick: 'medicine', vacation: 'beach', other_home: 'house' };
 
-const MAX_PAST_DAY_COUNT = 7;
-
 function countDaysBetween(firstDate: string, lastDate: string): number {
   return differenceInCalendarDays(parseLocalDate(lastDate), parseLocalDate(firstDate));
-}
-
-export function getEarliestDate(today: string): string {
-  return shiftDate(today, -MAX_PAST_DAY_COUNT);
 }
 
 export const dayOffSchema = z

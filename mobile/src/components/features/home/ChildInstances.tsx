@@ -1,11 +1,12 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { listRecentDates, useEarlierInstances } from '../../../hooks/useEarlierInstances';
+import { useEarlierInstances } from '../../../hooks/useEarlierInstances';
 import type { ChildToday, Instance, Today } from '../../../types';
 import { isCounted, type DayEntry } from '../../../utils/childDay';
 import { formatRelativeDate } from '../../../utils/format';
 import { getInstanceStatus } from '../../../utils/instanceStatus';
+import { listRecentDates } from '../../../utils/recentDates';
 import { EmptyState, SectionHeader, SkeletonList, Text } from '../../ui';
 import { InstanceRow } from '../instance/InstanceRow';
 import { QueryView } from '../QueryView';

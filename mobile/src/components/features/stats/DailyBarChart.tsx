@@ -1,4 +1,5 @@
 import { cn } from '@gluestack-ui/utils/nativewind-utils';
+import { daysInWeek } from 'date-fns/constants';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { BarGroup, CartesianChart } from 'victory-native';
@@ -8,7 +9,6 @@ import type { DailyStats } from '../../../types';
 import { formatDate, formatWeekday } from '../../../utils/format';
 import { Pressable, Text } from '../../ui';
 
-const DAYS_PER_WEEK = 7;
 const ROUNDED_CORNERS = { topLeft: 7, topRight: 7 };
 const NO_AXIS = { lineWidth: 0, labelOffset: 0 };
 
@@ -46,7 +46,7 @@ function AxisLabel({ text, className }: { text: string; className?: string }): R
 
 /** Names every weekday of one week, or every seventh date of a longer window, counting back from today. */
 function DateAxis({ daily }: { daily: DailyStats[] }): ReactElement {
-  const isOneWeek = daily.length <= DAYS_PER_WEEK;
+  const isOneWeek = daily.length <= daysInWeek;
 
   return (
     <View aria-hidden className="ml-9 mt-1 h-5 flex-row">
@@ -54,7 +54,7 @@ function DateAxis({ daily }: { daily: DailyStats[] }): ReactElement {
         const daysBeforeToday = daily.length - 1 - index;
         return (
           <View key={date} className="flex-1 items-center">
-            {(isOneWeek || daysBeforeToday % DAYS_PER_WEEK === 0) && (
+            {(isOneWeek || daysBeforeToday % daysInWeek === 0) && (
               <AxisLabel
                 text={isOneWeek ? formatWeekday(date, 'short') : formatDate(date, 'short')}
                 className={cn('absolute w-12 text-center', !isOneWeek && daysBeforeToday === 0 && 'right-0 text-right')}

@@ -1,10 +1,9 @@
+import { daysInWeek, minutesInHour } from 'date-fns/constants';
+
 import { i18n } from '../../../i18n';
 import { formatDate, formatRelativeDate, formatTime, formatWeekdayIndex } from '../../../utils/format';
 import { LIMITS } from '../../../utils/limits';
 import type { TaskSchedule } from '../../../utils/recurrence';
-
-const MINUTES_PER_HOUR = 60;
-const DAYS_PER_WEEK = 7;
 
 /** Returns the date after which `task` has no instances, or undefined if it repeats without end. */
 function getLastDate({ repeat, startDate, deadlineDate }: TaskSchedule): string | undefined {
@@ -31,7 +30,7 @@ function describeDays(task: TaskSchedule, today: string): string {
   if (repeat === 'weekly' && intervalWeeks > 1) {
     return i18n.t('tasks.schedule.everyWeeks', { weekCount: intervalWeeks, days: listWeekdays(repeatDays) });
   }
-  if (repeat === 'daily' || repeatDays.length === DAYS_PER_WEEK) return i18n.t('tasks.schedule.daily');
+  if (repeat === 'daily' || repeatDays.length === daysInWeek) return i18n.t('tasks.schedule.daily');
   return listWeekdays(repeatDays);
 }
 
@@ -53,6 +52,6 @@ export function describeSchedule(task: TaskSchedule, today: string): string {
 export function describeReminder(minutes: number | null): string {
   if (minutes === null) return i18n.t('common.none');
   if (minutes === 0) return i18n.t('tasks.reminder.atDueTime');
-  if (minutes % MINUTES_PER_HOUR === 0) return i18n.t('tasks.reminder.hours', { count: minutes / MINUTES_PER_HOUR });
+  if (minutes % minutesInHour === 0) return i18n.t('tasks.reminder.hours', { count: minutes / minutesInHour });
   return i18n.t('tasks.reminder.minutes', { count: minutes });
 }
