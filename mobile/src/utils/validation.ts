@@ -23,7 +23,7 @@ export function createTextRule({ min = 0, max }: { min?: number; max: number }):
     .refine((text) => countCodePoints(text) <= max, { error: () => i18n.t('errors.maxLength', { max }) });
 }
 
-export function isIntegerInRange(text: string, { min, max }: Range): boolean {
+function isIntegerInRange(text: string, { min, max }: Range): boolean {
   return /^\d+$/.test(text) && Number(text) >= min && Number(text) <= max;
 }
 

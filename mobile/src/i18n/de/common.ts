@@ -6,7 +6,6 @@ export const common = {
   continue: 'Weiter',
   delete: 'Löschen',
   done: 'Fertig',
-  edit: 'Bearbeiten',
   list: '{{head}} und {{last}}',
   list_beforeI: '{{head}} und {{last}}',
   loading: 'Wird geladen',

@@ -6,7 +6,6 @@ export const common = {
   continue: 'Continue',
   delete: 'Delete',
   done: 'Done',
-  edit: 'Edit',
   list: '{{head}} and {{last}}',
   list_beforeI: '{{head}} and {{last}}',
   loading: 'Loading',

@@ -6,7 +6,6 @@ export const common = {
   continue: 'Continuar',
   delete: 'Eliminar',
   done: 'Listo',
-  edit: 'Editar',
   list: '{{head}} y {{last}}',
   list_beforeI: '{{head}} e {{last}}',
   loading: 'Cargando',

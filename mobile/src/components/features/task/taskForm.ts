@@ -10,7 +10,7 @@ import { occursOn, type TaskSchedule } from '../../../utils/recurrence';
 import { createTextRule, nameRule } from '../../../utils/validation';
 
 export const REPEATS = ['none', 'daily', 'weekdays', 'weekly'] as const;
-export const ASSIGNMENT_MODES = ['everyone', 'take_turns', 'first_to_finish'] as const;
+const ASSIGNMENT_MODES = ['everyone', 'take_turns', 'first_to_finish'] as const;
 
 export const taskSchema = z
   .object({
