@@ -49,7 +49,7 @@ it("reads a parent's note on a rejected task", async () => {
 it('reads the steps again after a rejection', async () => {
   const speech = await openTask({ state: 'rejected', steps: ['Top teeth'] });
 
-  expect(speech.speak).toHaveBeenLastCalledWith('Brush teeth. Try again. Top teeth.', i18n.language);
+  expect(speech.speak).toHaveBeenLastCalledWith('Brush teeth. Try again. Top teeth.', 'en');
 });
 
 it('stops reading when the task closes', async () => {
