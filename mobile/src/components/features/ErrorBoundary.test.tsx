@@ -4,22 +4,37 @@ import { pressButton, renderWithProviders } from '../../testing';
 import { Text } from '../ui';
 import { ErrorBoundary } from './ErrorBoundary';
 
-it('renders its children again on retry', async () => {
-  const consoleError = jest.spyOn(console, 'error').mockImplementation(() => {});
-  let shouldThrow = true;
+const renderError = new Error('render failed');
+
+beforeEach(() => jest.spyOn(console, 'error').mockImplementation(() => {}));
+afterEach(() => console.error.mockRestore());
+
+async function renderFailingContent() {
+  const content = { shouldThrow: true };
   function Content() {
-    if (shouldThrow) throw new Error('render failed');
+    if (content.shouldThrow) throw renderError;
     return <Text>Recovered</Text>;
   }
+  const onError = jest.fn();
   await renderWithProviders(
-    <ErrorBoundary>
+    <ErrorBoundary onError={onError}>
       <Content />
     </ErrorBoundary>,
   );
+  return { content, onError };
+}
 
-  shouldThrow = false;
+it('reports the error', async () => {
+  const { onError } = await renderFailingContent();
+
+  expect(onError).toHaveBeenCalledWith(renderError);
+});
+
+it('renders its children again on retry', async () => {
+  const { content } = await renderFailingContent();
+
+  content.shouldThrow = false;
   await pressButton('Try again');
 
   expect(screen.getByText('Recovered')).toBeOnTheScreen();
-  consoleError.mockRestore();
 });
