@@ -11,7 +11,12 @@ export function RemindersButton(): ReactElement {
 
   return (
     <>
-      <TextButton icon="notifications-outline" color="muted" label={t('settings.reminders')} onPress={() => setIsOpen(true)} />
+      <TextButton
+        icon="notifications-outline"
+        color="muted"
+        label={t('settings.reminders')}
+        onPress={() => setIsOpen(true)}
+      />
       <BottomSheet isOpen={isOpen} onClose={() => setIsOpen(false)} title={t('settings.thisDevice')}>
         <ReminderSettings />
       </BottomSheet>
