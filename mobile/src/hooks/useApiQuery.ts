@@ -29,7 +29,10 @@ interface QueryDefinition {
 interface ApiQueryOptions<Data, Selected>
   extends
     QueryDefinition,
-    Pick<UseQueryOptions<Data, Error, Selected>, 'select' | 'placeholderData' | 'refetchInterval' | 'staleTime'> {
+    Pick<
+      UseQueryOptions<Data, Error, Selected>,
+      'select' | 'placeholderData' | 'refetchInterval' | 'staleTime' | 'retryOnMount'
+    > {
   queryFn: (options: RequestOptions) => Promise<Data>;
 }
 

@@ -15,6 +15,8 @@ export function useMe(options: { refetchInterval?: number } = {}): UseQueryResul
     topics: ['family', 'stars'],
     scope: 'session',
     isPersisted: true,
+    // The error state reads this query too. A retry on its mount would replace it with the loading state, endlessly.
+    retryOnMount: false,
     queryFn: fetchMe,
   });
 }

@@ -69,6 +69,19 @@ describe('sign-in', () => {
     expect(useSessionStore.getState().parentToken).toBeNull();
   });
 
+  it('offers a retry when the family fails to load', async () => {
+    apiStub.respond('POST /auth/login', TOKENS);
+    apiStub.refuse('GET /me', 503, 'service_unavailable');
+    await signIn();
+    await screen.findByText("That didn't load");
+    const expected = apiStub.getRequests('GET /me').length;
+
+    await screen.findByRole('button', { name: 'Sign out' });
+
+    expect(screen.getByRole('button', { name: 'Try again' })).toBeOnTheScreen();
+    expect(apiStub.getRequests('GET /me')).toHaveLength(expected);
+  });
+
   it('keeps the form and its input after wrong credentials', async () => {
     apiStub.refuse('POST /auth/login', 401, 'invalid_credentials');
 
