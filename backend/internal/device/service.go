@@ -13,6 +13,7 @@ import (
 	"tidystar/backend/internal/pagination"
 	"tidystar/backend/internal/push"
 	"tidystar/backend/internal/requestcontext"
+	"tidystar/backend/internal/roster"
 	"tidystar/backend/internal/session"
 )
 
@@ -108,15 +109,8 @@ func findDevice(tx *familytx.Tx, deviceID string) (model.Session, error) {
 // saveDevice limits device to childIDs, where nil allows every child, and stores it.
 func saveDevice(tx *familytx.Tx, device *model.Session, childIDs *[]string) error {
 	device.AllowedChildIDs, device.NeedsChildChoice = dto.GetOrDefault(childIDs, nil), false
-	var childCount int64
-	err := tx.DB.Model(&model.Member{}).
-		Where("family_id = ? AND role = 'child' AND id IN ?", tx.Family.ID, []string(device.AllowedChildIDs)).
-		Count(&childCount).Error
-	if err != nil {
+	if err := roster.RequireChildren(tx, device.AllowedChildIDs, "allowedChildIds"); err != nil {
 		return err
-	}
-	if int(childCount) != len(device.AllowedChildIDs) {
-		return apierror.NotFound("a child in allowedChildIds")
 	}
 	tx.Publish(openapi.LiveEventTypeFamily, openapi.LiveEventTypeInstances)
 	return tx.DB.Select("name", "allowed_child_ids", "needs_child_choice").Updates(device).Error

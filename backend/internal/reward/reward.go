@@ -46,12 +46,9 @@ func (s *Service) ListRewards(ctx context.Context, params openapi.ListRewardsPar
 // CreateReward adds a reward to the shop.
 func (s *Service) CreateReward(ctx context.Context, input openapi.RewardInput) (openapi.Reward, error) {
 	return familytx.Write(ctx, s.Runner, func(tx *familytx.Tx) (openapi.Reward, error) {
-		var rewardCount int64
-		if err := selectActiveRewards(tx.DB, tx.Family.ID).Count(&rewardCount).Error; err != nil {
+		activeRewards := selectActiveRewards(tx.DB, tx.Family.ID)
+		if err := familytx.RequireFreeSlot(activeRewards, "active rewards", model.MaxActiveRewardCount); err != nil {
 			return openapi.Reward{}, err
-		}
-		if rewardCount >= model.MaxActiveRewardCount {
-			return openapi.Reward{}, apierror.LimitReached("active rewards", model.MaxActiveRewardCount)
 		}
 
 		reward := model.Reward{

@@ -12,14 +12,8 @@ import (
 
 // RequireFreeMemberSlot refuses a new member of a family that is at its limit.
 func RequireFreeMemberSlot(tx *familytx.Tx) error {
-	var memberCount int64
-	if err := tx.DB.Model(&model.Member{}).Where("family_id = ?", tx.Family.ID).Count(&memberCount).Error; err != nil {
-		return err
-	}
-	if memberCount >= model.MaxMemberCount {
-		return apierror.LimitReached("members", model.MaxMemberCount)
-	}
-	return nil
+	members := tx.DB.Model(&model.Member{}).Where("family_id = ?", tx.Family.ID)
+	return familytx.RequireFreeSlot(members, "members", model.MaxMemberCount)
 }
 
 // RequireChildren refuses childIDs, the value of the request's field, unless each is a child of the family.

@@ -32,12 +32,9 @@ func (s *Service) ListTasks(ctx context.Context, page pagination.Request) (opena
 // CreateTask creates a task and its instances.
 func (s *Service) CreateTask(ctx context.Context, input openapi.TaskInput) (openapi.Task, error) {
 	return familytx.Write(ctx, s.Runner, func(tx *familytx.Tx) (openapi.Task, error) {
-		var taskCount int64
-		if err := selectActiveTasks(tx.DB, tx.Family.ID).Count(&taskCount).Error; err != nil {
+		activeTasks := selectActiveTasks(tx.DB, tx.Family.ID)
+		if err := familytx.RequireFreeSlot(activeTasks, "active tasks", model.MaxActiveTaskCount); err != nil {
 			return openapi.Task{}, err
-		}
-		if taskCount >= model.MaxActiveTaskCount {
-			return openapi.Task{}, apierror.LimitReached("active tasks", model.MaxActiveTaskCount)
 		}
 
 		task := model.Task{
