@@ -4,6 +4,8 @@ import path from 'node:path';
 import AxeBuilder from '@axe-core/playwright';
 import { expect, type Page } from '@playwright/test';
 
+import { restoreRenderedText, scaleRenderedText, setReportedFontScale } from './fontScale';
+
 const OUTPUT_DIRECTORY = path.join(__dirname, '../../screenshots');
 const TARGET_DIRECTORY = path.join(__dirname, '../screenshots/targets');
 const SETTLE_MS = 400;
@@ -11,13 +13,22 @@ const SETTLE_MS = 400;
 const CANVAS_SETTLE_MS = 2500;
 const SHEET_HEIGHT = 844;
 
+interface Variant {
+  name: string;
+  colorScheme: 'light' | 'dark';
+  viewport: { width: number; height: number };
+  fontScale: number;
+}
+
 // The last variant is the default, so that the page is left as it was found.
-const VARIANTS = [
-  { name: 'tablet', colorScheme: 'light', viewport: { width: 768, height: 1024 } },
-  { name: 'small', colorScheme: 'light', viewport: { width: 320, height: 568 } },
-  { name: 'dark', colorScheme: 'dark', viewport: { width: 390, height: 844 } },
-  { name: 'light', colorScheme: 'light', viewport: { width: 390, height: 844 } },
-] as const;
+// A change of fontScale reaches the app with a resize, so the variants around large-text have other viewports.
+const VARIANTS: Variant[] = [
+  { name: 'tablet', colorScheme: 'light', viewport: { width: 768, height: 1024 }, fontScale: 1 },
+  { name: 'large-text', colorScheme: 'light', viewport: { width: 390, height: 844 }, fontScale: 2 },
+  { name: 'small', colorScheme: 'light', viewport: { width: 320, height: 568 }, fontScale: 1 },
+  { name: 'dark', colorScheme: 'dark', viewport: { width: 390, height: 844 }, fontScale: 1 },
+  { name: 'light', colorScheme: 'light', viewport: { width: 390, height: 844 }, fontScale: 1 },
+];
 
 function buildImageTag(filePath: string, height: number): string {
   const source = `data:image/${path.extname(filePath).slice(1)};base64,${readFileSync(filePath, 'base64')}`;
@@ -46,15 +57,25 @@ async function listSeriousViolations(page: Page): Promise<string[]> {
     .flatMap(({ id, nodes }) => nodes.map(({ html }) => `${id}: ${html.slice(0, 300)}`));
 }
 
+async function captureVariant(page: Page, screenName: string, variant: Variant, settleMs: number): Promise<void> {
+  const { name, colorScheme, viewport, fontScale } = variant;
+  await setReportedFontScale(page, fontScale);
+  await page.setViewportSize(viewport);
+  await page.emulateMedia({ colorScheme });
+  await page.waitForTimeout(settleMs);
+  if (fontScale !== 1) {
+    await scaleRenderedText(page, fontScale);
+    await page.waitForTimeout(SETTLE_MS);
+  }
+  await page.screenshot({ path: path.join(OUTPUT_DIRECTORY, name, `${screenName}.png`) });
+  if (fontScale !== 1) await restoreRenderedText(page);
+}
+
 /** Saves the visible screen in each variant and checks its accessibility. */
 export async function captureScreen(page: Page, screenName: string): Promise<void> {
   const hasCanvas = (await page.locator('canvas:visible').count()) > 0;
-  for (const { name, colorScheme, viewport } of VARIANTS) {
-    await page.setViewportSize(viewport);
-    await page.emulateMedia({ colorScheme });
-    await page.waitForTimeout(hasCanvas ? CANVAS_SETTLE_MS : SETTLE_MS);
-    await page.screenshot({ path: path.join(OUTPUT_DIRECTORY, name, `${screenName}.png`) });
-  }
+  const settleMs = hasCanvas ? CANVAS_SETTLE_MS : SETTLE_MS;
+  for (const variant of VARIANTS) await captureVariant(page, screenName, variant, settleMs);
   await writeSheet(page, screenName);
   expect.soft(await listSeriousViolations(page), `accessibility violations on ${screenName}`).toEqual([]);
 }
