@@ -35,11 +35,13 @@ export const daysOff = {
     tooLong: 'Wähle zum Wiederholen höchstens {{max}} Tage.',
   },
   excuse: 'Entschuldigen',
+  excuseHint: 'Es gibt keine Sterne, und die Serie bleibt sicher.',
   excuseInstead: 'Lieber entschuldigen',
   eveningHint: 'Es ist schon spät. Entschuldigen bringt keine Sterne, aber {{name}} behält die Serie.',
   excused: '„{{title}}“ ist entschuldigt',
   covered: 'Das ist ein freier Tag. Soll er wieder zählen, entferne ihn unter „Freie Tage“.',
   revoke: 'Wieder zählen lassen',
+  revokeHint: 'Sie zählt wieder für die Serie.',
   revoked: '„{{title}}“ zählt wieder',
   child: {
     sick: 'Gute Besserung!',

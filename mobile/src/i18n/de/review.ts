@@ -23,7 +23,6 @@ export const review = {
     confirm: 'Alle bestätigen',
     approved_one: '{{count}} Aufgabe bestätigt',
     approved_other: '{{count}} Aufgaben bestätigt',
-    outdated: 'Die Liste hat sich gerade geändert, daher wurde nichts bestätigt. Versuch es bitte noch mal.',
     partlyApproved: '{{approvedCount}} von {{totalCount}} bestätigt. Der Rest hat sich inzwischen geändert.',
   },
   automatic: {

@@ -50,6 +50,5 @@ export const rewards = {
     deleteTitle: '„{{title}}“ löschen?',
     deleteMessage: 'Sie verschwindet aus dem Shop und als Ziel. Frühere Käufe bleiben.',
     deleted: 'Belohnung gelöscht.',
-    offline: 'Du bist offline. Speichern braucht Internet.',
   },
 };

@@ -20,6 +20,7 @@ export const stats = {
   penalties: 'Abzüge',
   earnedAndSpent: '{{earned}} verdient, {{spent}} ausgegeben',
   dayValue: '{{date}}: {{value}}',
+  showAllDays: 'Alle Tage zeigen',
   completionSummary: 'Diagramm der letzten {{dayCount}} Tage: {{percent}} % der Aufgaben erledigt.',
   completionSummaryEmpty: 'Diagramm der letzten {{dayCount}} Tage: Noch keine Aufgabe wurde bestätigt oder verpasst.',
   starsSummary: 'Diagramm der Sterne in den letzten {{dayCount}} Tagen: {{value}}.',

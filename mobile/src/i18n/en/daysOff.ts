@@ -35,11 +35,13 @@ export const daysOff = {
     tooLong: 'To repeat, choose {{max}} days or fewer.',
   },
   excuse: 'Excuse',
+  excuseHint: 'It pays no stars, and keeps the streak safe.',
   excuseInstead: 'Excuse instead',
   eveningHint: "It's getting late. Excusing it pays no stars, and keeps {{name}}'s streak safe.",
   excused: '“{{title}}” is excused',
   covered: 'This is a day off. To make it count again, remove it under Days off.',
   revoke: 'Take back the excuse',
+  revokeHint: 'It counts for the streak again.',
   revoked: '“{{title}}” counts again',
   child: {
     sick: 'Get well soon!',

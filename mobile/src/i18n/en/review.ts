@@ -23,7 +23,6 @@ export const review = {
     confirm: 'Approve all',
     approved_one: '{{count}} task approved',
     approved_other: '{{count}} tasks approved',
-    outdated: 'The list has just changed, so nothing was approved. Please try again.',
     partlyApproved: '{{approvedCount}} of {{totalCount}} approved. The rest changed in the meantime.',
   },
   automatic: {

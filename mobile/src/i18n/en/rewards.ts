@@ -53,6 +53,5 @@ export const rewards = {
     deleteTitle: 'Delete {{title}}?',
     deleteMessage: "It leaves the shop and any child's goal. Past purchases stay.",
     deleted: 'Reward deleted.',
-    offline: "You're offline. Saving needs a connection.",
   },
 } as const;

@@ -20,6 +20,7 @@ export const stats = {
   penalties: 'Penalties',
   earnedAndSpent: '{{earned}} earned, {{spent}} spent',
   dayValue: '{{date}}: {{value}}',
+  showAllDays: 'Show all days',
   completionSummary: 'Chart of the last {{dayCount}} days: {{percent}}% of tasks completed.',
   completionSummaryEmpty: 'Chart of the last {{dayCount}} days: no task has been approved or missed yet.',
   starsSummary: 'Chart of stars in the last {{dayCount}} days: {{value}}.',

@@ -35,11 +35,13 @@ export const daysOff = {
     tooLong: 'Para repetir, elige {{max}} días o menos.',
   },
   excuse: 'Justificar',
+  excuseHint: 'No da estrellas y mantiene la racha.',
   excuseInstead: 'Mejor justificarla',
   eveningHint: 'Ya es tarde. Si la justificas no da estrellas, y {{name}} conserva su racha.',
   excused: '«{{title}}» está justificada',
   covered: 'Es un día libre. Para que vuelva a contar, quítalo en «Días libres».',
   revoke: 'Dejar de justificar',
+  revokeHint: 'Vuelve a contar para la racha.',
   revoked: '«{{title}}» vuelve a contar',
   child: {
     sick: '¡Que te mejores!',

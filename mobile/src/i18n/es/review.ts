@@ -23,7 +23,6 @@ export const review = {
     confirm: 'Aprobar todas',
     approved_one: '{{count}} tarea aprobada',
     approved_other: '{{count}} tareas aprobadas',
-    outdated: 'La lista acaba de cambiar y no se aprobó nada. Inténtalo otra vez.',
     partlyApproved: 'Aprobadas: {{approvedCount}} de {{totalCount}}. El resto cambió mientras tanto.',
   },
   automatic: {

@@ -50,6 +50,5 @@ export const rewards = {
     deleteTitle: '¿Eliminar «{{title}}»?',
     deleteMessage: 'Sale de la tienda y de las metas. Las compras anteriores se conservan.',
     deleted: 'Premio eliminado.',
-    offline: 'Sin conexión. La necesitas para guardar.',
   },
 };

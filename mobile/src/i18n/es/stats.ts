@@ -20,6 +20,7 @@ export const stats = {
   penalties: 'Quitadas',
   earnedAndSpent: 'ganó {{earned}}, gastó {{spent}}',
   dayValue: '{{date}}: {{value}}',
+  showAllDays: 'Mostrar todos los días',
   completionSummary: 'Gráfico de los últimos {{dayCount}} días: {{percent}} % de tareas hechas.',
   completionSummaryEmpty: 'Gráfico de los últimos {{dayCount}} días: aún no hay tareas aprobadas ni sin hacer.',
   starsSummary: 'Gráfico de estrellas de los últimos {{dayCount}} días: {{value}}.',

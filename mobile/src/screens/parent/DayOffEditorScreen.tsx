@@ -4,11 +4,11 @@ import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { ConnectionBanner } from '../../components/features/ConnectionBanner';
-import { buildDayOffInput, dayOffSchema, type DayOffValues } from '../../components/features/dayOff/dayOff';
+import { buildDayOffInput, dayOffSchema, type DayOffValues } from '../../components/features/dayOff/dayOffForm';
 import { ChildField, IntervalField, RangeFields, ReasonField } from '../../components/features/dayOff/DayOffFields';
-import { FormError } from '../../components/features/form';
+import { FormSubmit } from '../../components/features/form';
 import { FormScreen, ScreenHeader } from '../../components/layout';
-import { Button, FieldError } from '../../components/ui';
+import { FieldError } from '../../components/ui';
 import { useApiMutation } from '../../hooks/useApiMutation';
 import { useCloseWithToast } from '../../hooks/useCloseWithToast';
 import { useFamilyDate } from '../../hooks/useFamilyDate';
@@ -48,8 +48,12 @@ export function DayOffEditorScreen({ navigation, route }: ParentScreenProps<'Day
       footer={
         <>
           <FieldError message={errors.intervalWeeks?.message} />
-          <FormError control={form.control} />
-          <Button label={t('daysOff.editor.save')} busy={saving.isPending} onPress={submit} />
+          <FormSubmit
+            control={form.control}
+            label={t('daysOff.editor.save')}
+            busy={saving.isPending}
+            onPress={submit}
+          />
         </>
       }
     >

@@ -3,12 +3,8 @@ import { useTranslation } from 'react-i18next';
 
 import { AdjustStarsButton } from '../../components/features/adjustment/AdjustStarsButton';
 import { ConnectionBanner } from '../../components/features/ConnectionBanner';
-import {
-  AddChildButton,
-  ChildCards,
-  ChildCardsSkeleton,
-  useHasFreeChildCell,
-} from '../../components/features/home/ChildCards';
+import { AddChildButton } from '../../components/features/home/AddChildButton';
+import { ChildCards, ChildCardsSkeleton, useHasEmptyCell } from '../../components/features/home/ChildCards';
 import { InviteCodeCard } from '../../components/features/home/InviteCodeCard';
 import { JoinRequestCards } from '../../components/features/join/JoinRequestCards';
 import { ProfileButton } from '../../components/features/ProfileButton';
@@ -33,8 +29,7 @@ export function ParentHomeScreen({ navigation }: ParentTabProps<'Review'>): Reac
   const date = todayQuery.data?.date;
   // A copy, so that a refetch cannot change which submission the open sheet rejects.
   const [rejection, setRejection] = useState<{ instance: Instance; childName: string } | null>(null);
-  const hasFreeChildCell = useHasFreeChildCell(todayQuery.data?.children.length ?? 0);
-  const addChildButton = <AddChildButton onPress={() => navigation.navigate('AddChild')} />;
+  const hasEmptyCell = useHasEmptyCell(todayQuery.data?.children.length ?? 0);
 
   return (
     <Screen
@@ -65,7 +60,7 @@ export function ParentHomeScreen({ navigation }: ParentTabProps<'Review'>): Reac
           <ReviewQueue
             today={today}
             onReject={(instance, childName) => setRejection({ instance, childName })}
-            footer={!hasFreeChildCell && addChildButton}
+            footer={!hasEmptyCell && <AddChildButton />}
             header={
               <>
                 <ConnectionBanner message={t('review.offline')} />
@@ -73,7 +68,7 @@ export function ParentHomeScreen({ navigation }: ParentTabProps<'Review'>): Reac
                 <ChildCards
                   summaries={today.children}
                   onOpenChild={(childId) => navigation.navigate('ChildDay', { childId })}
-                  lastCell={hasFreeChildCell && addChildButton}
+                  lastCell={hasEmptyCell && <AddChildButton />}
                 />
                 <InviteCodeCard />
                 <HandoverLink />

@@ -4,7 +4,8 @@ import { useTranslation } from 'react-i18next';
 import { ConnectionBanner } from '../../components/features/ConnectionBanner';
 import { FormSubmit } from '../../components/features/form';
 import { RewardIdeasLink } from '../../components/features/idea/EditorIdeas';
-import { buildRewardInput, RewardFields, useRewardForm } from '../../components/features/reward/RewardForm';
+import { RewardFields } from '../../components/features/reward/RewardFields';
+import { buildRewardInput, useRewardForm } from '../../components/features/reward/rewardForm';
 import { FormScreen, ScreenHeader } from '../../components/layout';
 import { TextButton, useConfirm } from '../../components/ui';
 import { useCloseWithToast } from '../../hooks/useCloseWithToast';
@@ -61,7 +62,7 @@ export function RewardEditorScreen({ navigation, route }: ParentScreenProps<'Rew
         />
       }
     >
-      <ConnectionBanner message={t('rewards.editor.offline')} />
+      <ConnectionBanner message={t('parentHome.offlineForm')} />
       <RewardFields form={form} />
       {reward && (
         <TextButton

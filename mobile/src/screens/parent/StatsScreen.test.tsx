@@ -1,4 +1,4 @@
-import { screen, userEvent } from '@testing-library/react-native';
+import { fireEvent, screen, userEvent } from '@testing-library/react-native';
 
 import { apiStub, buildChild, buildMe, buildParent, pressButton, renderWithProviders } from '../../testing';
 import { StatsScreen } from './StatsScreen';
@@ -24,6 +24,14 @@ async function renderStats(overrides = {}) {
   await screen.findByText('Tasks completed');
 }
 
+/** Steps back from today as a screen reader does, in the chart whose summary matches `name`. */
+async function selectDay(name, daysBeforeToday) {
+  for (let step = 0; step <= daysBeforeToday; step += 1) {
+    const event = { nativeEvent: { actionName: 'decrement' } };
+    await fireEvent(screen.getByRole('slider', { name }), 'accessibilityAction', event);
+  }
+}
+
 it.each([
   [76, 'Up from 76%'],
   [100, 'Down from 100%'],
@@ -34,10 +42,10 @@ it.each([
   expect(screen.getByText(expected)).toBeOnTheScreen();
 });
 
-it("shows a day's completion rate when its bar is pressed", async () => {
+it("shows the selected day's completion rate", async () => {
   await renderStats();
 
-  await pressButton('Monday, January 11: 3 of 5 done');
+  await selectDay(/tasks completed/, 1);
 
   expect(screen.getByText('60%')).toBeOnTheScreen();
 });
@@ -45,17 +53,43 @@ it("shows a day's completion rate when its bar is pressed", async () => {
 it('does not show an undecided day as 0%', async () => {
   await renderStats();
 
-  await pressButton('Tuesday, January 12: 0 of 5 done');
+  await selectDay(/tasks completed/, 0);
 
   expect(screen.getByText('–')).toBeOnTheScreen();
 });
 
-it("shows a day's stars when its bars are pressed", async () => {
+it("shows the selected day's stars", async () => {
   await renderStats();
 
-  await pressButton('Monday, January 11: 13 earned, 21 spent');
+  await selectDay(/stars/, 1);
 
   expect(screen.getByText('21')).toBeOnTheScreen();
+});
+
+it('tells a screen reader the selected day', async () => {
+  await renderStats();
+
+  await selectDay(/stars/, 1);
+
+  const expected = { text: 'Monday, January 11: 13 earned, 21 spent' };
+  expect(screen.getByRole('slider', { name: /stars/ })).toHaveAccessibilityValue(expected);
+});
+
+it('keeps the first day selected on a step before it', async () => {
+  await renderStats();
+
+  await selectDay(/tasks completed/, 2);
+
+  expect(screen.getByText('60%')).toBeOnTheScreen();
+});
+
+it("returns to the window's rate when the selection is cleared", async () => {
+  await renderStats();
+  await selectDay(/tasks completed/, 1);
+
+  await pressButton('Show all days');
+
+  expect(screen.getByText('94%')).toBeOnTheScreen();
 });
 
 it('shows penalties apart from spending', async () => {
@@ -77,7 +111,7 @@ it.each([
   [{ kind: 'rate_up', percentagePoints: 18 }, 'Mia finished more than last week'],
   [{ kind: 'most_missed', taskTitle: 'Feed Biscuit' }, '“Feed Biscuit” is missed most often'],
   [{ kind: 'best_weekday', weekday: 7 }, "Sunday is Mia's best day"],
-])('words the insight %j as "%s"', async (insight, expected) => {
+])('describes the insight %j as "%s"', async (insight, expected) => {
   await renderStats({ insights: [insight] });
 
   expect(screen.getByText(expected)).toBeOnTheScreen();

@@ -1,14 +1,24 @@
 import { screen, userEvent } from '@testing-library/react-native';
 
 import { ParentNavigator } from '../../navigation/ParentNavigator';
-import { apiStub, buildPage, buildTask, buildToday, fillField, pressButton, renderWithProviders } from '../../testing';
+import {
+  apiStub,
+  buildMe,
+  buildPage,
+  buildParent,
+  buildTask,
+  buildToday,
+  fillField,
+  pressButton,
+  renderWithProviders,
+} from '../../testing';
 
-async function openEditor({ task, time = '09:41' } = {}) {
+async function openEditor({ task, me = buildMe(), time = '09:41' } = {}) {
   apiStub.respond('GET /families/family-1/today', buildToday({ time }));
   apiStub.respond('GET /instances', buildPage([]));
   apiStub.respond('GET /tasks', buildPage(task ? [task] : []));
   apiStub.respond('POST /tasks', buildTask());
-  await renderWithProviders(<ParentNavigator />, { profile: 'parent' });
+  await renderWithProviders(<ParentNavigator />, { profile: 'parent', me });
   await userEvent.press(await screen.findByRole('tab', { name: 'Tasks' }));
   await pressButton(task ? new RegExp(task.title) : 'Add first task');
 }
@@ -37,17 +47,36 @@ it('does not offer to start tomorrow before the due time', async () => {
   expect(screen.queryByRole('switch', { name: 'Start tomorrow' })).toBeNull();
 });
 
-it('is filled by an idea, which starts tomorrow once its due time has passed', async () => {
-  await openEditor();
-  await pressButton('Ideas');
-  await pressButton(/Make your bed/);
+describe('an idea', () => {
+  async function saveIdea() {
+    await openEditor();
+    await pressButton('Ideas');
+    await pressButton(/Make your bed/);
+    await pressButton('Save task');
+    await screen.findByText('Task saved');
+    return apiStub.getRequests('POST /tasks')[0].body;
+  }
 
-  await pressButton('Save task');
+  it('fills the form', async () => {
+    expect(await saveIdea()).toMatchObject({
+      title: 'Make your bed',
+      icon: 'bed',
+      dueTime: '08:30',
+      assigneeIds: ['mia'],
+    });
+  });
 
-  await screen.findByText('Task saved');
-  expect(apiStub.getRequests('POST /tasks')).toMatchObject([
-    { body: { title: 'Make your bed', icon: 'bed', dueTime: '08:30', assigneeIds: ['mia'], startDate: '2027-01-13' } },
-  ]);
+  it('starts tomorrow once its due time has passed', async () => {
+    expect((await saveIdea()).startDate).toBe('2027-01-13');
+  });
+});
+
+it('offers to add a child in a family without children', async () => {
+  await openEditor({ me: buildMe({ members: [buildParent()] }) });
+
+  await pressButton('Add child');
+
+  expect(await screen.findByRole('heading', { name: 'New child' })).toBeOnTheScreen();
 });
 
 it('accepts a typed reminder offset', async () => {

@@ -5,27 +5,22 @@ import { useTranslation } from 'react-i18next';
 import type { KeyboardAwareScrollViewRef } from 'react-native-keyboard-controller';
 
 import { ConnectionBanner } from '../../components/features/ConnectionBanner';
-import { FormError } from '../../components/features/form';
+import { FormSubmit } from '../../components/features/form';
 import { TaskIdeasLink } from '../../components/features/idea/EditorIdeas';
+import { AssigneeField } from '../../components/features/task/AssigneeField';
 import { DeleteTaskButton } from '../../components/features/task/DeleteTaskButton';
 import { MoreOptions } from '../../components/features/task/MoreOptions';
+import { RepeatField } from '../../components/features/task/RepeatField';
 import { ScheduleSummary } from '../../components/features/task/ScheduleSummary';
-import { AssigneeField, RepeatField } from '../../components/features/task/TaskChoiceFields';
-import {
-  buildTaskInput,
-  getNewTaskValues,
-  getTaskValues,
-  previewSchedule,
-  taskSchema,
-  type TaskValues,
-} from '../../components/features/task/taskForm';
+import { getNewTaskValues, getTaskValues, taskSchema, type TaskValues } from '../../components/features/task/taskForm';
+import { buildTaskInput, previewSchedule } from '../../components/features/task/taskInput';
 import { TaskOptionFields } from '../../components/features/task/TaskOptionFields';
 import { TaskTextFields } from '../../components/features/task/TaskTextFields';
-import { useStartTomorrowCheck } from '../../components/features/task/useStartTomorrowCheck';
+import { useOverdueCheck } from '../../components/features/task/useOverdueCheck';
 import { FormScreen, ScreenHeader } from '../../components/layout';
-import { Button, FieldError, useToast } from '../../components/ui';
+import { FieldError } from '../../components/ui';
 import { useApiMutation } from '../../hooks/useApiMutation';
-import { useDiscardGuard } from '../../hooks/useDiscardGuard';
+import { useCloseWithToast } from '../../hooks/useCloseWithToast';
 import { useFamilyDate } from '../../hooks/useFamilyDate';
 import { useChildren } from '../../hooks/useMe';
 import { useToday } from '../../hooks/useToday';
@@ -36,7 +31,6 @@ import { showServerError } from '../../utils/errors';
 
 export function TaskEditorScreen({ navigation, route }: ParentScreenProps<'TaskEditor'>): ReactElement {
   const { t } = useTranslation();
-  const showToast = useToast();
   const scrollRef = useRef<KeyboardAwareScrollViewRef>(null);
   const task = route.params?.task;
   const children = useChildren();
@@ -46,11 +40,11 @@ export function TaskEditorScreen({ navigation, route }: ParentScreenProps<'TaskE
     defaultValues: task ? getTaskValues(task) : getNewTaskValues(children),
   });
   const { isDirty, errors } = form.formState;
-  const goBackAfterSave = useDiscardGuard(isDirty);
+  const closeWithToast = useCloseWithToast(isDirty);
   const currentValues = useWatch({ control: form.control, compute: (values: TaskValues) => values });
-  const isOverdueAtOnce = useStartTomorrowCheck();
+  const isOverdueOnCreation = useOverdueCheck();
   // An edit never creates an overdue instance, so only a new task gets the offer.
-  const offersStartTomorrow = isOverdueAtOnce(currentValues) && !task;
+  const offersStartTomorrow = isOverdueOnCreation(currentValues) && !task;
   const startsTomorrow = offersStartTomorrow && currentValues.startsTomorrow;
   const firstDate = useFamilyDate();
   const schedule = previewSchedule({ ...currentValues, startsTomorrow }, firstDate, task);
@@ -59,10 +53,7 @@ export function TaskEditorScreen({ navigation, route }: ParentScreenProps<'TaskE
     mutationFn: (input: TaskInput, options) =>
       task ? updateTask(task.id, input, options) : createTask(input, options),
     topics: ['tasks', 'instances'],
-    onSuccess: () => {
-      showToast(t('tasks.saved'));
-      goBackAfterSave();
-    },
+    onSuccess: () => closeWithToast(t('tasks.saved')),
     onError: (error) => showServerError(form, error),
   });
   const submit = form.handleSubmit((values) => {
@@ -79,14 +70,19 @@ export function TaskEditorScreen({ navigation, route }: ParentScreenProps<'TaskE
         <ScreenHeader
           title={t(task ? 'tasks.editor.editTask' : 'tasks.editor.newTask')}
           onClose={navigation.goBack}
-          right={task ? <DeleteTaskButton task={task} onDeleted={goBackAfterSave} /> : <TaskIdeasLink form={form} />}
+          right={
+            task ? (
+              <DeleteTaskButton task={task} onDeleted={() => closeWithToast(t('tasks.deleted'))} />
+            ) : (
+              <TaskIdeasLink form={form} />
+            )
+          }
         />
       }
       footer={
         <>
           <FieldError message={hasChoiceError ? t('tasks.errors.summary') : undefined} />
-          <FormError control={form.control} />
-          <Button label={t('tasks.editor.save')} busy={saving.isPending} onPress={submit} />
+          <FormSubmit control={form.control} label={t('tasks.editor.save')} busy={saving.isPending} onPress={submit} />
         </>
       }
     >

@@ -8,6 +8,7 @@ import {
   fillField,
   pressButton,
   renderWithProviders,
+  setOnline,
 } from '../../../testing';
 import { AdjustStarsButton } from './AdjustStarsButton';
 
@@ -74,6 +75,14 @@ it('disables a penalty on a balance of 0', async () => {
   await enterPenalty('10');
 
   expect(screen.getByRole('button', { name: 'No stars to take' })).toBeDisabled();
+});
+
+it('says that saving needs a connection while offline', async () => {
+  await openSheet(0);
+
+  await setOnline(false);
+
+  expect(screen.getByText(/Saving needs a connection/)).toBeOnTheScreen();
 });
 
 it('asks before discarding a typed reason', async () => {

@@ -13,8 +13,9 @@ import type { AdjustmentInput } from '../../../types';
 import { showServerError } from '../../../utils/errors';
 import { LIMITS } from '../../../utils/limits';
 import { createTextRule } from '../../../utils/validation';
-import { BottomSheet, Button, Notice, SegmentedControl, Stepper, useToast } from '../../ui';
-import { FormError, FormTextField } from '../form';
+import { BottomSheet, Notice, SegmentedControl, Stepper, useToast } from '../../ui';
+import { ConnectionBanner } from '../ConnectionBanner';
+import { FormSubmit, FormTextField } from '../form';
 import { ChildChips } from '../member/ChildChips';
 import { describeAdjustmentResult, previewAdjustment } from './adjustmentText';
 
@@ -71,7 +72,8 @@ export function AdjustStarsSheet({ initialChildId, onClose }: AdjustStarsSheetPr
       onClose={handleClose}
       title={t('adjustment.title')}
       footer={
-        <Button
+        <FormSubmit
+          control={form.control}
           label={preview?.actionLabel ?? t('adjustment.title')}
           disabled={!preview?.canApply}
           busy={adjustment.isPending}
@@ -79,6 +81,7 @@ export function AdjustStarsSheet({ initialChildId, onClose }: AdjustStarsSheetPr
         />
       }
     >
+      <ConnectionBanner message={t('parentHome.offlineForm')} />
       <ChildChips value={childId} onChange={(id) => form.setValue('childId', id)} />
       <SegmentedControl
         label={t('adjustment.kind')}
@@ -102,7 +105,6 @@ export function AdjustStarsSheet({ initialChildId, onClose }: AdjustStarsSheetPr
         returnKeyType="done"
       />
       {preview?.cappedMessage && <Notice message={preview.cappedMessage} />}
-      <FormError control={form.control} />
     </BottomSheet>
   );
 }

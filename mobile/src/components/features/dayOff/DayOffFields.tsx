@@ -8,7 +8,8 @@ import { useChildren } from '../../../hooks/useMe';
 import { getEarliestDate } from '../../../utils/recentDates';
 import { Art, Chip, FieldError, ListGroup, Pressable, SectionHeader, SegmentedControl, Text } from '../../ui';
 import { DateRow } from '../form';
-import { describeInterval, reasonArt, REASONS, type DayOffValues } from './dayOff';
+import { describeInterval, reasonArt, REASONS } from './dayOff';
+import type { DayOffValues } from './dayOffForm';
 
 const INTERVALS = [0, 1, 2];
 // A range that is too long for its interval is an error of the interval, which a new date must clear.

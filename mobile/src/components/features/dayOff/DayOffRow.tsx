@@ -15,7 +15,7 @@ export function DayOffRow({ dayOff, today }: { dayOff: DayOff; today: string }):
   const { t } = useTranslation();
   const confirm = useConfirm();
   const showToast = useToast();
-  const [isChoosing, setIsChoosing] = useState(false);
+  const [isSheetOpen, setIsSheetOpen] = useState(false);
   const name = useChildren().find(({ id }) => id === dayOff.childId)?.displayName ?? t('daysOff.everyone');
   const title = t('daysOff.rowTitle', { name, reason: t(`daysOff.reasons.${dayOff.reason}`) });
   const [startDate, endDate] = getCurrentRange(dayOff, today);
@@ -32,7 +32,7 @@ export function DayOffRow({ dayOff, today }: { dayOff: DayOff; today: string }):
 
   async function handleRemove(): Promise<void> {
     const hasPastAndFuture = dayOff.startDate < today && !isEnded;
-    if (hasPastAndFuture) return setIsChoosing(true);
+    if (hasPastAndFuture) return setIsSheetOpen(true);
     const isConfirmed = await confirm({
       art: reasonArt[dayOff.reason],
       title: t('daysOff.removeTitle'),
@@ -66,8 +66,8 @@ export function DayOffRow({ dayOff, today }: { dayOff: DayOff; today: string }):
         onPress={handleRemove}
       />
       <OptionSheet
-        isOpen={isChoosing}
-        onClose={() => setIsChoosing(false)}
+        isOpen={isSheetOpen}
+        onClose={() => setIsSheetOpen(false)}
         title={t('daysOff.removeTitle')}
         options={[
           {

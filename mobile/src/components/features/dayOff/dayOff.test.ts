@@ -1,4 +1,5 @@
-import { dayOffSchema, getCurrentRange } from './dayOff';
+import { getCurrentRange } from './dayOff';
+import { dayOffSchema } from './dayOffForm';
 
 const weekend = { childId: null, reason: 'other_home', startDate: '2027-01-02', endDate: '2027-01-03' };
 

@@ -1,6 +1,9 @@
-export { DateRow } from './DateRow';
+export * from './ChildCheckboxes';
+export * from './DateRow';
 export * from './FormError';
 export * from './FormIntro';
 export * from './FormSubmit';
+export * from './FormSwitchRow';
 export * from './FormTextField';
 export * from './inputProps';
+export * from './StepperRow';

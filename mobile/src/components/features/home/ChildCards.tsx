@@ -5,7 +5,7 @@ import { useWindowDimensions, View } from 'react-native';
 
 import { useColumnCount } from '../../../hooks/useColumnCount';
 import type { ChildToday } from '../../../types';
-import { Avatar, Card, Icon, Pressable, ProgressRing, Skeleton, SkeletonGroup, Text } from '../../ui';
+import { Avatar, Card, ProgressRing, Skeleton, SkeletonGroup, Text } from '../../ui';
 
 const MIN_CELL_WIDTH = 150;
 
@@ -63,24 +63,8 @@ function useHasTwoColumns(): boolean {
 }
 
 /** True if the grid has an unused cell, which "Add child" can fill without pushing the Review Queue down. */
-export function useHasFreeChildCell(childCount: number): boolean {
+export function useHasEmptyCell(childCount: number): boolean {
   return useHasTwoColumns() && childCount % 2 === 1;
-}
-
-export function AddChildButton({ onPress }: { onPress: () => void }): ReactElement {
-  const { t } = useTranslation();
-
-  return (
-    <Pressable
-      onPress={onPress}
-      className="min-h-12 grow flex-row items-center justify-center gap-1.5 rounded-card border-[1.5px] border-dashed border-locked px-3"
-    >
-      <Icon name="add" color="accent" />
-      <Text variant="label" className="shrink text-accent">
-        {t('parentHome.addChild')}
-      </Text>
-    </Pressable>
-  );
 }
 
 export function ChildCards({ summaries, onOpenChild, lastCell }: ChildCardsProps): ReactElement {

@@ -15,8 +15,7 @@ interface InstanceActionProps extends Pick<ButtonProps, 'label' | 'icon' | 'vari
   /** Says what the action does. */
   hint: string;
   successMessage: string;
-  /** The reason that is shown for `insufficient_balance`. */
-  spentMessage?: string;
+  insufficientBalanceMessage?: string;
   sendRequest: (options: RequestOptions) => Promise<unknown>;
   onClose: () => void;
 }
@@ -25,7 +24,7 @@ interface InstanceActionProps extends Pick<ButtonProps, 'label' | 'icon' | 'vari
 export function InstanceAction({
   hint,
   successMessage,
-  spentMessage,
+  insufficientBalanceMessage,
   sendRequest,
   onClose,
   ...button
@@ -37,7 +36,7 @@ export function InstanceAction({
 
   const { mutate, isPending, error } = useApiMutation({
     mutationFn: (_input: void, options) => sendRequest(options),
-    topics: ['instances', 'stars'],
+    topics: ['tasks', 'instances', 'stars'],
     onSuccess: () => {
       haptics.playSuccess();
       onClose();
@@ -50,7 +49,7 @@ export function InstanceAction({
     },
   });
   const errorMessage =
-    error && ((hasErrorCode(error, 'insufficient_balance') && spentMessage) || getErrorMessage(error));
+    error && ((hasErrorCode(error, 'insufficient_balance') && insufficientBalanceMessage) || getErrorMessage(error));
 
   return (
     <View className="gap-1.5">

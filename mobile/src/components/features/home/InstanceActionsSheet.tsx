@@ -7,9 +7,9 @@ import type { Instance } from '../../../types';
 import type { DayEntry } from '../../../utils/childDay';
 import { BottomSheet, Text } from '../../ui';
 import { ConnectionBanner } from '../ConnectionBanner';
-import { ExcuseButton } from '../dayOff/ExcuseButton';
 import { InstanceRow } from '../instance/InstanceRow';
 import { ProofPhoto } from '../photo/ProofPhoto';
+import { ExcuseAction } from './ExcuseAction';
 import { InstanceAction } from './InstanceAction';
 
 interface InstanceActionsSheetProps extends DayEntry {
@@ -61,12 +61,12 @@ export function InstanceActionsSheet({
           label={t(`undo.${state}.action`)}
           hint={t(`undo.${state}.hint`, values)}
           successMessage={t(`undo.${state}.done`)}
-          spentMessage={t('undo.spent', values)}
+          insufficientBalanceMessage={t('undo.spent', values)}
           sendRequest={(options) => undoReview(id, { expectedReviewedAt: reviewedAt }, options)}
           onClose={onClose}
         />
       )}
-      <ExcuseButton instance={instance} today={today} onDone={onClose} />
+      <ExcuseAction instance={instance} today={today} onClose={onClose} />
       {state === 'approved' && !isUndoable && (
         <Text variant="caption" className="text-center">
           {t('undo.expired')}

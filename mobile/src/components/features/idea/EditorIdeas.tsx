@@ -8,7 +8,7 @@ import { useToday } from '../../../hooks/useToday';
 import type { Member } from '../../../types';
 import { BottomSheet, TextButton } from '../../ui';
 import { QueryView } from '../QueryView';
-import type { RewardForm } from '../reward/RewardForm';
+import type { RewardForm } from '../reward/rewardForm';
 import type { TaskForm } from '../task/taskForm';
 import type { RewardIdea, TaskIdea } from './catalog';
 import { RewardIdeaList, TaskIdeaList } from './IdeaLists';

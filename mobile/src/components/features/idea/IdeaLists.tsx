@@ -5,10 +5,10 @@ import { View } from 'react-native';
 import type { Member } from '../../../types';
 import { Badge, SectionHeader, Text } from '../../ui';
 import { describeSchedule } from '../task/taskText';
-import { useStartTomorrowCheck } from '../task/useStartTomorrowCheck';
+import { useOverdueCheck } from '../task/useOverdueCheck';
 import { REWARD_IDEAS, TASK_IDEAS, type RewardIdea, type TaskIdea } from './catalog';
 import { IdeaRow, type IdeaRowControl } from './IdeaRow';
-import { describeLaterStart, getIdeaAge, getTaskIdeaValues, suitsAge } from './ideas';
+import { describeLaterStart, getCatalogAge, getTaskIdeaValues, isSuitableForAge } from './ideas';
 
 interface AgeProps {
   /** The ideas for this child's age come first. */
@@ -25,7 +25,7 @@ interface IdeaSectionsProps<Idea> extends AgeProps {
 function IdeaSections<Idea extends TaskIdea | RewardIdea>(props: IdeaSectionsProps<Idea>): ReactElement {
   const { t } = useTranslation();
   const { ideas, child, today, renderIdea } = props;
-  const age = getIdeaAge(child, today);
+  const age = getCatalogAge(child, today);
 
   if (!child || age === undefined) {
     return (
@@ -42,9 +42,9 @@ function IdeaSections<Idea extends TaskIdea | RewardIdea>(props: IdeaSectionsPro
   return (
     <>
       <SectionHeader size="small" title={t('ideas.suggested', { name: child.displayName })} />
-      <View className="gap-2">{ideas.filter((idea) => suitsAge(idea, age)).map(renderIdea)}</View>
+      <View className="gap-2">{ideas.filter((idea) => isSuitableForAge(idea, age)).map(renderIdea)}</View>
       <SectionHeader size="small" title={t('ideas.otherAges')} />
-      <View className="gap-2">{ideas.filter((idea) => !suitsAge(idea, age)).map(renderIdea)}</View>
+      <View className="gap-2">{ideas.filter((idea) => !isSuitableForAge(idea, age)).map(renderIdea)}</View>
     </>
   );
 }
@@ -54,14 +54,14 @@ interface IdeaListProps<Idea> extends AgeProps {
 }
 
 export function TaskIdeaList({ getControl, child, today }: IdeaListProps<TaskIdea>): ReactElement {
-  const isOverdueAtOnce = useStartTomorrowCheck();
+  const isOverdueOnCreation = useOverdueCheck();
 
   function renderIdea(idea: TaskIdea): ReactElement {
     const values = getTaskIdeaValues(idea);
     return (
       <IdeaRow key={idea.id} icon={idea.icon} title={values.title} stars={idea.stars} {...getControl(idea)}>
         <Text variant="caption">{describeSchedule({ ...values, startDate: today }, today)}</Text>
-        {isOverdueAtOnce(values) && (
+        {isOverdueOnCreation(values) && (
           <Badge tone="pending" icon="time-outline" label={describeLaterStart(values, today)} />
         )}
       </IdeaRow>

@@ -10,16 +10,16 @@ const OLDEST_AGE = 18;
 const NEXT_WEEK_OFFSETS = [1, 2, 3, 4, 5, 6, 7];
 
 /** Returns the age that `child` reaches in the year of `today`, within the ages that the catalog covers. */
-export function getIdeaAge(child: Member | undefined, today: string): number | undefined {
+export function getCatalogAge(child: Member | undefined, today: string): number | undefined {
   if (child?.birthYear === undefined) return undefined;
   return Math.min(Math.max(parseLocalDate(today).getFullYear() - child.birthYear, YOUNGEST_AGE), OLDEST_AGE);
 }
 
-export function suitsAge({ ages: [youngest, oldest] }: TaskIdea | RewardIdea, age: number): boolean {
+export function isSuitableForAge({ ages: [youngest, oldest] }: TaskIdea | RewardIdea, age: number): boolean {
   return youngest <= age && age <= oldest;
 }
 
-/** `startsTomorrow` takes effect only where `useStartTomorrowCheck` holds. */
+/** `startsTomorrow` takes effect only where `useOverdueCheck` holds. */
 export function getTaskIdeaValues({ id, icon, stars, dueTime, days }: TaskIdea): TaskValues {
   return {
     ...getNewTaskValues([]),

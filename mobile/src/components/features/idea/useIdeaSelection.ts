@@ -6,8 +6,8 @@ import { useTasks } from '../../../hooks/useTasks';
 import { useToday } from '../../../hooks/useToday';
 import { hasReward, hasTask, type IdeaInputs } from '../../../services/ideas';
 import { toggleItem } from '../../../utils/lists';
-import { buildTaskInput } from '../task/taskForm';
-import { useStartTomorrowCheck } from '../task/useStartTomorrowCheck';
+import { buildTaskInput } from '../task/taskInput';
+import { useOverdueCheck } from '../task/useOverdueCheck';
 import { REWARD_IDEAS, TASK_IDEAS, type RewardIdea, type TaskIdea } from './catalog';
 import type { IdeaState } from './IdeaRow';
 import { buildRewardIdeaInput, getTaskIdeaValues } from './ideas';
@@ -27,7 +27,7 @@ export function useIdeaSelection(): IdeaSelection {
   const childIds = useChildren().map(({ id }) => id);
   const tasks = useTasks().data ?? [];
   const rewards = useRewards().data ?? [];
-  const isOverdueAtOnce = useStartTomorrowCheck();
+  const isOverdueOnCreation = useOverdueCheck();
   const [childIdsByTaskIdea, setChildIdsByTaskIdea] = useState<Partial<Record<TaskIdea['id'], string[]>>>({});
   const [rewardIdeas, setRewardIdeas] = useState<RewardIdea[]>([]);
 
@@ -45,7 +45,7 @@ export function useIdeaSelection(): IdeaSelection {
     const values = getTaskIdeaValues(idea);
     const assigneeIds = childIds.filter((childId) => getTaskState(idea, childId) === 'selected');
     if (assigneeIds.length === 0) return [];
-    return buildTaskInput({ ...values, assigneeIds, startsTomorrow: isOverdueAtOnce(values) }, today);
+    return buildTaskInput({ ...values, assigneeIds, startsTomorrow: isOverdueOnCreation(values) }, today);
   });
 
   return {

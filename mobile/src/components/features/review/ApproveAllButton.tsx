@@ -7,7 +7,7 @@ import { useApproveSubmissions } from '../../../hooks/useReviews';
 import type { ChildToday, Instance } from '../../../types';
 import { LIMITS } from '../../../utils/limits';
 import { TextButton, useConfirm, useToast } from '../../ui';
-import { getReviewErrorMessage, isInstanceOutdated } from './reviewError';
+import { getReviewErrorMessage } from './reviewError';
 
 interface ApproveAllButtonProps {
   /** The loaded part of the Review Queue. */
@@ -30,11 +30,7 @@ export function ApproveAllButton({ instances, summaries }: ApproveAllButtonProps
       if (approvedCount === totalCount) showToast(t('review.approveAll.approved', { count: approvedCount }));
       else showToast(t('review.approveAll.partlyApproved', { approvedCount, totalCount }), 'info');
     },
-    // The server refuses the whole batch if one instance is deleted. The queue is then refetched without it.
-    onError: (error) => {
-      if (isInstanceOutdated(error)) showToast(t('review.approveAll.outdated'), 'info');
-      else showToast(getReviewErrorMessage(error), 'error');
-    },
+    onError: (error) => showToast(getReviewErrorMessage(error), 'error'),
   });
 
   function formatPayout({ id, displayName: name }: ChildToday): string[] {

@@ -2,7 +2,6 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import type { ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 import { z } from 'zod';
 
 import { useConfirmDiscard } from '../../../hooks/useDiscardGuard';
@@ -14,6 +13,7 @@ import { isOptional } from '../../../utils/instanceStatus';
 import { LIMITS } from '../../../utils/limits';
 import { createTextRule } from '../../../utils/validation';
 import { BottomSheet, Button, Notice, Text, useToast } from '../../ui';
+import { ConnectionBanner } from '../ConnectionBanner';
 import { FormError, FormTextField } from '../form';
 import { getReviewErrorMessage, isInstanceOutdated } from './reviewError';
 
@@ -72,12 +72,14 @@ export function RejectSheet({ instance, childName: name, onClose }: RejectSheetP
       onClose={handleClose}
       title={t('review.rejectTitle')}
       footer={
-        <View className="gap-2">
+        <>
+          <FormError control={form.control} />
           {renderDecision('reject', t('review.sendBack'))}
           {offersExcuse && renderDecision('excuse', t('daysOff.excuseInstead'))}
-        </View>
+        </>
       }
     >
+      <ConnectionBanner message={t('review.offline')} />
       <Text className="text-muted">{t('review.rejectMessage', { name, title: instance.title })}</Text>
       <FormTextField
         control={form.control}
@@ -88,7 +90,6 @@ export function RejectSheet({ instance, childName: name, onClose }: RejectSheetP
         multiline
       />
       {offersExcuse && <Notice icon="moon" message={t('daysOff.eveningHint', { name })} />}
-      <FormError control={form.control} />
     </BottomSheet>
   );
 }

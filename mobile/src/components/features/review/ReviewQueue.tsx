@@ -11,7 +11,7 @@ import { QueryView } from '../QueryView';
 import { NoTasksState } from '../task/NoTasksState';
 import { ApproveAllButton } from './ApproveAllButton';
 import { ReviewCard } from './ReviewCard';
-import { useHasJustShrunk } from './useHasJustShrunk';
+import { useHasJustDecreased } from './useHasJustDecreased';
 
 interface ReviewQueueProps {
   today: Today;
@@ -26,7 +26,7 @@ export function ReviewQueue({ today, header, footer, onReject }: ReviewQueueProp
   const { t } = useTranslation();
   const queue = useReviewQueue();
   // The next card moves under the finger, where the second tap of a double tap would approve it unseen.
-  const areCardsMoving = useHasJustShrunk(queue.data?.length ?? 0);
+  const areCardsMoving = useHasJustDecreased(queue.data?.length ?? 0);
   const hasTasks = today.children.some((child) => child.hasTasks);
   const refreshControl = useRefreshControl(() => invalidateTopics(TOPICS));
 

@@ -3,18 +3,13 @@ import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { useChildren } from '../../../hooks/useMe';
-import { toggleItem } from '../../../utils/lists';
 import { Chip, FieldError, SectionHeader } from '../../ui';
-import type { RewardForm } from './RewardForm';
+import { ChildCheckboxes } from '../form';
+import type { RewardForm } from './rewardForm';
 
 export function RewardChildrenField({ control }: Pick<RewardForm, 'control'>): ReactElement {
   const { t } = useTranslation();
   const { field, fieldState } = useController({ control, name: 'childIds' });
-  const children = useChildren();
-  // The ID of a child that another parent has deleted stays until the next change. Dropping it earlier
-  // could leave an empty list, which offers the reward to every child.
-  const selectedIds = field.value.filter((childId) => children.some(({ id }) => id === childId));
 
   return (
     <>
@@ -26,16 +21,7 @@ export function RewardChildrenField({ control }: Pick<RewardForm, 'control'>): R
           selected={field.value.length === 0}
           onPress={() => field.onChange([])}
         />
-        {children.map((child) => (
-          <Chip
-            key={child.id}
-            role="checkbox"
-            label={child.displayName}
-            avatar={child.avatar}
-            selected={selectedIds.includes(child.id)}
-            onPress={() => field.onChange(toggleItem(selectedIds, child.id))}
-          />
-        ))}
+        <ChildCheckboxes value={field.value} onChange={field.onChange} />
       </View>
       <FieldError message={fieldState.error && t('rewardChildren.chooseAgain')} />
     </>

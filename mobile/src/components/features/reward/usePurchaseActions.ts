@@ -9,7 +9,7 @@ import type { Purchase } from '../../../types';
 import { getErrorMessage } from '../../../utils/errors';
 import { useConfirm, useToast } from '../../ui';
 
-export interface PurchaseActions {
+interface PurchaseActions {
   getChildName: (purchase: Purchase) => string;
   markDelivered: (purchase: Purchase) => void;
   confirmRefund: (purchase: Purchase) => Promise<void>;

@@ -5,7 +5,9 @@ import { View } from 'react-native';
 import type { DailyStats, Stats } from '../../../types';
 import { formatDate } from '../../../utils/format';
 import { Badge, Card, Text } from '../../ui';
-import { DailyBarChart, type BarSeries } from './DailyBarChart';
+import type { BarSeries } from './Bars';
+import { DailyBarChart } from './DailyBarChart';
+import { SelectedDayButton } from './SelectedDayButton';
 
 // A rate of 0% is drawn this high, which tells it apart from the gap of an undecided day.
 const MIN_BAR_PERCENT = 3;
@@ -45,14 +47,18 @@ export function CompletionCard({ stats }: { stats: Stats }): ReactElement {
     <Card className="gap-1 px-3.5 pb-2">
       <View className="flex-row flex-wrap items-center justify-between gap-x-2">
         <View accessible aria-live="polite">
-          <Text variant="captionStrong">
-            {selectedDay ? formatDate(selectedDay.date, 'long') : t('stats.completed')}
-          </Text>
+          <Text variant="captionStrong">{selectedDay ? describeCount(selectedDay) : t('stats.completed')}</Text>
           <Text variant="title">
             {completionRate === null ? t('stats.noRate') : t('stats.percent', { percent: completionRate })}
           </Text>
         </View>
-        <View>{selectedDay ? <Badge label={describeCount(selectedDay)} /> : <ChangeBadge stats={stats} />}</View>
+        <View>
+          {selectedDay ? (
+            <SelectedDayButton date={selectedDay.date} onPress={() => setSelectedDate(undefined)} />
+          ) : (
+            <ChangeBadge stats={stats} />
+          )}
+        </View>
       </View>
       <DailyBarChart
         daily={stats.daily}

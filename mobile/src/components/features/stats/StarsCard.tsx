@@ -5,8 +5,10 @@ import { View } from 'react-native';
 
 import type { DailyStats, Stats } from '../../../types';
 import { formatDate, formatNumber } from '../../../utils/format';
-import { Badge, Card, Text } from '../../ui';
-import { DailyBarChart, type BarSeries } from './DailyBarChart';
+import { Card, Text } from '../../ui';
+import type { BarSeries } from './Bars';
+import { DailyBarChart } from './DailyBarChart';
+import { SelectedDayButton } from './SelectedDayButton';
 
 const AXIS_STEP = 10;
 
@@ -45,11 +47,11 @@ export function StarsCard({ stats }: { stats: Stats }): ReactElement {
 
   return (
     <Card className="gap-1 px-3.5 pb-2">
-      <View aria-live="polite" className="flex-row flex-wrap gap-x-6">
+      <View aria-live="polite" className="flex-row flex-wrap gap-x-5">
         <Total label={t('stats.earned')} value={starsEarned} dotClassName="bg-progress-end" />
         <Total label={t('stats.spent')} value={starsSpent} dotClassName="bg-pending-bright" />
         <View className="grow flex-row justify-end">
-          {selectedDay && <Badge label={formatDate(selectedDay.date)} className="self-center" />}
+          {selectedDay && <SelectedDayButton date={selectedDay.date} onPress={() => setSelectedDate(undefined)} />}
           {!selectedDay && stats.starsPenalized > 0 && (
             <Total label={t('stats.penalties')} value={stats.starsPenalized} />
           )}

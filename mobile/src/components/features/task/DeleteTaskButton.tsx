@@ -14,18 +14,12 @@ export function DeleteTaskButton({ task, onDeleted }: { task: Task; onDeleted: (
   const confirm = useConfirm();
   const showToast = useToast();
 
-  function handleDeleted(): void {
-    showToast(t('tasks.deleted'));
-    onDeleted();
-  }
-
   const deletion = useApiMutation({
     mutationFn: deleteTask,
     topics: ['tasks', 'instances'],
-    onSuccess: handleDeleted,
+    onSuccess: () => onDeleted(),
     // not_found means that another parent, or an attempt whose response was lost, has deleted the task.
-    onError: (error) =>
-      hasErrorCode(error, 'not_found') ? handleDeleted() : showToast(getErrorMessage(error), 'error'),
+    onError: (error) => (hasErrorCode(error, 'not_found') ? onDeleted() : showToast(getErrorMessage(error), 'error')),
   });
 
   async function handlePress(): Promise<void> {

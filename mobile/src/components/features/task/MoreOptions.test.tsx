@@ -47,7 +47,7 @@ it("starts a new interval on today's weekday", async () => {
   expect(await saveTask()).toMatchObject({ repeat: 'weekly', repeatDays: [2], intervalWeeks: 3 });
 });
 
-it('sums up the schedule and the sharing', async () => {
+it('summarizes the schedule and the assignment mode', async () => {
   await openEditor({ repeat: 'monthly', monthDay: 31, dueTime: '18:00', assignmentMode: 'take_turns' });
 
   const expected = /^Monthly on the last day at 18:00\. Next: Sun, Jan 31\. The children take turns\.$/;

@@ -5,10 +5,9 @@ import { View } from 'react-native';
 
 import { findNextDate, type TaskSchedule } from '../../../utils/recurrence';
 import { Icon, ListGroup, Pressable, Text } from '../../ui';
-import { DateRow } from '../form';
-import { AutoApproveRow } from './AutoApproveRow';
+import { DateRow, FormSwitchRow } from '../form';
 import { StepsField } from './StepsField';
-import { skipsWeeks, usesMoreOptions, type TaskForm, type TaskValues } from './taskForm';
+import { hasWeekInterval, usesMoreOptions, type TaskForm, type TaskValues } from './taskForm';
 import { AssignmentModeRow, IntervalRow, MonthDayRow } from './TaskScheduleRows';
 
 interface MoreOptionsProps {
@@ -59,7 +58,7 @@ export function MoreOptions({ form, schedule, today, onExpanded }: MoreOptionsPr
             <AssignmentModeRow form={form} values={values} />
             <IntervalRow form={form} values={values} today={today} />
             {values.repeat === 'monthly' && <MonthDayRow form={form} />}
-            {skipsWeeks(values) && (
+            {hasWeekInterval(values) && (
               <DateRow
                 icon="play-outline"
                 label={t('tasks.interval.startDate')}
@@ -69,7 +68,13 @@ export function MoreOptions({ form, schedule, today, onExpanded }: MoreOptionsPr
                 onChange={(date) => form.setValue('startDate', date, { shouldDirty: true })}
               />
             )}
-            <AutoApproveRow form={form} />
+            <FormSwitchRow
+              control={form.control}
+              name="autoApprove"
+              icon="flash-outline"
+              label={t('review.automatic.label')}
+              description={t('review.automatic.description')}
+            />
           </ListGroup>
           <StepsField form={form} />
         </View>

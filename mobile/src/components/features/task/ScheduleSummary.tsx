@@ -5,7 +5,7 @@ import { useChildren } from '../../../hooks/useMe';
 import { formatRelativeDate, joinSentences } from '../../../utils/format';
 import { findNextDate, type TaskSchedule } from '../../../utils/recurrence';
 import { Text } from '../../ui';
-import { getAssignmentMode, skipsWeeks, type TaskValues } from './taskForm';
+import { getAssignmentMode, hasWeekInterval, type TaskValues } from './taskForm';
 import { describeSchedule } from './taskText';
 
 interface ScheduleSummaryProps {
@@ -23,7 +23,7 @@ export function ScheduleSummary({ values, schedule, today, isNewTask }: Schedule
   if (values.repeat === 'weekly' && values.repeatDays.length === 0) return null;
 
   const mode = getAssignmentMode(values);
-  const nextDate = (values.repeat === 'monthly' || skipsWeeks(values)) && findNextDate(schedule, today);
+  const nextDate = (values.repeat === 'monthly' || hasWeekInterval(values)) && findNextDate(schedule, today);
   const sentences = [
     t(values.repeat === 'none' ? 'tasks.summary.once' : 'tasks.summary.schedule', {
       schedule: describeSchedule(schedule, today),

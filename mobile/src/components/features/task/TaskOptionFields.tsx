@@ -3,7 +3,8 @@ import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { LIMITS } from '../../../utils/limits';
-import { ListGroup, ListRow, Stepper, Switch } from '../../ui';
+import { ListGroup } from '../../ui';
+import { FormSwitchRow, StepperRow } from '../form';
 import type { TaskForm } from './taskForm';
 import { DeadlineRow, DueTimeRow, ReminderRow, RowError } from './TaskPickerRows';
 
@@ -18,54 +19,37 @@ export function TaskOptionFields({ form, firstDate, offersStartTomorrow }: TaskO
   const { t } = useTranslation();
   const { control } = form;
   const { field: stars, fieldState: starsState } = useController({ control, name: 'stars' });
-  const startsTomorrow = useController({ control, name: 'startsTomorrow' }).field;
-  const photoRequired = useController({ control, name: 'photoRequired' }).field;
 
   return (
     <ListGroup>
       <>
-        <ListRow
+        <StepperRow
+          hasStar
           icon="star-outline"
           label={t('tasks.editor.stars')}
-          trailing={
-            <Stepper
-              hasStar
-              label={t('tasks.editor.stars')}
-              {...LIMITS.taskStars}
-              value={stars.value}
-              onChange={stars.onChange}
-            />
-          }
+          {...LIMITS.taskStars}
+          value={stars.value}
+          onChange={stars.onChange}
         />
         <RowError message={starsState.error?.message} />
       </>
       <DueTimeRow form={form} />
       {offersStartTomorrow && (
-        <ListRow
+        <FormSwitchRow
+          control={control}
+          name="startsTomorrow"
           icon="moon-outline"
           label={t('tasks.editor.startTomorrow')}
           description={t('tasks.editor.dueTimePassed')}
-          trailing={
-            <Switch
-              label={t('tasks.editor.startTomorrow')}
-              value={startsTomorrow.value}
-              onChange={startsTomorrow.onChange}
-            />
-          }
         />
       )}
       <DeadlineRow form={form} firstDate={firstDate} />
       <ReminderRow form={form} />
-      <ListRow
+      <FormSwitchRow
+        control={control}
+        name="photoRequired"
         icon="camera-outline"
         label={t('tasks.editor.photoRequired')}
-        trailing={
-          <Switch
-            label={t('tasks.editor.photoRequired')}
-            value={photoRequired.value}
-            onChange={photoRequired.onChange}
-          />
-        }
       />
     </ListGroup>
   );

@@ -7,16 +7,17 @@ import { usePicker } from '../../../hooks/usePicker';
 import type { AssignmentMode } from '../../../types';
 import { parseLocalDate } from '../../../utils/format';
 import { LIMITS } from '../../../utils/limits';
-import { ListRow, OptionSheet, Stepper } from '../../ui';
+import { ListRow, OptionSheet } from '../../ui';
+import { StepperRow } from '../form';
 import { assignmentIcons } from '../instance/AssignmentBadge';
-import { getAssignmentMode, listAssignmentModes, skipsWeeks, type TaskForm, type TaskValues } from './taskForm';
+import { getAssignmentMode, listAssignmentModes, hasWeekInterval, type TaskForm, type TaskValues } from './taskForm';
 
 /** A number of weeks, of which 1 means that the Repeat field alone decides. */
 type Interval = number | 'monthly';
 
 const INTERVALS: Interval[] = [1, 2, 3, 4, 'monthly'];
 const SHORTEST_MONTH_DAY_COUNT = 28;
-const AS_USER_INPUT = { shouldDirty: true, shouldValidate: true };
+const USER_INPUT_OPTIONS = { shouldDirty: true, shouldValidate: true };
 
 interface RowProps {
   form: TaskForm;
@@ -25,7 +26,7 @@ interface RowProps {
 
 export function AssignmentModeRow({ form, values }: RowProps): ReactElement {
   const { t } = useTranslation();
-  const picker = usePicker((mode: AssignmentMode) => form.setValue('assignmentMode', mode, AS_USER_INPUT));
+  const picker = usePicker((mode: AssignmentMode) => form.setValue('assignmentMode', mode, USER_INPUT_OPTIONS));
   const selectedMode = getAssignmentMode(values);
   const options = listAssignmentModes(values).map((mode) => ({
     value: mode,
@@ -58,7 +59,7 @@ export function AssignmentModeRow({ form, values }: RowProps): ReactElement {
 
 function getInterval(values: TaskValues): Interval {
   if (values.repeat === 'monthly') return 'monthly';
-  return skipsWeeks(values) ? values.intervalWeeks : 1;
+  return hasWeekInterval(values) ? values.intervalWeeks : 1;
 }
 
 /** `today` is the family's current date, whose weekday or day of the month a new interval starts with. */
@@ -71,13 +72,13 @@ export function IntervalRow({ form, values, today }: RowProps & { today: string 
     if (interval === selectedInterval) return;
     const day = parseLocalDate(today);
     if (interval === 'monthly') {
-      form.setValue('monthDay', getDate(day), AS_USER_INPUT);
-      form.setValue('repeat', 'monthly', AS_USER_INPUT);
+      form.setValue('monthDay', getDate(day), USER_INPUT_OPTIONS);
+      form.setValue('repeat', 'monthly', USER_INPUT_OPTIONS);
       return;
     }
-    if (values.repeatDays.length === 0) form.setValue('repeatDays', [getISODay(day)], AS_USER_INPUT);
-    form.setValue('intervalWeeks', interval, AS_USER_INPUT);
-    form.setValue('repeat', 'weekly', AS_USER_INPUT);
+    if (values.repeatDays.length === 0) form.setValue('repeatDays', [getISODay(day)], USER_INPUT_OPTIONS);
+    form.setValue('intervalWeeks', interval, USER_INPUT_OPTIONS);
+    form.setValue('repeat', 'weekly', USER_INPUT_OPTIONS);
   }
 
   function describeInterval(interval: Interval): string {
@@ -108,14 +109,15 @@ export function IntervalRow({ form, values, today }: RowProps & { today: string 
 export function MonthDayRow({ form: { control } }: { form: TaskForm }): ReactElement {
   const { t } = useTranslation();
   const { field } = useController({ control, name: 'monthDay' });
-  const label = t('tasks.interval.monthDay');
 
   return (
-    <ListRow
+    <StepperRow
       icon="today-outline"
-      label={label}
+      label={t('tasks.interval.monthDay')}
       description={field.value > SHORTEST_MONTH_DAY_COUNT ? t('tasks.interval.shortMonth') : undefined}
-      trailing={<Stepper label={label} {...LIMITS.monthDay} value={field.value} onChange={field.onChange} />}
+      {...LIMITS.monthDay}
+      value={field.value}
+      onChange={field.onChange}
     />
   );
 }

@@ -3,10 +3,8 @@ import { z } from 'zod';
 
 import { i18n } from '../../../i18n';
 import { defaultArtKeys } from '../../../theme';
-import type { AssignmentMode, Member, Task, TaskInput } from '../../../types';
-import { shiftDate } from '../../../utils/format';
+import type { AssignmentMode, Member, Task } from '../../../types';
 import { LIMITS } from '../../../utils/limits';
-import { occursOn, type TaskSchedule } from '../../../utils/recurrence';
 import { createTextRule, nameRule } from '../../../utils/validation';
 
 export const REPEATS = ['none', 'daily', 'weekdays', 'weekly'] as const;
@@ -91,20 +89,8 @@ export function getTaskValues(task: Task): TaskValues {
   };
 }
 
-/** True if the task would have an instance on `today`, and a later date is available to start on instead. */
-export function canStartTomorrow(values: TaskValues, today: string): boolean {
-  const { repeat, deadlineDate } = values;
-  if (repeat === 'none') return deadlineDate === null;
-  if (deadlineDate !== null && deadlineDate <= today) return false;
-  return occursOn({ ...values, startDate: getPickedStartDate(values) ?? today }, today);
-}
-
-export function skipsWeeks({ repeat, intervalWeeks = 1 }: Task | TaskValues): boolean {
+export function hasWeekInterval({ repeat, intervalWeeks = 1 }: Task | TaskValues): boolean {
   return repeat === 'weekly' && intervalWeeks > 1;
-}
-
-function getPickedStartDate(values: TaskValues): string | null {
-  return skipsWeeks(values) ? values.startDate : null;
 }
 
 export function listAssignmentModes({ assigneeIds, repeat }: TaskValues): AssignmentMode[] {
@@ -124,41 +110,6 @@ export function usesMoreOptions(values: TaskValues): boolean {
     values.steps.length > 0 ||
     values.assignmentMode !== 'everyone' ||
     values.repeat === 'monthly' ||
-    skipsWeeks(values)
+    hasWeekInterval(values)
   );
-}
-
-function isDatedByStart({ repeat, deadlineDate }: Task | TaskValues): boolean {
-  return repeat === 'none' && !deadlineDate;
-}
-
-/** Undefined means today for a new task, and the stored date for an edited one. */
-function getStartDate(values: TaskValues, today: string, editedTask?: Task): string | undefined {
-  if (values.startsTomorrow) return shiftDate(today, 1);
-  const pickedStartDate = getPickedStartDate(values);
-  if (pickedStartDate) return pickedStartDate;
-  // A task that becomes a one-off without a deadline is dated by its start date, which must not be in the past.
-  const becomesDatedByStart = editedTask && isDatedByStart(values) && !isDatedByStart(editedTask);
-  return becomesDatedByStart && editedTask.startDate < today ? today : undefined;
-}
-
-export function buildTaskInput(values: TaskValues, today: string | undefined, editedTask?: Task): TaskInput {
-  const { startsTomorrow, repeatDays, deadlineDate, reminderMinutes, ...fields } = values;
-  return {
-    ...fields,
-    steps: values.steps.map(({ text }) => text).filter((text) => text !== ''),
-    assignmentMode: getAssignmentMode(values),
-    repeatDays: values.repeat === 'weekly' ? repeatDays : undefined,
-    intervalWeeks: values.repeat === 'weekly' ? values.intervalWeeks : undefined,
-    monthDay: values.repeat === 'monthly' ? values.monthDay : undefined,
-    startDate: today && getStartDate(values, today, editedTask),
-    deadlineDate: deadlineDate ?? undefined,
-    reminderMinutes: reminderMinutes ?? undefined,
-  };
-}
-
-/** Returns the schedule that saving `values` would give the task. */
-export function previewSchedule(values: TaskValues, today: string, editedTask?: Task): TaskSchedule {
-  const startDate = getStartDate(values, today, editedTask) ?? editedTask?.startDate ?? today;
-  return { ...values, startDate };
 }

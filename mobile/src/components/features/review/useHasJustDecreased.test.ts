@@ -1,9 +1,9 @@
 import { act, renderHook } from '@testing-library/react-native';
 
-import { useHasJustShrunk } from './useHasJustShrunk';
+import { useHasJustDecreased } from './useHasJustDecreased';
 
 async function renderCountChange(firstCount, secondCount) {
-  const { result, rerender } = await renderHook(useHasJustShrunk, { initialProps: firstCount });
+  const { result, rerender } = await renderHook(useHasJustDecreased, { initialProps: firstCount });
   await rerender(secondCount);
   return result;
 }
