@@ -1,8 +1,30 @@
 import { useWindowDimensions } from 'react-native';
 
+export const MAX_FONT_SCALE = 2;
+/** For the labels of buttons, chips and badges, which have little room to wrap. */
+export const MAX_CONTROL_FONT_SCALE = 1.6;
+
+const LARGE_FONT_SCALE = 1.3;
 const COMPACT_WINDOW_HEIGHT = 720;
+const NARROW_WINDOW_WIDTH = 360;
+
+/** Returns the system's text size as a factor, limited to `maxFontScale`. */
+export function useFontScale(maxFontScale = MAX_FONT_SCALE): number {
+  return Math.min(useWindowDimensions().fontScale, maxFontScale);
+}
+
+export function useHasLargeText(): boolean {
+  return useFontScale() > LARGE_FONT_SCALE;
+}
+
+/** Whether a row has too little width for its text, because the window is narrow or the text is large. */
+export function useIsNarrowLayout(): boolean {
+  const { width } = useWindowDimensions();
+  return useHasLargeText() || width < NARROW_WINDOW_WIDTH;
+}
 
 /** Whether the window is too short for both the controls and full-size decoration. */
 export function useIsCompactWindow(): boolean {
-  return useWindowDimensions().height < COMPACT_WINDOW_HEIGHT;
+  const { height } = useWindowDimensions();
+  return useHasLargeText() || height < COMPACT_WINDOW_HEIGHT;
 }

@@ -80,7 +80,7 @@ export function Screen({
           </View>
         )}
         {footer && (
-          <View className={cn(contentColumnClasses, 'gap-2 pt-2')} style={{ paddingBottom: Math.max(bottomInset, 12) }}>
+          <View className={cn(contentColumnClasses, 'gap-2 pt-2')} style={{ paddingBottom: bottomInset + 12 }}>
             {footer}
           </View>
         )}

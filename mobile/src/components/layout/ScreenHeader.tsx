@@ -2,7 +2,10 @@ import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { IconButton, Text } from '../ui';
+import { FittedText, FontScaleLimitContext, IconButton, Text } from '../ui';
+
+// The header does not scroll, so larger text would leave no room for the title or the content.
+const MAX_HEADER_FONT_SCALE = 1.3;
 
 interface ScreenHeaderProps {
   title?: string;
@@ -26,17 +29,21 @@ export function ScreenHeader({ title, caption, onBack, onClose, left, right }: S
       {left}
       <View className="flex-1">
         {caption ? (
-          <Text variant="caption" numberOfLines={1} maxFontSizeMultiplier={1.4}>
+          <Text variant="caption" numberOfLines={1} maxFontSizeMultiplier={MAX_HEADER_FONT_SCALE}>
             {caption}
           </Text>
         ) : null}
         {title ? (
-          <Text role="heading" variant={onBack || onClose ? 'heading' : 'title'} numberOfLines={2}>
+          <FittedText role="heading" variant={onBack || onClose ? 'heading' : 'title'} numberOfLines={2}>
             {title}
-          </Text>
+          </FittedText>
         ) : null}
       </View>
-      {right && <View className="flex-row items-center gap-3">{right}</View>}
+      {right && (
+        <FontScaleLimitContext value={MAX_HEADER_FONT_SCALE}>
+          <View className="flex-row items-center gap-2">{right}</View>
+        </FontScaleLimitContext>
+      )}
     </View>
   );
 }

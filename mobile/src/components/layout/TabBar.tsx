@@ -35,6 +35,9 @@ function Tab({ label, options, isActive, onPress }: TabProps): ReactElement {
       role="tab"
       aria-selected={isActive}
       aria-label={badge ? t('ui.tabWithBadge', { label, badge }) : label}
+      // iOS enlarges the label on a long press, because the bar does not grow with the text size.
+      accessibilityShowsLargeContentViewer
+      accessibilityLargeContentTitle={label}
       onPress={onPress}
       className="flex-1 items-center pt-2"
     >
@@ -65,7 +68,7 @@ function Tab({ label, options, isActive, onPress }: TabProps): ReactElement {
 export function TabBar({ state, descriptors, navigation, insets }: BottomTabBarProps): ReactElement {
   return (
     <View className="border-t border-border bg-card" style={{ paddingBottom: Math.max(insets.bottom - 6, 6) }}>
-      <View role="tablist" className="w-full max-w-content flex-row self-center px-1">
+      <View role="tablist" className="w-full max-w-content flex-row self-center">
         {state.routes.map((route, index) => {
           const options = descriptors[route.key]?.options ?? {};
           const isActive = index === state.index;

@@ -2,6 +2,7 @@ import { cn } from '@gluestack-ui/utils/nativewind-utils';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
+import { MAX_CONTROL_FONT_SCALE, useFontScale } from '../../theme';
 import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
 
@@ -25,17 +26,18 @@ interface BadgeProps {
 
 export function Badge({ label, tone = 'neutral', icon, className }: BadgeProps): ReactElement {
   const appearance = tones[tone];
+  const fontScale = useFontScale(MAX_CONTROL_FONT_SCALE);
 
   return (
     <View
       className={cn(
-        'max-w-full flex-row items-center gap-1 self-start rounded-full px-2 py-[3px]',
+        'max-w-full flex-row items-center gap-1 self-start rounded-xl px-2 py-[3px]',
         appearance.background,
         className,
       )}
     >
-      {icon && <Icon name={icon} size={14} color={appearance.icon} />}
-      <Text variant="small" className={cn('shrink', appearance.text)}>
+      {icon && <Icon name={icon} size={14 * fontScale} color={appearance.icon} />}
+      <Text variant="small" maxFontSizeMultiplier={MAX_CONTROL_FONT_SCALE} className={cn('shrink', appearance.text)}>
         {label}
       </Text>
     </View>

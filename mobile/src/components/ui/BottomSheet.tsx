@@ -13,10 +13,10 @@ import Animated, {
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { scheduleOnRN } from 'react-native-worklets';
 
+import { FittedText } from './FittedText';
 import { IconButton } from './IconButton';
 import { ModalLayer } from './ModalLayer';
 import { SheetScrollView } from './SheetScrollView';
-import { Text } from './Text';
 
 const CLOSE_DISTANCE = 100;
 const CLOSE_VELOCITY = 900;
@@ -76,9 +76,9 @@ function SheetPanel({
                   <View className="h-[5px] w-10 rounded-full bg-border" />
                 </View>
                 {!isTitleHidden && (
-                  <Text role="heading" variant="heading">
+                  <FittedText role="heading" variant="heading" numberOfLines={2}>
                     {title}
-                  </Text>
+                  </FittedText>
                 )}
               </View>
             </GestureDetector>

@@ -2,7 +2,7 @@ import { cn } from '@gluestack-ui/utils/nativewind-utils';
 import type { ReactElement } from 'react';
 import { ActivityIndicator, View } from 'react-native';
 
-import { useThemeColors, type ColorToken } from '../../theme';
+import { MAX_CONTROL_FONT_SCALE, useThemeColors, type ColorToken } from '../../theme';
 import { Icon, type IconName } from './Icon';
 import { Pressable } from './Pressable';
 import { Text } from './Text';
@@ -57,7 +57,7 @@ export function Button({
       aria-busy={busy}
       disabled={disabled || busy}
       onPress={() => onPress()}
-      className={cn('active:opacity-100', className)}
+      className={cn('max-w-full active:opacity-100', className)}
     >
       {({ pressed }) => (
         <>
@@ -73,7 +73,11 @@ export function Button({
           >
             {busy && <ActivityIndicator aria-hidden color={contentColor} />}
             {!busy && icon && <Icon name={icon} size={metrics.icon} color={appearance.content} />}
-            <Text className={cn('shrink text-center font-black', metrics.text)} style={{ color: contentColor }}>
+            <Text
+              maxFontSizeMultiplier={MAX_CONTROL_FONT_SCALE}
+              className={cn('shrink text-center font-black', metrics.text)}
+              style={{ color: contentColor }}
+            >
               {label}
             </Text>
           </View>

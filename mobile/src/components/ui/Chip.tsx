@@ -1,7 +1,7 @@
 import { cn } from '@gluestack-ui/utils/nativewind-utils';
 import type { ReactElement } from 'react';
 
-import { resolveArtKey } from '../../theme';
+import { MAX_CONTROL_FONT_SCALE, resolveArtKey, useHasLargeText } from '../../theme';
 import { Art } from './Art';
 import { Icon } from './Icon';
 import { Pressable } from './Pressable';
@@ -32,6 +32,7 @@ export function Chip({
   'aria-label': accessibleLabel = label,
 }: ChipProps): ReactElement {
   const isPill = shape === 'pill';
+  const hasLargeText = useHasLargeText();
 
   return (
     <Pressable
@@ -46,12 +47,12 @@ export function Chip({
         // The padding offsets the thicker border, so that selection does not change the width.
         isPill && (selected ? 'px-[13px]' : 'px-3.5'),
         // A long name would otherwise take a whole row.
-        avatar !== undefined && 'max-w-44',
+        avatar !== undefined && (hasLargeText ? 'max-w-64' : 'max-w-44'),
         disabled && 'opacity-40',
       )}
     >
       {avatar !== undefined && <Art name={resolveArtKey(avatar, 'avatar')} size={24} />}
-      <Text variant="label" numberOfLines={1} className="shrink">
+      <Text variant="label" numberOfLines={1} maxFontSizeMultiplier={MAX_CONTROL_FONT_SCALE} className="shrink">
         {label}
       </Text>
       {isPill && selected && role === 'checkbox' && <Icon name="checkmark-circle" size={18} color="accent" />}

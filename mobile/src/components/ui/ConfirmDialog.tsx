@@ -1,10 +1,12 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import type { ArtKey } from '../../theme';
+import { useIsCompactWindow, type ArtKey } from '../../theme';
 import { ArtTile } from './Art';
 import { Button } from './Button';
+import { FittedText } from './FittedText';
 import { ModalLayer } from './ModalLayer';
 import { Text } from './Text';
 
@@ -31,10 +33,16 @@ export function ConfirmDialog({
   onResult,
 }: ConfirmDialogProps): ReactElement {
   const { t } = useTranslation();
+  const insets = useSafeAreaInsets();
+  const isCompact = useIsCompactWindow();
 
   return (
     <ModalLayer onClose={() => onResult(false)}>
-      <View pointerEvents="box-none" className="flex-1 items-center justify-center px-6 py-16">
+      <View
+        pointerEvents="box-none"
+        className="flex-1 items-center justify-center px-5"
+        style={{ paddingTop: insets.top + 12, paddingBottom: insets.bottom + 12 }}
+      >
         <View
           role="alertdialog"
           aria-modal
@@ -46,11 +54,11 @@ export function ConfirmDialog({
             className="shrink grow-0"
             contentContainerClassName="items-center gap-2 pb-3 pt-1"
           >
-            {art && <ArtTile name={art} size={96} shape="circle" />}
-            <Text role="heading" variant="heading" className="text-center">
+            {art && <ArtTile name={art} size={isCompact ? 64 : 96} shape="circle" />}
+            <FittedText role="heading" variant="heading" className="text-center">
               {title}
-            </Text>
-            {message ? <Text className="text-center text-muted">{message}</Text> : null}
+            </FittedText>
+            {message ? <Text className="w-full text-center text-muted">{message}</Text> : null}
           </ScrollView>
           <Button label={confirmLabel} variant={destructive ? 'danger' : 'primary'} onPress={() => onResult(true)} />
           <Button label={cancelLabel ?? t('common.cancel')} variant="secondary" onPress={() => onResult(false)} />

@@ -3,9 +3,10 @@ import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import type { ArtKey } from '../../theme';
+import { useIsCompactWindow, type ArtKey } from '../../theme';
 import { ArtTile } from './Art';
 import { Button, type ButtonProps } from './Button';
+import { FittedText } from './FittedText';
 import { Text } from './Text';
 
 interface EmptyStateProps {
@@ -30,14 +31,22 @@ export function EmptyState({
   className,
 }: EmptyStateProps): ReactElement {
   const isCompact = size === 'compact';
+  const isSmall = useIsCompactWindow() || isCompact;
 
   return (
-    <View className={cn('items-center justify-center gap-1 px-4', isCompact ? 'py-5' : 'grow py-10', className)}>
-      <ArtTile name={art} size={isCompact ? 84 : 132} shape="circle" />
-      <Text role="heading" variant={isCompact ? 'rowTitle' : 'heading'} className="mt-2.5 text-center">
+    <View
+      className={cn(
+        'items-center justify-center gap-1 px-4',
+        isSmall ? 'py-5' : 'py-10',
+        !isCompact && 'grow',
+        className,
+      )}
+    >
+      <ArtTile name={art} size={isSmall ? 84 : 132} shape="circle" />
+      <FittedText role="heading" variant={isCompact ? 'rowTitle' : 'heading'} className="mt-2.5 text-center">
         {title}
-      </Text>
-      {message ? <Text className="max-w-80 text-center text-muted">{message}</Text> : null}
+      </FittedText>
+      {message ? <Text className="w-full max-w-80 text-center text-muted">{message}</Text> : null}
       {action && <Button className="mt-4 min-w-52" {...action} />}
       {children}
     </View>

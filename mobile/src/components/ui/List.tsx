@@ -2,10 +2,14 @@ import { cn } from '@gluestack-ui/utils/nativewind-utils';
 import { Children, type ReactElement, type ReactNode } from 'react';
 import { View } from 'react-native';
 
+import { useFontScale } from '../../theme';
 import { Card } from './Card';
 import { Icon, type IconName } from './Icon';
 import { Pressable } from './Pressable';
 import { Text } from './Text';
+
+// With less width than this, `trailing` wraps below the label.
+const MIN_LABEL_WIDTH = 88;
 
 /** A card with a divider between its direct children. */
 export function ListGroup({ children, className }: { children: ReactNode; className?: string }): ReactElement {
@@ -45,19 +49,27 @@ export function ListRow({
   destructive = false,
   disabled = false,
 }: ListRowProps): ReactElement {
+  const fontScale = useFontScale();
   const classes = cn('min-h-[52px] flex-row items-center gap-3 py-1', disabled && 'opacity-40');
   const content = (
     <>
       {icon && <Icon name={icon} color={destructive ? 'error' : 'muted'} />}
       {leading && <View className="py-1.5">{leading}</View>}
-      <View className="flex-1 py-1.5">
-        <Text variant="label" className={cn(destructive && 'text-error')}>
-          {label}
-        </Text>
-        {description ? <Text variant="caption">{description}</Text> : null}
+      <View className="flex-1 flex-row flex-wrap items-center justify-end gap-x-3">
+        <View
+          className="shrink grow flex-row flex-wrap items-center justify-between gap-x-3 py-1.5"
+          style={{ flexBasis: MIN_LABEL_WIDTH * fontScale }}
+        >
+          <View className="max-w-full">
+            <Text variant="label" className={cn(destructive && 'text-error')}>
+              {label}
+            </Text>
+            {description ? <Text variant="caption">{description}</Text> : null}
+          </View>
+          {value ? <Text className="max-w-full text-muted">{value}</Text> : null}
+        </View>
+        {trailing}
       </View>
-      {value ? <Text className="max-w-[50%] text-right text-muted">{value}</Text> : null}
-      {trailing}
       {onPress && !trailing && (
         <View className="-ml-2">
           <Icon name="chevron-forward" size={16} color="muted" />

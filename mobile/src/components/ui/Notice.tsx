@@ -3,6 +3,7 @@ import { useEffect, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AccessibilityInfo, View } from 'react-native';
 
+import { useIsNarrowLayout } from '../../theme';
 import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
 
@@ -20,7 +21,7 @@ interface NoticeProps {
   title?: string;
   tone?: NoticeTone;
   icon?: IconName;
-  /** A TextButton at the right. */
+  /** A TextButton at the right, or below the message in a narrow layout. */
   action?: ReactNode;
   className?: string;
 }
@@ -28,6 +29,7 @@ interface NoticeProps {
 export function Notice({ message, title, tone = 'info', icon, action, className }: NoticeProps): ReactElement {
   const appearance = tones[tone];
   const isError = tone === 'error';
+  const isNarrow = useIsNarrowLayout();
 
   useEffect(() => {
     if (isError) AccessibilityInfo.announceForAccessibility(message);
@@ -36,11 +38,17 @@ export function Notice({ message, title, tone = 'info', icon, action, className 
   return (
     <View className={cn('flex-row items-center gap-2 rounded-tile border px-3.5', appearance.frame, className)}>
       <Icon name={icon ?? appearance.icon} color={appearance.color} />
-      <View accessible role={isError ? 'alert' : 'status'} className="flex-1 py-[11px]">
-        {title ? <Text variant="label">{title}</Text> : null}
-        <Text className={cn('text-[14px] leading-[20px]', tone === 'neutral' && 'text-muted')}>{message}</Text>
+      <View className={cn('flex-1', isNarrow ? 'items-start' : 'flex-row items-center gap-2')}>
+        <View
+          accessible
+          role={isError ? 'alert' : 'status'}
+          className={cn('py-[11px]', isNarrow ? 'w-full' : 'flex-1')}
+        >
+          {title ? <Text variant="label">{title}</Text> : null}
+          <Text className={cn('text-[14px] leading-[20px]', tone === 'neutral' && 'text-muted')}>{message}</Text>
+        </View>
+        {action && <View className={cn(isNarrow && '-mt-3 max-w-full')}>{action}</View>}
       </View>
-      {action}
     </View>
   );
 }

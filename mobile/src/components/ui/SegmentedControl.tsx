@@ -2,6 +2,7 @@ import { cn } from '@gluestack-ui/utils/nativewind-utils';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
+import { MAX_CONTROL_FONT_SCALE } from '../../theme';
 import { Pressable } from './Pressable';
 import { Text } from './Text';
 
@@ -32,7 +33,7 @@ export function SegmentedControl<Value extends string | number>({
             aria-label={option.label}
             aria-checked={isSelected}
             onPress={() => onChange(option.value)}
-            className="min-h-11 grow p-[3px]"
+            className="min-h-11 min-w-11 max-w-full grow p-[3px]"
           >
             <View
               className={cn(
@@ -40,7 +41,11 @@ export function SegmentedControl<Value extends string | number>({
                 isSelected ? 'border-border bg-raised' : 'border-transparent',
               )}
             >
-              <Text variant="label" className={cn('text-[14px] leading-[20px]', !isSelected && 'text-muted')}>
+              <Text
+                variant="label"
+                maxFontSizeMultiplier={MAX_CONTROL_FONT_SCALE}
+                className={cn('text-center text-[14px] leading-[20px]', !isSelected && 'text-muted')}
+              >
                 {option.label}
               </Text>
             </View>

@@ -3,9 +3,10 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import { MAX_CONTROL_FONT_SCALE } from '../../theme';
 import { formatNumber, formatSignedNumber } from '../../utils/format';
 import { Art } from './Art';
-import { Text } from './Text';
+import { getMaxFontScale, Text } from './Text';
 
 const sizes = {
   small: { star: 16, variant: 'label' },
@@ -33,7 +34,11 @@ export function StarCount({ count, signed = false, size = 'regular', className }
       className={cn('flex-row items-center gap-1', className)}
     >
       <Art name="star" size={star} />
-      <Text variant={variant} className="font-black text-star">
+      <Text
+        variant={variant}
+        maxFontSizeMultiplier={Math.min(getMaxFontScale(variant), MAX_CONTROL_FONT_SCALE)}
+        className="font-black text-star"
+      >
         {signed ? formatSignedNumber(count) : formatNumber(count)}
       </Text>
     </View>

@@ -1,8 +1,9 @@
 import { cn } from '@gluestack-ui/utils/nativewind-utils';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useWindowDimensions, View } from 'react-native';
+import { View } from 'react-native';
 
+import { useFontScale } from '../../theme';
 import { Art } from './Art';
 import { IconButton } from './IconButton';
 import { TextInput } from './TextInput';
@@ -38,7 +39,7 @@ export function Stepper({
   hasStar = false,
 }: StepperProps): ReactElement {
   const { t } = useTranslation();
-  const fontScale = Math.min(useWindowDimensions().fontScale, MAX_FONT_SCALE);
+  const fontScale = useFontScale(MAX_FONT_SCALE);
   // Holds text that is empty or below `min`, which the next digit can still make valid.
   const [incompleteText, setIncompleteText] = useState<string | null>(null);
   const text = incompleteText ?? String(value);

@@ -1,6 +1,8 @@
 import { cn } from '@gluestack-ui/utils/nativewind-utils';
-import type { ReactElement } from 'react';
+import { createContext, useContext, type ReactElement } from 'react';
 import { Text as NativeText, type TextProps as NativeTextProps } from 'react-native';
+
+import { MAX_FONT_SCALE } from '../../theme';
 
 const variantClasses = {
   hero: 'font-black text-[56px] leading-[68px] tracking-[-1px]',
@@ -22,15 +24,29 @@ export type TextVariant = keyof typeof variantClasses;
 // Large type scales less than body text, as in the system's own text styles.
 const maxFontScales: Partial<Record<TextVariant, number>> = { hero: 1.2, display: 1.3, title: 1.4, heading: 1.6 };
 
+export function getMaxFontScale(variant: TextVariant): number {
+  return maxFontScales[variant] ?? MAX_FONT_SCALE;
+}
+
+/** Limits the scale of every Text inside it, for a bar that cannot grow. */
+export const FontScaleLimitContext = createContext(MAX_FONT_SCALE);
+
 export interface TextProps extends NativeTextProps {
   variant?: TextVariant;
   className?: string;
 }
 
-export function Text({ variant = 'body', className, ...props }: TextProps): ReactElement {
+export function Text({
+  variant = 'body',
+  maxFontSizeMultiplier = getMaxFontScale(variant),
+  className,
+  ...props
+}: TextProps): ReactElement {
+  const fontScaleLimit = useContext(FontScaleLimitContext);
+
   return (
     <NativeText
-      maxFontSizeMultiplier={maxFontScales[variant] ?? 2}
+      maxFontSizeMultiplier={Math.min(maxFontSizeMultiplier, fontScaleLimit)}
       className={cn('text-foreground', variantClasses[variant], className)}
       {...props}
     />

@@ -2,7 +2,7 @@ import { cn } from '@gluestack-ui/utils/nativewind-utils';
 import type { ReactElement } from 'react';
 import { ActivityIndicator } from 'react-native';
 
-import { useThemeColors, type ColorToken } from '../../theme';
+import { MAX_CONTROL_FONT_SCALE, useThemeColors, type ColorToken } from '../../theme';
 import { Icon, type IconName } from './Icon';
 import { Pressable } from './Pressable';
 import { Text } from './Text';
@@ -37,11 +37,16 @@ export function TextButton({
       aria-busy={busy}
       disabled={disabled || busy}
       onPress={() => onPress()}
-      className={cn('min-h-11 min-w-11 flex-row items-center justify-center gap-1.5', className)}
+      className={cn('min-h-11 min-w-11 max-w-full flex-row items-center justify-center gap-1.5', className)}
     >
       {busy && <ActivityIndicator aria-hidden color={contentColor} />}
       {!busy && icon && <Icon name={icon} size={18} color={contentToken} />}
-      <Text variant="label" className="shrink text-center" style={{ color: contentColor }}>
+      <Text
+        variant="label"
+        maxFontSizeMultiplier={MAX_CONTROL_FONT_SCALE}
+        className="shrink text-center"
+        style={{ color: contentColor }}
+      >
         {label}
       </Text>
     </Pressable>

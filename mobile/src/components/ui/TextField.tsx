@@ -25,7 +25,11 @@ function CharacterCounter({ text, limit }: { text: string; limit: number }): Rea
   const current = [...text].length;
 
   return (
-    <Text variant="caption" className={cn('py-3.5 pr-3 font-bold', current > limit && 'text-error')}>
+    <Text
+      variant="caption"
+      maxFontSizeMultiplier={1.2}
+      className={cn('py-3.5 pr-3 font-bold', current > limit && 'text-error')}
+    >
       {t('ui.characterCount', { current, limit })}
     </Text>
   );
