@@ -1,12 +1,14 @@
 import { captureScreen } from '../support/capture';
-import { PARENT } from '../support/family';
-import { askToJoin } from '../support/settingsSteps';
+import { openParentPhone } from '../support/parentPhone';
+import { captureOffline, failRequests } from '../support/screenStates';
+import { askToJoin, createJoinRequest } from '../support/settingsSteps';
 import { fillField, openChildProfile, pressButton, switchProfile } from '../support/steps';
 import { expect, test } from '../support/test';
 
 test("joining as a child's device", async ({ family, openPhone }) => {
   await family.addChild('Leo', 'panda');
-  const { page } = await openPhone();
+  const phone = await openPhone();
+  const { page } = phone;
   await pressButton(page, 'Join family with code');
   await captureScreen(page, 'join');
 
@@ -20,6 +22,12 @@ test("joining as a child's device", async ({ family, openPhone }) => {
   await page.getByRole('checkbox', { name: 'Mia' }).click();
   await captureScreen(page, 'join-device-children');
 
+  const requests = await failRequests(phone, /^\/me\/children/);
+  await pressButton(page, 'Continue');
+  await expect(page.getByRole('alert')).toBeVisible();
+  await captureScreen(page, 'join-device-children-error');
+
+  requests.resume();
   await pressButton(page, 'Continue');
   await openChildProfile(page);
   await switchProfile(page);
@@ -28,27 +36,25 @@ test("joining as a child's device", async ({ family, openPhone }) => {
 });
 
 test('joining as a second parent', async ({ family, openPhone }) => {
-  const { page } = await openPhone();
+  const phone = await openPhone();
+  const { page } = phone;
   await askToJoin(page, family.inviteCode, (stepName) => captureScreen(page, `join-parent-${stepName}`));
   await captureScreen(page, 'join-waiting');
+  await captureOffline(phone, 'join-waiting');
 
+  await phone.goOnline();
   const id = String((await family.api.GET('/join-requests')).data?.items[0]?.id);
   await family.api.DELETE('/join-requests/{id}', { params: { path: { id } } });
   await expect(page.getByText('Not this time')).toBeVisible();
   await captureScreen(page, 'join-declined');
 });
 
-test('resetting the password', async ({ openPhone }) => {
-  const { page } = await openPhone();
-  await pressButton(page, 'Sign in');
-  await fillField(page, 'E-mail', PARENT.email);
-  await pressButton(page, 'Forgot password?');
-  await captureScreen(page, 'forgot-password');
+test("a parent's view of a request to join", async ({ family, server, openPhone }) => {
+  await createJoinRequest(server, family);
+  const { page } = await openParentPhone(openPhone);
+  await expect(page.getByText('Dad asks to join as a parent')).toBeVisible();
+  await captureScreen(page, 'join-request');
 
-  await pressButton(page, 'Send code');
-  await fillField(page, 'Code from the e-mail', '1234 5678');
-  await fillField(page, 'New password', 'a brand new password');
-  await pressButton(page, 'Save and sign in');
-  await expect(page.getByText(/That code isn't right/)).toBeVisible();
-  await captureScreen(page, 'reset-password-wrong-code');
+  await pressButton(page, 'Approve Dad as a parent');
+  await captureScreen(page, 'join-request-confirm');
 });
