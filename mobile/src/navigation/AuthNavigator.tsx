@@ -8,12 +8,15 @@ import { SignUpScreen } from '../screens/auth/SignUpScreen';
 import { WelcomeScreen } from '../screens/auth/WelcomeScreen';
 import { JoinFamilyScreen } from '../screens/join/JoinFamilyScreen';
 import type { AuthStackParams } from './types';
+import { useStackScreenOptions } from './useStackScreenOptions';
 
 const Stack = createNativeStackNavigator<AuthStackParams>();
 
 export function AuthNavigator(): ReactElement {
+  const screenOptions = useStackScreenOptions();
+
   return (
-    <Stack.Navigator screenOptions={{ headerShown: false }}>
+    <Stack.Navigator screenOptions={screenOptions}>
       <Stack.Screen name="Welcome" component={WelcomeScreen} />
       <Stack.Screen name="SignUp" component={SignUpScreen} />
       <Stack.Screen name="SignIn" component={SignInScreen} />

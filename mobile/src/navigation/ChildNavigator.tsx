@@ -14,6 +14,7 @@ import { TaskDetailScreen } from '../screens/child/TaskDetailScreen';
 import { FeedScreen } from '../screens/FeedScreen';
 import { StarHistoryScreen } from '../screens/StarHistoryScreen';
 import type { ChildStackParams, ChildTabParams } from './types';
+import { useStackScreenOptions } from './useStackScreenOptions';
 
 const Tab = createBottomTabNavigator<ChildTabParams>();
 const Stack = createNativeStackNavigator<ChildStackParams>();
@@ -48,12 +49,13 @@ function ChildTabs(): ReactElement {
 }
 
 export function ChildNavigator(): ReactElement {
+  const screenOptions = useStackScreenOptions();
   usePushRegistration();
   usePreloadChildTabs();
 
   return (
     <>
-      <Stack.Navigator screenOptions={{ headerShown: false }}>
+      <Stack.Navigator screenOptions={screenOptions}>
         <Stack.Screen name="ChildTabs" component={ChildTabs} />
         <Stack.Screen name="TaskDetail" component={TaskDetailScreen} />
         <Stack.Screen name="StarHistory" component={StarHistoryScreen} />

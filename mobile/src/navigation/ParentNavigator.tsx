@@ -38,6 +38,7 @@ import { TimezoneScreen } from '../screens/settings/TimezoneScreen';
 import { StarHistoryScreen } from '../screens/StarHistoryScreen';
 import { useProfileStore } from '../stores/profileStore';
 import type { ParentStackParams, ParentTabParams } from './types';
+import { useStackScreenOptions } from './useStackScreenOptions';
 
 const Tab = createBottomTabNavigator<ParentTabParams>();
 const Stack = createNativeStackNavigator<ParentStackParams>();
@@ -87,24 +88,19 @@ function ParentTabs(): ReactElement {
 }
 
 export function ParentNavigator(): ReactElement {
+  const screenOptions = useStackScreenOptions();
+  const editorOptions = useStackScreenOptions('slide_from_bottom');
   const isNewFamily = useProfileStore(({ profile }) => profile?.isNewFamily);
   useParentBanners();
   usePushRegistration();
 
   return (
-    <Stack.Navigator
-      initialRouteName={isNewFamily ? 'FamilyCreated' : 'ParentTabs'}
-      screenOptions={{ headerShown: false }}
-    >
+    <Stack.Navigator initialRouteName={isNewFamily ? 'FamilyCreated' : 'ParentTabs'} screenOptions={screenOptions}>
       <Stack.Screen name="ParentTabs" component={ParentTabs} />
       <Stack.Screen name="StarHistory" component={StarHistoryScreen} />
-      <Stack.Screen name="RewardEditor" component={RewardEditorScreen} options={{ animation: 'slide_from_bottom' }} />
       <Stack.Screen name="FamilyCreated" component={FamilyCreatedScreen} />
       <Stack.Screen name="ChildDay" component={ChildDayScreen} />
       <Stack.Screen name="DaysOff" component={DaysOffScreen} />
-      <Stack.Screen name="DayOffEditor" component={DayOffEditorScreen} options={{ animation: 'slide_from_bottom' }} />
-      <Stack.Screen name="TaskEditor" component={TaskEditorScreen} options={{ animation: 'slide_from_bottom' }} />
-      <Stack.Screen name="Ideas" component={IdeasScreen} options={{ animation: 'slide_from_bottom' }} />
       <Stack.Screen name="Export" component={ExportScreen} />
       <Stack.Screen name="Members" component={MembersScreen} />
       <Stack.Screen name="EditChild" component={EditChildScreen} />
@@ -119,7 +115,13 @@ export function ParentNavigator(): ReactElement {
       <Stack.Screen name="ChangePassword" component={ChangePasswordScreen} />
       <Stack.Screen name="DeleteAccount" component={DeleteAccountScreen} />
       <Stack.Screen name="DeleteFamily" component={DeleteFamilyScreen} />
-      <Stack.Screen name="AddChild" component={AddChildScreen} options={{ animation: 'slide_from_bottom' }} />
+      <Stack.Group screenOptions={editorOptions}>
+        <Stack.Screen name="RewardEditor" component={RewardEditorScreen} />
+        <Stack.Screen name="DayOffEditor" component={DayOffEditorScreen} />
+        <Stack.Screen name="TaskEditor" component={TaskEditorScreen} />
+        <Stack.Screen name="Ideas" component={IdeasScreen} />
+        <Stack.Screen name="AddChild" component={AddChildScreen} />
+      </Stack.Group>
     </Stack.Navigator>
   );
 }

@@ -1,4 +1,5 @@
 import { act, screen, userEvent } from '@testing-library/react-native';
+import { AppState } from 'react-native';
 
 import { invalidateTopics } from '../services/queryClient';
 import { useSessionStore } from '../stores/sessionStore';
@@ -10,6 +11,13 @@ const PICKER_TITLE = "Who's here?";
 function refetchFamily() {
   return act(() => invalidateTopics(['family']));
 }
+
+function changeAppState(appState) {
+  const listeners = jest.mocked(AppState.addEventListener).mock.calls.filter(([type]) => type === 'change');
+  return act(() => listeners.forEach(([, listener]) => listener(appState)));
+}
+
+beforeEach(() => jest.mocked(AppState.addEventListener).mockClear());
 
 it('starts on Welcome without a session', async () => {
   await renderApp({ profile: 'signedOut' });
@@ -67,4 +75,23 @@ it('returns to Welcome with an explanation when the session has expired', async 
   await refetchFamily();
 
   expect(await screen.findByText(/This device was signed out/)).toBeOnTheScreen();
+});
+
+describe('the privacy cover', () => {
+  it.each(['inactive', 'background'])("covers a parent's screen while the app is %s", async (appState) => {
+    await renderApp({ profile: 'parent' });
+
+    await changeAppState(appState);
+
+    expect(screen.getByTestId('privacy-cover')).toBeOnTheScreen();
+  });
+
+  it('is removed when the app is active again', async () => {
+    await renderApp({ profile: 'parent' });
+    await changeAppState('inactive');
+
+    await changeAppState('active');
+
+    expect(screen.queryByTestId('privacy-cover')).not.toBeOnTheScreen();
+  });
 });

@@ -2,6 +2,7 @@ import { useEffect, type ComponentType, type ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { ChildServices } from '../components/features/child/ChildServices';
+import { PrivacyCover } from '../components/features/PrivacyCover';
 import { useLiveUpdates } from '../hooks/useLiveUpdates';
 import { useReminderTapListener } from '../hooks/useReminders';
 import { FamilyLoadingScreen } from '../screens/auth/FamilyLoadingScreen';
@@ -51,6 +52,7 @@ export function RootNavigator(): ReactElement {
       </View>
       <ChildServices />
       {isLocked && <LockScreen parent={flow.activeProfile?.member} />}
+      {flow.name === 'parent' && <PrivacyCover />}
     </>
   );
 }

@@ -13,9 +13,12 @@ export type AuthStackParams = {
   JoinFamily: undefined;
 };
 
+export type FamilySetupStepParams = Record<'Name' | 'Parent' | 'Pin' | 'Child' | 'Timezone', undefined>;
+export type JoinAsParentStepParams = Record<'Parent' | 'Pin' | 'Code', undefined>;
+
 export type SetupStackParams = {
-  FamilySetup: undefined;
-  JoinAsParent: undefined;
+  FamilySetup: NavigatorScreenParams<FamilySetupStepParams> | undefined;
+  JoinAsParent: NavigatorScreenParams<JoinAsParentStepParams> | undefined;
 };
 
 export type ChildTabParams = {

@@ -14,7 +14,7 @@ const tones = {
   neutral: { frame: 'border-border bg-card', icon: 'information-circle-outline', color: 'muted' },
 } as const;
 
-export type NoticeTone = keyof typeof tones;
+type NoticeTone = keyof typeof tones;
 
 interface NoticeProps {
   message: string;

@@ -7,7 +7,7 @@ import { Icon, type IconName } from './Icon';
 import { Pressable } from './Pressable';
 import { Text } from './Text';
 
-export interface SheetOption<Value> {
+interface SheetOption<Value> {
   value: Value;
   label: string;
   description?: string;

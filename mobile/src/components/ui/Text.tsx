@@ -19,7 +19,7 @@ const variantClasses = {
   strong: 'font-extrabold',
 };
 
-export type TextVariant = keyof typeof variantClasses;
+type TextVariant = keyof typeof variantClasses;
 
 // Large type scales less than body text, as in the system's own text styles.
 const maxFontScales: Partial<Record<TextVariant, number>> = { hero: 1.2, display: 1.3, title: 1.4, heading: 1.6 };

@@ -4,7 +4,7 @@ import { TextInput as NativeTextInput, type TextInputProps as NativeTextInputPro
 
 import { MAX_FONT_SCALE, useThemeColors } from '../../theme';
 
-export type TextInputHandle = ComponentRef<typeof NativeTextInput>;
+type TextInputHandle = ComponentRef<typeof NativeTextInput>;
 
 export interface TextInputProps extends NativeTextInputProps {
   value: string;

@@ -3,6 +3,7 @@ export const auth = {
   emailPlaceholder: 'name@example.com',
   password: 'Passwort',
   forgotPassword: 'Passwort vergessen?',
+  needsConnection: 'Du bist offline. Für diesen Schritt brauchst du Internet.',
   welcome: {
     title: 'Kleine Aufgaben, große Sterne',
     message: 'Kinder erledigen Aufgaben, sammeln Sterne und sparen auf ihre Wünsche.',

@@ -3,6 +3,7 @@ export const auth = {
   emailPlaceholder: 'name@example.com',
   password: 'Password',
   forgotPassword: 'Forgot password?',
+  needsConnection: "You're offline. This step needs a connection.",
   welcome: {
     title: 'Little jobs, big stars',
     message: 'Children finish tasks, earn stars and save up for things they love.',

@@ -3,6 +3,7 @@ export const auth = {
   emailPlaceholder: 'nombre@example.com',
   password: 'Contraseña',
   forgotPassword: '¿Olvidaste la contraseña?',
+  needsConnection: 'No tienes conexión. Hace falta para este paso.',
   welcome: {
     title: 'Tareas pequeñas, grandes estrellas',
     message: 'Los niños hacen tareas, ganan estrellas y ahorran para lo que les encanta.',

@@ -18,13 +18,21 @@ const signUp = (password = 'correct horse') => submitCredentials('Create a famil
 const signIn = () => submitCredentials('Sign in', 'Sign in', 'correct horse');
 
 describe('sign-up', () => {
-  it('leads to Family Setup', async () => {
+  beforeEach(() => {
     apiStub.respond('POST /auth/signup', TOKENS);
     apiStub.respond('GET /me', buildMe({ family: null, members: [] }));
+  });
 
+  it('leads to Family Setup', async () => {
     await signUp();
 
     expect(await screen.findByText('Name your family')).toBeOnTheScreen();
+  });
+
+  it('sends the trimmed e-mail address, the password and the device name', async () => {
+    await signUp();
+
+    await screen.findByText('Name your family');
     const expected = { email: 'mom@example.com', password: 'correct horse', deviceName: 'Test phone' };
     expect(apiStub.getRequests('POST /auth/signup')[0].body).toEqual(expected);
   });
@@ -32,7 +40,6 @@ describe('sign-up', () => {
   it('ignores the return key while the form is being sent', async () => {
     let sendResponse;
     apiStub.respond('POST /auth/signup', () => new Promise((resolve) => (sendResponse = resolve)));
-    apiStub.respond('GET /me', buildMe({ family: null, members: [] }));
     await signUp();
 
     await fireEvent(screen.getByLabelText('Password'), 'submitEditing');
@@ -69,7 +76,17 @@ describe('sign-in', () => {
     expect(useSessionStore.getState().parentToken).toBeNull();
   });
 
-  it('offers a retry when the family fails to load', async () => {
+  it.each(['Try again', 'Sign out'])('offers "%s" when the family fails to load', async (name) => {
+    apiStub.respond('POST /auth/login', TOKENS);
+    apiStub.refuse('GET /me', 503, 'service_unavailable');
+
+    await signIn();
+
+    await screen.findByText("That didn't load");
+    expect(screen.getByRole('button', { name })).toBeOnTheScreen();
+  });
+
+  it('does not refetch the family when its error state mounts', async () => {
     apiStub.respond('POST /auth/login', TOKENS);
     apiStub.refuse('GET /me', 503, 'service_unavailable');
     await signIn();
@@ -78,7 +95,6 @@ describe('sign-in', () => {
 
     await screen.findByRole('button', { name: 'Sign out' });
 
-    expect(screen.getByRole('button', { name: 'Try again' })).toBeOnTheScreen();
     expect(apiStub.getRequests('GET /me')).toHaveLength(expected);
   });
 

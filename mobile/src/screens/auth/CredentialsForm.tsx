@@ -44,7 +44,7 @@ export function CredentialsForm({
   const { mutate, isPending, error } = useApiMutation({
     mutationFn: createSession,
     onSuccess: startSession,
-    onError: (failure) => showServerError(form, failure, { fieldByCode: { email_taken: 'email' } }),
+    onError: (requestError) => showServerError(form, requestError, { fieldByCode: { email_taken: 'email' } }),
   });
   const submitForm = form.handleSubmit((credentials) => mutate({ ...credentials, deviceName: device.getDeviceName() }));
   const canRetry = error instanceof ApiError && error.isTransient;

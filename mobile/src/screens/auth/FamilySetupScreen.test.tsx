@@ -22,14 +22,14 @@ async function submitFamily() {
   await pressButton('Create family');
 }
 
-function acceptFamily() {
+function stubFamilyCreation() {
   const family = buildFamily({ inviteCode: 'K7M4QX' });
   apiStub.respond('POST /families', { family, members: buildMe().members });
   apiStub.respond('GET /me', ({ token }) => buildMe(token === PARENT_TOKEN ? { family } : {}));
 }
 
 it("sends every step's input and the phone's time zone", async () => {
-  acceptFamily();
+  stubFamilyCreation();
 
   await submitFamily();
 
@@ -42,12 +42,20 @@ it("sends every step's input and the phone's time zone", async () => {
   });
 });
 
-it("shows the invite code and keeps it out of the child side's cache", async () => {
-  acceptFamily();
+it('shows the invite code', async () => {
+  stubFamilyCreation();
 
   await submitFamily();
 
   expect(await screen.findByText('K7M4QX')).toBeOnTheScreen();
+});
+
+it("keeps the invite code out of the child side's cache", async () => {
+  stubFamilyCreation();
+
+  await submitFamily();
+
+  await screen.findByText('K7M4QX');
   expect(JSON.stringify(queryClient.getQueriesData({ queryKey: ['session'] }))).not.toContain('K7M4QX');
 });
 
@@ -65,6 +73,15 @@ it('keeps the input of an earlier step on going back', async () => {
   await pressButton('Back');
 
   expect(screen.getByLabelText('Your name')).toHaveDisplayValue('Mom');
+});
+
+it('continues to the next step again after going back', async () => {
+  await advanceToPinStep();
+  await pressButton('Back');
+
+  await pressButton('Continue');
+
+  expect(await screen.findByText('Choose a 4-digit PIN')).toBeOnTheScreen();
 });
 
 it("shows the server's field error", async () => {
@@ -93,7 +110,7 @@ it("asks for a time zone when the server refuses the phone's", async () => {
 
   await fillField('Search for a city or country', 'Berlin');
   await fireEvent.press(await screen.findByRole('radio', { name: /Berlin/ }));
-  acceptFamily();
+  stubFamilyCreation();
   await pressButton('Create family');
 
   await screen.findByText("You're all set!");

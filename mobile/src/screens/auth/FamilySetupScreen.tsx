@@ -1,121 +1,123 @@
-import { zodResolver } from '@hookform/resolvers/zod';
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { useState, type ReactElement } from 'react';
-import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { z } from 'zod';
 
-import { FormIntro, FormSubmit, FormTextField } from '../../components/features/form';
+import { FormIntro, FormSubmit } from '../../components/features/form';
 import { ChildFields, useChildForm } from '../../components/features/member/ChildForm';
-import { ParentFields, useParentForm } from '../../components/features/member/ParentForm';
-import { Button, Card, Notice, TextButton } from '../../components/ui';
+import { useParentForm } from '../../components/features/member/ParentForm';
+import { FamilyNameStep } from '../../components/features/setup/FamilyNameStep';
+import { ParentStep } from '../../components/features/setup/ParentStep';
+import { SetupStep } from '../../components/features/setup/SetupStep';
+import { TimezoneStep } from '../../components/features/setup/TimezoneStep';
 import { useDevice } from '../../device/DeviceContext';
 import { useCreateFamily } from '../../hooks/useCreateFamily';
-import type { SetupScreenProps } from '../../navigation/types';
+import type { FamilySetupStepParams, SetupScreenProps } from '../../navigation/types';
+import { useStackScreenOptions } from '../../navigation/useStackScreenOptions';
 import { hasFieldError } from '../../services/apiError';
 import { showServerError } from '../../utils/errors';
-import { formatTimezone } from '../../utils/timezones';
-import { nameRule } from '../../utils/validation';
 import { SetupPinEntry } from './SetupPinEntry';
-import { SetupStep } from './SetupStep';
-import { SetupTimezone } from './SetupTimezone';
 
-const STEPS = ['family', 'parent', 'pin', 'child'] as const;
+const STEP_COUNT = 4;
 
-const familySchema = z.object({ name: nameRule });
+const Stack = createNativeStackNavigator<FamilySetupStepParams>();
 
+/** Each step is a route, for the back gesture. The input is held here, so that going back keeps it. */
 export function FamilySetupScreen({ navigation }: SetupScreenProps<'FamilySetup'>): ReactElement {
   const { t } = useTranslation();
+  const screenOptions = useStackScreenOptions();
   const [timezone, setTimezone] = useState(useDevice().getTimezone);
-  const [step, setStep] = useState<(typeof STEPS)[number]>('family');
+  const [name, setName] = useState('');
   const [pin, setPin] = useState('');
-  const familyForm = useForm({ resolver: zodResolver(familySchema), defaultValues: { name: '' } });
   const parentForm = useParentForm();
   const childForm = useChildForm();
   const familyCreation = useCreateFamily();
 
-  const submitFamily = familyForm.handleSubmit(() => setStep('parent'));
-  const submitParent = parentForm.handleSubmit(() => setStep('pin'));
-  const submitChild = childForm.handleSubmit((child) => {
-    const { displayName, avatar } = parentForm.getValues();
-    const parent = { displayName: displayName.trim(), avatar, pin };
-    familyCreation.mutate(
-      { name: familyForm.getValues('name').trim(), timezone, parent, child },
-      { onError: (error) => showServerError(childForm, error, { pathPrefix: 'child.' }) },
-    );
-  });
+  function openStep(screen: keyof FamilySetupStepParams): void {
+    navigation.navigate('FamilySetup', { screen });
+  }
+
+  function submitName(enteredName: string): void {
+    setName(enteredName);
+    openStep('Parent');
+  }
 
   function submitPin(chosenPin: string): void {
     setPin(chosenPin);
-    setStep('child');
+    openStep('Child');
   }
 
-  function selectTimezone(selectedTimezone: string): void {
-    setTimezone(selectedTimezone);
-    childForm.clearErrors();
-    familyCreation.reset();
+  function handleCreationError(error: Error): void {
+    if (hasFieldError(error, 'timezone')) openStep('Timezone');
+    else showServerError(childForm, error, { pathPrefix: 'child.' });
   }
 
-  if (hasFieldError(familyCreation.error, 'timezone')) {
-    return <SetupTimezone refusedTimezone={timezone} onSelect={selectTimezone} onBack={familyCreation.reset} />;
-  }
+  const submitChild = childForm.handleSubmit((child) => {
+    const { displayName, avatar } = parentForm.getValues();
+    const parent = { displayName: displayName.trim(), avatar, pin };
+    familyCreation.mutate({ name, timezone, parent, child }, { onError: handleCreationError });
+  });
 
-  const stepIndex = STEPS.indexOf(step);
-  const stepProps = { stepIndex, stepCount: STEPS.length, onBack: () => setStep(STEPS[stepIndex - 1] ?? step) };
-
-  switch (step) {
-    case 'family':
-      return (
-        <SetupStep key={step} {...stepProps} footer={<Button label={t('common.continue')} onPress={submitFamily} />}>
-          <FormIntro art="house" title={t('auth.setup.familyTitle')} message={t('auth.setup.familyMessage')} />
-          <Card className="p-4">
-            <FormTextField
-              control={familyForm.control}
-              name="name"
-              label={t('auth.setup.familyName')}
-              placeholder={t('auth.setup.familyNamePlaceholder')}
-              autoCapitalize="words"
-              returnKeyType="next"
-              onSubmitEditing={() => submitFamily()}
-            />
-          </Card>
-          <Notice
-            tone="neutral"
-            icon="globe-outline"
-            message={t('auth.setup.timezone', { timezone: formatTimezone(timezone) })}
+  return (
+    <Stack.Navigator screenOptions={screenOptions}>
+      <Stack.Screen name="Name">
+        {() => (
+          <FamilyNameStep
+            step={1}
+            stepCount={STEP_COUNT}
+            timezone={timezone}
+            onSubmit={submitName}
+            onJoinInstead={() => navigation.replace('JoinAsParent')}
           />
-          <TextButton label={t('join.parent.link')} onPress={() => navigation.replace('JoinAsParent')} />
-        </SetupStep>
-      );
-    case 'parent':
-      return (
-        <SetupStep key={step} {...stepProps} footer={<Button label={t('common.continue')} onPress={submitParent} />}>
-          <FormIntro title={t('auth.setup.parentTitle')} message={t('auth.setup.parentMessage')} />
-          <ParentFields form={parentForm} />
-        </SetupStep>
-      );
-    case 'pin':
-      return (
-        <SetupStep key={step} {...stepProps}>
-          <SetupPinEntry onComplete={submitPin} />
-        </SetupStep>
-      );
-    case 'child':
-      return (
-        <SetupStep
-          key={step}
-          {...stepProps}
-          footer={
-            <FormSubmit
-              control={childForm.control}
-              label={t('auth.setup.submit')}
-              busy={familyCreation.isPending}
-              onPress={submitChild}
-            />
-          }
-        >
-          <FormIntro title={t('auth.setup.childTitle')} message={t('auth.setup.childMessage')} />
-          <ChildFields form={childForm} />
-        </SetupStep>
-      );
-  }
+        )}
+      </Stack.Screen>
+      <Stack.Screen name="Parent">
+        {() => (
+          <ParentStep
+            step={2}
+            stepCount={STEP_COUNT}
+            title={t('auth.setup.parentTitle')}
+            form={parentForm}
+            onSubmit={() => openStep('Pin')}
+          />
+        )}
+      </Stack.Screen>
+      <Stack.Screen name="Pin">
+        {() => (
+          <SetupStep step={3} stepCount={STEP_COUNT}>
+            <SetupPinEntry onComplete={submitPin} />
+          </SetupStep>
+        )}
+      </Stack.Screen>
+      <Stack.Screen name="Child">
+        {() => (
+          <SetupStep
+            step={4}
+            stepCount={STEP_COUNT}
+            footer={
+              <FormSubmit
+                control={childForm.control}
+                label={t('auth.setup.submit')}
+                busy={familyCreation.isPending}
+                onPress={submitChild}
+              />
+            }
+          >
+            <FormIntro title={t('auth.setup.childTitle')} message={t('auth.setup.childMessage')} />
+            <ChildFields form={childForm} />
+          </SetupStep>
+        )}
+      </Stack.Screen>
+      <Stack.Screen name="Timezone">
+        {({ navigation: stepNavigation }) => (
+          <TimezoneStep
+            refusedTimezone={timezone}
+            onSelect={(selectedTimezone) => {
+              setTimezone(selectedTimezone);
+              stepNavigation.goBack();
+            }}
+          />
+        )}
+      </Stack.Screen>
+    </Stack.Navigator>
+  );
 }

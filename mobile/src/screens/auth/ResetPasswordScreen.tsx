@@ -16,7 +16,7 @@ export function ResetPasswordScreen({ navigation, route }: AuthScreenProps<'Rese
   const { email } = route.params;
   const showToast = useToast();
   const form = useResetCodeForm(email, startSession);
-  const resending = useApiMutation({
+  const codeRequest = useApiMutation({
     mutationFn: requestPasswordReset,
     onSuccess: () => showToast(t('reset.resent')),
     onError: (error) => showToast(getErrorMessage(error), 'error'),
@@ -31,7 +31,11 @@ export function ResetPasswordScreen({ navigation, route }: AuthScreenProps<'Rese
       <Card className="gap-4 p-4">
         <ResetCodeFields form={form} />
       </Card>
-      <TextButton label={t('reset.resend')} busy={resending.isPending} onPress={() => resending.mutate({ email })} />
+      <TextButton
+        label={t('reset.resend')}
+        busy={codeRequest.isPending}
+        onPress={() => codeRequest.mutate({ email })}
+      />
     </FormScreen>
   );
 }

@@ -64,7 +64,10 @@ export function WelcomeScreen({ navigation }: AuthScreenProps<'Welcome'>): React
     <ScrollView bounces={false} className="bg-background" contentContainerClassName="grow">
       {isFocused && <StatusBar style="light" />}
       <WelcomeHero />
-      <View className={cn(contentColumnClasses, 'gap-2.5 pt-5')} style={{ paddingBottom: Math.max(insets.bottom, 12) }}>
+      <View
+        className={cn(contentColumnClasses, 'max-w-md gap-2.5 pt-5')}
+        style={{ paddingBottom: Math.max(insets.bottom, 12) }}
+      >
         {hasExpired ? (
           <Notice message={t('errors.api.session_expired')} className="mb-2" />
         ) : (

@@ -3,12 +3,15 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import { ConnectionBanner } from '../../components/features/ConnectionBanner';
 import { FormIntro } from '../../components/features/form';
+import { MemberGrid, MemberPortrait } from '../../components/features/MemberGrid';
 import { Screen } from '../../components/layout';
-import { Avatar, Button, Icon, Notice, Pressable, Text, TextButton } from '../../components/ui';
+import { Button, Icon, Notice, Pressable, TextButton } from '../../components/ui';
 import { useApiMutation } from '../../hooks/useApiMutation';
 import { updateCachedMe, useChildren } from '../../hooks/useMe';
 import { chooseDeviceChildren } from '../../services/membership';
+import { useIsCompactWindow } from '../../theme';
 import type { Member } from '../../types';
 import { getErrorMessage } from '../../utils/errors';
 
@@ -20,30 +23,25 @@ interface ChildOptionProps {
 
 function ChildOption({ child, isSelected, onPress }: ChildOptionProps): ReactElement {
   return (
-    <View className="w-1/2 p-1.5">
-      <Pressable
-        role="checkbox"
-        aria-label={child.displayName}
-        aria-checked={isSelected}
-        onPress={onPress}
-        className={cn(
-          'grow items-center gap-1.5 rounded-hero border-2 px-3 py-5',
-          isSelected ? 'border-selection bg-primary-soft' : 'border-border bg-card',
-        )}
-      >
-        <Avatar avatar={child.avatar} size={96} />
-        <Text variant="heading" numberOfLines={2} className="text-center text-[20px]">
-          {child.displayName}
-        </Text>
-        <View className="absolute right-2.5 top-2.5">
-          <Icon
-            name={isSelected ? 'checkmark-circle' : 'ellipse-outline'}
-            size={26}
-            color={isSelected ? 'accent' : 'locked'}
-          />
-        </View>
-      </Pressable>
-    </View>
+    <Pressable
+      role="checkbox"
+      aria-label={child.displayName}
+      aria-checked={isSelected}
+      onPress={onPress}
+      className={cn(
+        'grow items-center gap-1.5 rounded-hero border-2 px-2.5 pb-4 pt-5',
+        isSelected ? 'border-selection bg-primary-soft' : 'border-border bg-card',
+      )}
+    >
+      <MemberPortrait member={child} />
+      <View className="absolute right-2 top-2">
+        <Icon
+          name={isSelected ? 'checkmark-circle' : 'ellipse-outline'}
+          size={26}
+          color={isSelected ? 'accent' : 'locked'}
+        />
+      </View>
+    </Pressable>
   );
 }
 
@@ -51,8 +49,9 @@ function ChildOption({ child, isSelected, onPress }: ChildOptionProps): ReactEle
 export function DeviceChildrenScreen(): ReactElement {
   const { t } = useTranslation();
   const children = useChildren();
+  const isCompact = useIsCompactWindow();
   const [selectedIds, setSelectedIds] = useState<string[]>([]);
-  const choice = useApiMutation({
+  const deviceUpdate = useApiMutation({
     mutationFn: chooseDeviceChildren,
     topics: ['family'],
     onSuccess: (device) => updateCachedMe({ device }),
@@ -65,35 +64,36 @@ export function DeviceChildrenScreen(): ReactElement {
 
   return (
     <Screen
-      contentClassName="pt-[10%]"
+      contentClassName={isCompact ? 'pt-2' : 'pt-[10%]'}
       footer={
         <>
-          {choice.isError && <Notice tone="error" message={getErrorMessage(choice.error)} />}
+          {deviceUpdate.isError && <Notice tone="error" message={getErrorMessage(deviceUpdate.error)} />}
           <Button
             label={t('common.continue')}
             disabled={allowedChildIds.length === 0}
-            busy={choice.isPending}
-            onPress={() => choice.mutate({ allowedChildIds })}
+            busy={deviceUpdate.isPending}
+            onPress={() => deviceUpdate.mutate({ allowedChildIds })}
           />
           <TextButton
             label={t('join.children.everyone')}
-            disabled={choice.isPending}
-            onPress={() => choice.mutate({ allowedChildIds: null })}
+            disabled={deviceUpdate.isPending}
+            onPress={() => deviceUpdate.mutate({ allowedChildIds: null })}
           />
         </>
       }
     >
       <FormIntro title={t('join.children.title')} message={t('join.children.message')} />
-      <View className="-m-1.5 flex-row flex-wrap justify-center">
-        {children.map((child) => (
+      <ConnectionBanner message={t('auth.needsConnection')} />
+      <MemberGrid
+        members={children}
+        renderCard={(child) => (
           <ChildOption
-            key={child.id}
             child={child}
             isSelected={selectedIds.includes(child.id)}
             onPress={() => toggleChild(child.id)}
           />
-        ))}
-      </View>
+        )}
+      />
     </Screen>
   );
 }

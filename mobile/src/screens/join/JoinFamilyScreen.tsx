@@ -19,7 +19,7 @@ export function JoinFamilyScreen({ navigation }: AuthScreenProps<'JoinFamily'>):
   const device = useDevice();
   const [role, setRole] = useState<Role>('child');
   const form = useInviteCodeForm();
-  const joining = useApiMutation({
+  const joinMutation = useApiMutation({
     mutationFn: joinAsDevice,
     onSuccess: ({ sessionToken }) => startSession({ sessionToken }),
     onError: (error) => showServerError(form, error, { fieldByCode: { invalid_invite_code: 'code' } }),
@@ -27,7 +27,7 @@ export function JoinFamilyScreen({ navigation }: AuthScreenProps<'JoinFamily'>):
 
   useEffect(() => navigation.addListener('beforeRemove', () => setParentInviteCode(null)), [navigation]);
 
-  function continueAsParent(screenName: 'SignUp' | 'SignIn'): () => Promise<void> {
+  function createParentSubmitHandler(screenName: 'SignUp' | 'SignIn'): () => Promise<void> {
     return form.handleSubmit(({ code }) => {
       setParentInviteCode(code);
       navigation.navigate(screenName);
@@ -36,8 +36,8 @@ export function JoinFamilyScreen({ navigation }: AuthScreenProps<'JoinFamily'>):
 
   const submitForm =
     role === 'parent'
-      ? continueAsParent('SignUp')
-      : form.handleSubmit(({ code }) => joining.mutate({ code, deviceName: device.getDeviceName() }));
+      ? createParentSubmitHandler('SignUp')
+      : form.handleSubmit(({ code }) => joinMutation.mutate({ code, deviceName: device.getDeviceName() }));
 
   return (
     <FormScreen
@@ -46,7 +46,7 @@ export function JoinFamilyScreen({ navigation }: AuthScreenProps<'JoinFamily'>):
         <FormSubmit
           control={form.control}
           label={role === 'parent' ? t('common.continue') : t('join.submit')}
-          busy={joining.isPending}
+          busy={joinMutation.isPending}
           onPress={submitForm}
         />
       }
@@ -65,7 +65,7 @@ export function JoinFamilyScreen({ navigation }: AuthScreenProps<'JoinFamily'>):
       {role === 'parent' && (
         <>
           <Notice tone="neutral" icon="shield-checkmark-outline" message={t('join.parentNotice')} />
-          <TextButton label={t('join.hasAccount')} onPress={continueAsParent('SignIn')} />
+          <TextButton label={t('join.hasAccount')} onPress={createParentSubmitHandler('SignIn')} />
         </>
       )}
     </FormScreen>

@@ -1,9 +1,8 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 
 import { useInviteCodeActions } from '../../../hooks/useInviteCodeActions';
-import { Button, HeroCard, Skeleton, SkeletonGroup, Text } from '../../ui';
+import { Button, ButtonRow, HeroCard, Skeleton, SkeletonGroup, Text } from '../../ui';
 
 export function InviteCodeHero({ inviteCode, hint }: { inviteCode: string; hint: string }): ReactElement {
   const { t } = useTranslation();
@@ -20,22 +19,20 @@ export function InviteCodeHero({ inviteCode, hint }: { inviteCode: string; hint:
         </Text>
         <Text className="max-w-72 text-center text-on-hero-muted">{hint}</Text>
       </HeroCard>
-      <View className="flex-row gap-3">
+      <ButtonRow>
         <Button
           variant="secondary"
           icon="copy-outline"
           label={t('auth.created.copy')}
           onPress={() => copyCode(inviteCode)}
-          className="flex-1"
         />
         <Button
           variant="secondary"
           icon="share-outline"
           label={t('auth.created.share')}
           onPress={() => shareCode(inviteCode)}
-          className="flex-1"
         />
-      </View>
+      </ButtonRow>
     </>
   );
 }

@@ -7,7 +7,7 @@ import { useApiQuery } from '../../../hooks/useApiQuery';
 import { approveJoinRequest, deleteJoinRequest, fetchJoinRequests } from '../../../services/membership';
 import type { JoinRequest } from '../../../types';
 import { getErrorMessage } from '../../../utils/errors';
-import { Avatar, Button, Card, Text, useConfirm, useToast } from '../../ui';
+import { Avatar, Button, ButtonRow, Card, Text, useConfirm, useToast } from '../../ui';
 
 function JoinRequestCard({ request }: { request: JoinRequest }): ReactElement {
   const { t } = useTranslation();
@@ -20,7 +20,7 @@ function JoinRequestCard({ request }: { request: JoinRequest }): ReactElement {
     onSuccess: () => showToast(t('join.request.approved', { name })),
     onError: (error) => showToast(getErrorMessage(error), 'error'),
   });
-  const refusal = useApiMutation({
+  const rejection = useApiMutation({
     mutationFn: deleteJoinRequest,
     topics: ['family'],
     onSuccess: () => showToast(t('join.request.declined'), 'info'),
@@ -46,15 +46,14 @@ function JoinRequestCard({ request }: { request: JoinRequest }): ReactElement {
           <Text variant="caption">{email}</Text>
         </View>
       </View>
-      <View className="flex-row gap-2">
+      <ButtonRow>
         <Button
           size="compact"
           variant="secondary"
           label={t('join.request.decline')}
           aria-label={t('join.request.declineLabel', { name })}
-          busy={refusal.isPending}
-          onPress={() => refusal.mutate(request.id)}
-          className="flex-[2]"
+          busy={rejection.isPending}
+          onPress={() => rejection.mutate(request.id)}
         />
         <Button
           size="compact"
@@ -64,9 +63,8 @@ function JoinRequestCard({ request }: { request: JoinRequest }): ReactElement {
           aria-label={t('join.request.approveLabel', { name })}
           busy={approval.isPending}
           onPress={confirmApproval}
-          className="flex-[3]"
         />
-      </View>
+      </ButtonRow>
     </Card>
   );
 }

@@ -4,7 +4,7 @@ import { ActivityIndicator, View } from 'react-native';
 
 import { useDevice } from '../../../device/DeviceContext';
 import { useThemeColors } from '../../../theme';
-import { FieldError, PIN_LENGTH, PinDots, PinKeypad, Text } from '../../ui';
+import { FieldError, FittedText, PIN_LENGTH, PinDots, PinKeypad, Text } from '../../ui';
 
 export interface PinEntryProps {
   title: string;
@@ -45,9 +45,11 @@ export function PinEntry({
 
   return (
     <View>
-      <Text role="heading" variant="heading" className="mb-3 px-8 text-center">
-        {title}
-      </Text>
+      <View className="mb-3 px-6">
+        <FittedText role="heading" variant="heading" numberOfLines={2} className="text-center">
+          {title}
+        </FittedText>
+      </View>
       <PinDots enteredCount={isBusy ? PIN_LENGTH : digits.length} hasError={visibleError !== undefined} />
       <View className="min-h-10 items-center justify-center py-1">{renderStatus()}</View>
       <PinKeypad value={digits} onChange={handleChange} onComplete={onComplete} disabled={isBusy || isDisabled} />

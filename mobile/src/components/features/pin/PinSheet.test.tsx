@@ -6,7 +6,6 @@ import { enqueueSubmission, useSubmissionQueueStore } from '../../../stores/subm
 import {
   apiStub,
   buildInstance,
-  buildMe,
   buildParent,
   enterPin,
   fillField,
@@ -20,9 +19,9 @@ import { PinSheet } from './PinSheet';
 const PIN_ROUTE = 'POST /members/mom/pin-check';
 const mom = buildParent();
 
-async function renderSheet(parents = [mom], me = buildMe()) {
+async function renderSheet(parents = [mom]) {
   const onVerified = jest.fn();
-  await renderWithProviders(<PinSheet isOpen parents={parents} onClose={jest.fn()} onVerified={onVerified} />, { me });
+  await renderWithProviders(<PinSheet isOpen parents={parents} onClose={jest.fn()} onVerified={onVerified} />);
   return onVerified;
 }
 
@@ -34,7 +33,7 @@ async function enterPassword() {
 
 afterEach(() => act(() => clearPinLockout(mom.id)));
 
-it('hands over the parent token without storing it', async () => {
+it('returns the parent token without storing it', async () => {
   const onVerified = await renderSheet();
   apiStub.respond(PIN_ROUTE, { parentToken: 'from-pin' });
 
@@ -44,13 +43,22 @@ it('hands over the parent token without storing it', async () => {
   expect(useSessionStore.getState().parentToken).toBeNull();
 });
 
-it('reports a wrong PIN and empties the dots', async () => {
+it('reports a wrong PIN', async () => {
   await renderSheet();
   apiStub.refuse(PIN_ROUTE, 403, 'wrong_pin');
 
   await enterPin('0000');
 
   expect(await screen.findByText('Wrong PIN. Try again.')).toBeOnTheScreen();
+});
+
+it('empties the dots after a wrong PIN', async () => {
+  await renderSheet();
+  apiStub.refuse(PIN_ROUTE, 403, 'wrong_pin');
+
+  await enterPin('0000');
+
+  await screen.findByText('Wrong PIN. Try again.');
   expect(screen.getByLabelText('0 of 4 digits entered')).toBeOnTheScreen();
 });
 

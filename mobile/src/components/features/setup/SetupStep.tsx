@@ -1,30 +1,33 @@
+import { useNavigation } from '@react-navigation/native';
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { SignOutButton } from '../../components/features/SignOutButton';
-import { FormScreen } from '../../components/layout';
-import { IconButton, ProgressBar } from '../../components/ui';
-import { useHardwareBack } from '../../hooks/useHardwareBack';
+import { FormScreen } from '../../layout';
+import { IconButton, ProgressBar } from '../../ui';
+import { ConnectionBanner } from '../ConnectionBanner';
+import { SignOutButton } from '../SignOutButton';
 
-interface SetupStepProps {
-  stepIndex: number;
+export interface StepProgress {
+  /** Starts at 1. */
+  step: number;
   stepCount: number;
-  onBack: () => void;
+}
+
+interface SetupStepProps extends StepProgress {
   footer?: ReactNode;
   children: ReactNode;
 }
 
-/** One step of a form with several. The first step offers signing out instead of going back. */
-export function SetupStep({ stepIndex, stepCount, onBack, footer, children }: SetupStepProps): ReactElement {
+/** One screen of a form with several. The first step offers signing out instead of going back. */
+export function SetupStep({ step, stepCount, footer, children }: SetupStepProps): ReactElement {
   const { t } = useTranslation();
-  const isFirstStep = stepIndex === 0;
-  const step = stepIndex + 1;
-  useHardwareBack(onBack, !isFirstStep);
+  const navigation = useNavigation();
+  const isFirstStep = step === 1;
 
   const header = (
     <View className="min-h-[68px] flex-row items-center gap-4 pb-3 pt-1.5">
-      {!isFirstStep && <IconButton icon="chevron-back" label={t('common.back')} onPress={onBack} />}
+      {!isFirstStep && <IconButton icon="chevron-back" label={t('common.back')} onPress={navigation.goBack} />}
       <View className="flex-1">
         <ProgressBar label={t('auth.setup.progress', { step, stepCount })} value={step} max={stepCount} />
       </View>
@@ -34,6 +37,7 @@ export function SetupStep({ stepIndex, stepCount, onBack, footer, children }: Se
 
   return (
     <FormScreen header={header} footer={footer}>
+      {step === stepCount && <ConnectionBanner message={t('auth.needsConnection')} />}
       {children}
     </FormScreen>
   );

@@ -1,24 +1,23 @@
+import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { TimezoneList } from '../../components/features/settings/TimezoneList';
-import { Screen, ScreenHeader } from '../../components/layout';
-import { Notice } from '../../components/ui';
-import { useHardwareBack } from '../../hooks/useHardwareBack';
+import { Screen, ScreenHeader } from '../../layout';
+import { Notice } from '../../ui';
+import { TimezoneList } from '../settings/TimezoneList';
 
-interface SetupTimezoneProps {
+interface TimezoneStepProps {
   refusedTimezone: string;
   onSelect: (timezone: string) => void;
-  onBack: () => void;
 }
 
 /** Asks for a time zone after the server has refused the phone's, which need not be an IANA name. */
-export function SetupTimezone({ refusedTimezone, onSelect, onBack }: SetupTimezoneProps): ReactElement {
+export function TimezoneStep({ refusedTimezone, onSelect }: TimezoneStepProps): ReactElement {
   const { t } = useTranslation();
-  useHardwareBack(onBack);
+  const { goBack } = useNavigation();
 
   return (
-    <Screen scrollable={false} header={<ScreenHeader title={t('settings.timezone.title')} onBack={onBack} />}>
+    <Screen scrollable={false} header={<ScreenHeader title={t('settings.timezone.title')} onBack={goBack} />}>
       <Notice icon="globe-outline" message={t('auth.setup.timezoneRefused')} />
       <TimezoneList value={refusedTimezone} onSelect={onSelect} />
     </Screen>
