@@ -5,7 +5,7 @@ import { Dimensions } from 'react-native';
  * `data-font-scale` instead, which the screenshot scenes set. Call it before any other listener is added.
  */
 export function reportEmulatedFontScale(): void {
-  Dimensions.addEventListener('change', ({ window }) => {
+  Dimensions.addEventListener('change', ({ window }: { window: { fontScale: number } }) => {
     window.fontScale = Number(document.documentElement.dataset.fontScale ?? 1);
   });
 }
