@@ -56,16 +56,21 @@ func (c *Caller) RequireFamily(familyID string) error {
 
 // CanSeeChild reports whether the device's limit includes childID. It does not check the child's family.
 func (c *Caller) CanSeeChild(childID string) bool {
-	return !c.isLimited() || slices.Contains(c.Session.AllowedChildIDs, childID)
+	return !c.IsLimited() || slices.Contains(c.Session.AllowedChildIDs, childID)
 }
 
 // FilterVisibleChildren narrows query to the rows whose childColumn the device's limit includes.
 func (c *Caller) FilterVisibleChildren(query *gorm.DB, childColumn string) *gorm.DB {
-	if !c.isLimited() {
+	if !c.IsLimited() {
 		return query
 	}
 	// With IN, the planner intersects the family's index with the children's, which reads their whole history.
 	return query.Where("jsonb_exists(?, "+childColumn+")", c.Session.AllowedChildIDs)
+}
+
+// SelectVisibleChildren starts a query of the children that the caller may see.
+func (c *Caller) SelectVisibleChildren(db *gorm.DB) *gorm.DB {
+	return c.FilterVisibleChildren(db.Table("members").Where("family_id = ? AND role = 'child'", c.Family.ID), "id")
 }
 
 // FindChild loads a child of the caller's family that the caller may see. Any other ID is not found.
@@ -88,6 +93,7 @@ func (c *Caller) CanReadPhoto(uploaderSessionID string) bool {
 	return c.IsParent() || uploaderSessionID == c.Session.ID
 }
 
-func (c *Caller) isLimited() bool {
+// IsLimited reports whether the device's limit to some children applies, which it does without a parent token.
+func (c *Caller) IsLimited() bool {
 	return !c.IsParent() && c.Session.AllowedChildIDs != nil
 }

@@ -3,11 +3,9 @@
 package apitest
 
 import (
-	"context"
 	"log/slog"
 	"net/http"
 	"sync"
-	"sync/atomic"
 	"testing"
 	"time"
 
@@ -39,7 +37,7 @@ type Server struct {
 	Queue      *fake.Queue
 
 	t          testing.TB
-	statements *statementCounter
+	statements *statementRecorder
 	signer     *token.Signer
 }
 
@@ -48,7 +46,7 @@ func NewServer(t testing.TB, options ...func(*app.Dependencies)) *Server {
 	t.Helper()
 	log := slog.New(slog.NewTextHandler(t.Output(), &slog.HandlerOptions{Level: slog.LevelError}))
 	registry, hub := job.NewRegistry(), realtime.NewHub()
-	statements := &statementCounter{Interface: logger.Discard}
+	statements := &statementRecorder{Interface: logger.Discard}
 	server := &Server{
 		DB:         NewDatabase(t),
 		Clock:      clockwork.NewFakeClockAt(StartTime),
@@ -107,13 +105,6 @@ func (s *Server) RunJobs() {
 	require.NoError(s.t, s.Queue.RunPeriodicJobs(s.t.Context()))
 }
 
-// CountStatements returns how many SQL statements the app runs during action, apart from BEGIN and COMMIT.
-func (s *Server) CountStatements(action func()) int {
-	countBefore := s.statements.count.Load()
-	action()
-	return int(s.statements.count.Load() - countBefore)
-}
-
 // CountRows returns the number of rows in table.
 func (s *Server) CountRows(table string) int {
 	s.t.Helper()
@@ -147,14 +138,4 @@ func CountStatuses(responses []*Response) map[int]int {
 		countByStatus[response.Status]++
 	}
 	return countByStatus
-}
-
-// statementCounter is a GORM logger, which GORM calls once for each statement.
-type statementCounter struct {
-	logger.Interface
-	count atomic.Int64
-}
-
-func (c *statementCounter) Trace(context.Context, time.Time, func() (string, int64), error) {
-	c.count.Add(1)
 }

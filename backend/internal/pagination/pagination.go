@@ -53,10 +53,24 @@ func NewestFirst(table string) Order {
 
 // FindPage runs query for one page. It returns the rows and the next page's cursor, which is nil on the last page.
 func FindPage[Row any](query *gorm.DB, order Order, request Request, getKey func(*Row) Key) ([]Row, *string, error) {
-	limit := defaultLimit
-	if request.Limit != nil {
-		limit = *request.Limit
+	query, err := selectPage(query, order, request)
+	if err != nil {
+		return nil, nil, err
 	}
+	limit := request.getLimit()
+	rows, err := database.FindRows[Row](query, limit+1)
+	if err != nil {
+		return nil, nil, err
+	}
+	if len(rows) <= limit {
+		return rows, nil, nil
+	}
+	cursor, err := encodeCursor(getKey(&rows[limit-1]))
+	return rows[:limit], &cursor, err
+}
+
+// selectPage narrows query to the requested page and the row after it, which shows that another page exists.
+func selectPage(query *gorm.DB, order Order, request Request) (*gorm.DB, error) {
 	columns := order.listColumns()
 	comparison, direction := ">", " ASC"
 	if order.IsDescending {
@@ -66,21 +80,18 @@ func FindPage[Row any](query *gorm.DB, order Order, request Request, getKey func
 	if request.Cursor != nil && *request.Cursor != "" {
 		key, isValid := decodeCursor(*request.Cursor)
 		if !isValid {
-			return nil, nil, apierror.InvalidField("cursor", openapi.FieldErrorCodeInvalid)
+			return nil, apierror.InvalidField("cursor", openapi.FieldErrorCodeInvalid)
 		}
 		query = query.Where(fmt.Sprintf("(%s) %s ?", strings.Join(columns, ", "), comparison), order.listValues(key))
 	}
+	return query.Order(strings.Join(columns, direction+", ") + direction).Limit(request.getLimit() + 1), nil
+}
 
-	orderBy := strings.Join(columns, direction+", ") + direction
-	rows, err := database.FindRows[Row](query.Order(orderBy).Limit(limit+1), limit+1)
-	if err != nil {
-		return nil, nil, err
+func (r Request) getLimit() int {
+	if r.Limit == nil {
+		return defaultLimit
 	}
-	if len(rows) <= limit {
-		return rows, nil, nil
-	}
-	cursor, err := encodeCursor(getKey(&rows[limit-1]))
-	return rows[:limit], &cursor, err
+	return *r.Limit
 }
 
 func (o Order) listColumns() []string {

@@ -4,6 +4,9 @@ import (
 	"context"
 	"time"
 
+	"gorm.io/gorm"
+
+	"tidystar/backend/internal/access"
 	"tidystar/backend/internal/apierror"
 	"tidystar/backend/internal/calendar"
 	"tidystar/backend/internal/database"
@@ -32,25 +35,32 @@ type purchaseRow struct {
 func (s *Service) ListPurchases(ctx context.Context, params openapi.ListPurchasesParams) (openapi.PurchaseList, error) {
 	caller := requestcontext.GetCaller(ctx)
 	db := s.DB.WithContext(ctx)
-	query := db.Table("purchases").Select(purchaseColumns)
-	if params.ChildID == nil {
-		query = caller.FilterVisibleChildren(query.Where("family_id = ?", caller.Family.ID), "child_id")
-	} else {
+	if params.ChildID != nil {
 		if _, err := caller.FindChild(db, *params.ChildID); err != nil {
 			return openapi.PurchaseList{}, err
 		}
-		query = query.Where("child_id = ?", *params.ChildID)
 	}
-	if params.State != nil {
-		query = database.WhereEnum(query, "state", *params.State)
-	}
-
-	page := pagination.Request{Cursor: params.Cursor, Limit: params.Limit}
-	rows, nextCursor, err := pagination.FindPage(query, pagination.NewestFirst("purchases"), page,
-		func(row *purchaseRow) pagination.Key { return pagination.Key{Time: row.CreatedAt, ID: row.ID} })
+	rows, nextCursor, err := findPurchasePage(db, caller, params)
 	location := caller.Family.Location()
 	items := dto.ConvertAll(rows, func(row *purchaseRow) openapi.Purchase { return toPurchase(row, location) })
 	return openapi.PurchaseList{Items: items, NextCursor: nextCursor}, err
+}
+
+func findPurchasePage(db *gorm.DB, caller *access.Caller, params openapi.ListPurchasesParams) ([]purchaseRow, *string, error) {
+	query := db.Table("purchases").Select(purchaseColumns)
+	if params.State != nil {
+		query = database.WhereEnum(query, "state", *params.State)
+	}
+	order, page := pagination.NewestFirst("purchases"), pagination.Request{Cursor: params.Cursor, Limit: params.Limit}
+	getKey := func(row *purchaseRow) pagination.Key { return pagination.Key{Time: row.CreatedAt, ID: row.ID} }
+	switch {
+	case params.ChildID != nil:
+		return pagination.FindPage(query.Where("child_id = ?", *params.ChildID), order, page, getKey)
+	case caller.IsLimited():
+		return pagination.FindMergedPage(query, "purchases", caller.SelectVisibleChildren(db), order, page, getKey)
+	default:
+		return pagination.FindPage(query.Where("family_id = ?", caller.Family.ID), order, page, getKey)
+	}
 }
 
 // DeliverPurchase records that a parent has handed a purchase over.

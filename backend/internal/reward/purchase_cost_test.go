@@ -1,50 +1,49 @@
 package reward_test
 
 import (
-	"context"
-	"strings"
 	"testing"
-	"time"
 
 	"github.com/stretchr/testify/assert"
 	"github.com/stretchr/testify/require"
-	"gorm.io/gorm"
-	"gorm.io/gorm/logger"
 
 	"tidystar/backend/internal/apitest"
-	"tidystar/backend/internal/app"
+	"tidystar/backend/internal/openapi"
 )
 
-// statementRecorder is a GORM logger that keeps the last statement, with its parameters filled in.
-type statementRecorder struct {
-	logger.Interface
-	lastStatement string
-}
-
-func (r *statementRecorder) Trace(_ context.Context, _ time.Time, describe func() (string, int64), _ error) {
-	r.lastStatement, _ = describe()
+func insertPurchaseHistory(t *testing.T, server *apitest.Server, reward openapi.Reward, childID, state string) {
+	require.NoError(t, server.DB.Exec(`
+		INSERT INTO purchases (id, family_id, reward_id, child_id, title, icon, cost, state, created_at)
+		SELECT gen_random_uuid(), ?, ?, ?, '', '', 1, ?, now() FROM generate_series(1, 1000)`,
+		reward.FamilyID, reward.ID, childID, state,
+	).Error)
+	require.NoError(t, server.DB.Exec("ANALYZE purchases").Error)
 }
 
 func TestListOfAChildsPurchasesToHandOverSkipsTheHistory(t *testing.T) {
 	t.Parallel()
-	recorder := &statementRecorder{Interface: logger.Discard}
-	server := apitest.NewServer(t, func(dependencies *app.Dependencies) {
-		dependencies.DB = dependencies.DB.Session(&gorm.Session{Logger: recorder})
+	server := apitest.NewServer(t)
+	family, otherFamily := server.CreateFamily(), server.CreateFamily()
+	insertPurchaseHistory(t, server, family.CreateReward(nil), family.ChildID, "delivered")
+	insertPurchaseHistory(t, server, otherFamily.CreateReward(nil), otherFamily.ChildID, "bought")
+
+	plan := server.ExplainLastStatement(func() {
+		family.Child().Get("/purchases?state=bought&childId=" + family.ChildID).RequireSuccess()
 	})
-	families := []*apitest.Family{server.CreateFamily(), server.CreateFamily()}
-	for index, state := range []string{"delivered", "bought"} {
-		reward := families[index].CreateReward(nil)
-		require.NoError(t, server.DB.Exec(`
-			INSERT INTO purchases (id, family_id, reward_id, child_id, title, icon, cost, state, created_at)
-			SELECT gen_random_uuid(), ?, ?, ?, '', '', 1, ?, now() FROM generate_series(1, 1000)`,
-			reward.FamilyID, reward.ID, families[index].ChildID, state,
-		).Error)
-	}
-	require.NoError(t, server.DB.Exec("ANALYZE purchases").Error)
 
-	families[0].Child().Get("/purchases?state=bought&childId=" + families[0].ChildID).RequireSuccess()
+	assert.NotContains(t, plan, "Rows Removed by Filter")
+}
 
-	var plan []string
-	require.NoError(t, server.DB.Raw("EXPLAIN ANALYZE "+recorder.lastStatement).Scan(&plan).Error)
-	assert.NotContains(t, strings.Join(plan, "\n"), "Rows Removed by Filter")
+func TestPurchaseListOfALimitedDeviceSkipsASiblingsHistory(t *testing.T) {
+	t.Parallel()
+	server := apitest.NewServer(t)
+	family := server.CreateFamily()
+	reward := family.CreateReward(nil)
+	leoID := family.AddChild("Leo")
+	insertPurchaseHistory(t, server, reward, leoID, "delivered")
+	insertPurchaseHistory(t, server, reward, family.ChildID, "delivered")
+	device := family.AddChildDevice(leoID, family.AddChild("Ava"))
+
+	plan := server.ExplainLastStatement(func() { device.Get("/purchases").RequireSuccess() })
+
+	assert.NotRegexp(t, `Rows Removed by Filter: \d{3}`, plan)
 }

@@ -6,6 +6,7 @@ import (
 	"github.com/jonboulle/clockwork"
 	"gorm.io/gorm"
 
+	"tidystar/backend/internal/access"
 	"tidystar/backend/internal/calendar"
 	"tidystar/backend/internal/database"
 	"tidystar/backend/internal/dto"
@@ -47,18 +48,22 @@ func (s *Service) ListDays(ctx context.Context, familyID string) (openapi.DayLis
 func (s *Service) ListInstances(ctx context.Context, params openapi.ListInstancesParams) (openapi.InstanceList, error) {
 	caller := requestcontext.GetCaller(ctx)
 	db := s.DB.WithContext(ctx)
-	query := caller.FilterVisibleChildren(model.SelectInstancesWithPhoto(db), "child_id")
 	if params.ChildID != nil {
 		if _, err := caller.FindChild(db, *params.ChildID); err != nil {
 			return openapi.InstanceList{}, err
 		}
-		query = query.Where("child_id = ?", *params.ChildID)
 	}
-	// A child implies the family, and naming both makes the planner read the child's whole history.
-	// Only the index of states needs the family.
-	if params.ChildID == nil || params.State != nil {
-		query = query.Where("family_id = ?", caller.Family.ID)
-	}
+	rows, nextCursor, err := findInstancePage(db, caller, params)
+	items := dto.ConvertAll(rows, func(row *model.InstanceWithPhoto) openapi.Instance {
+		return dto.ToInstance(row, caller)
+	})
+	return openapi.InstanceList{Items: items, NextCursor: nextCursor}, err
+}
+
+func findInstancePage(
+	db *gorm.DB, caller *access.Caller, params openapi.ListInstancesParams,
+) ([]model.InstanceWithPhoto, *string, error) {
+	query := model.SelectInstancesWithPhoto(db)
 	if params.From != nil {
 		query = query.Where("date >= ?", *params.From)
 	}
@@ -68,14 +73,21 @@ func (s *Service) ListInstances(ctx context.Context, params openapi.ListInstance
 	if params.State != nil {
 		query = database.WhereEnum(query, "state", *params.State)
 	}
+	// A child implies the family, and naming both makes the planner read the child's whole history.
+	// Only the index of states needs the family.
+	if params.State != nil || (params.ChildID == nil && !caller.IsLimited()) {
+		query = query.Where("family_id = ?", caller.Family.ID)
+	}
 
 	page := pagination.Request{Cursor: params.Cursor, Limit: params.Limit}
-	rows, nextCursor, err := pagination.FindPage(query, instanceOrder, page,
-		func(row *model.InstanceWithPhoto) pagination.Key {
-			return pagination.Key{Date: row.Date, Time: row.DueAt, ID: row.ID}
-		})
-	items := dto.ConvertAll(rows, func(row *model.InstanceWithPhoto) openapi.Instance {
-		return dto.ToInstance(row, caller)
-	})
-	return openapi.InstanceList{Items: items, NextCursor: nextCursor}, err
+	if params.ChildID != nil {
+		query = query.Where("child_id = ?", *params.ChildID)
+	} else if caller.IsLimited() {
+		return pagination.FindMergedPage(query, "instances", caller.SelectVisibleChildren(db), instanceOrder, page, getInstanceKey)
+	}
+	return pagination.FindPage(query, instanceOrder, page, getInstanceKey)
+}
+
+func getInstanceKey(row *model.InstanceWithPhoto) pagination.Key {
+	return pagination.Key{Date: row.Date, Time: row.DueAt, ID: row.ID}
 }
