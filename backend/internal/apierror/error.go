@@ -39,6 +39,11 @@ func NotFound(resource string) *Error {
 	return New(openapi.ErrorCodeNotFound, "%s not found", resource)
 }
 
+// SessionEnded reports that the caller's session no longer exists.
+func SessionEnded() *Error {
+	return New(openapi.ErrorCodeSessionExpired, "the session has ended")
+}
+
 // InvalidState reports that a resource is not in a state that allows the operation.
 func InvalidState(format string, arguments ...any) *Error {
 	return New(openapi.ErrorCodeInvalidState, format, arguments...)

@@ -6,6 +6,7 @@ import (
 	"math"
 	"net/http"
 	"strconv"
+	"strings"
 
 	"github.com/gin-gonic/gin"
 	"gorm.io/gorm"
@@ -84,8 +85,12 @@ func classifyError(err error) *Error {
 	if sizeError, isSizeError := errors.AsType[*http.MaxBytesError](err); isSizeError {
 		return New(openapi.ErrorCodePayloadTooLarge, "the request body exceeds %d bytes", sizeError.Limit)
 	}
+	foreignKey := database.GetViolatedForeignKey(err)
 	switch {
-	case errors.Is(err, gorm.ErrRecordNotFound):
+	// A violated foreign key means that the row was deleted while the request ran.
+	case strings.HasSuffix(foreignKey, "_session_id_fkey"):
+		return SessionEnded()
+	case foreignKey != "", errors.Is(err, gorm.ErrRecordNotFound):
 		return NotFound("resource")
 	case errors.Is(err, context.DeadlineExceeded), errors.Is(err, context.Canceled):
 		return New(openapi.ErrorCodeServiceUnavailable, "the request timed out or was canceled")

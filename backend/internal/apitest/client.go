@@ -4,9 +4,11 @@ import (
 	"bytes"
 	"encoding/json"
 	"fmt"
+	"io"
 	"maps"
 	"net/http"
 	"net/http/httptest"
+	"sync"
 
 	"github.com/stretchr/testify/require"
 )
@@ -21,6 +23,8 @@ type Client struct {
 	server  *Server
 	headers map[string]string
 	address string
+	// onBodyRead is nil, or runs when the server starts to read the request body.
+	onBodyRead func()
 }
 
 // NewClient returns a client that sends token, or no Authorization header if it is empty.
@@ -45,6 +49,13 @@ func (c Client) WithKey(key string) *Client {
 // WithAddress returns a copy of the client that the server sees at the given IP address.
 func (c Client) WithAddress(address string) *Client {
 	c.address = address
+	return &c
+}
+
+// WithBodyHook returns a copy of the client that runs hook when the server starts to read the request body,
+// which is after authentication and before the handler writes.
+func (c Client) WithBodyHook(hook func()) *Client {
+	c.onBodyRead = sync.OnceFunc(hook)
 	return &c
 }
 
@@ -84,6 +95,9 @@ func (c Client) Send(method, path string, body any) *Response {
 	}
 
 	request := httptest.NewRequestWithContext(t.Context(), method, path, bytes.NewReader(encoded))
+	if c.onBodyRead != nil {
+		request.Body = hookedBody{ReadCloser: request.Body, onRead: c.onBodyRead}
+	}
 	request.RemoteAddr = fmt.Sprintf("[%s]:40000", c.address)
 	request.Header.Set("Content-Type", "application/json")
 	if c.Token != "" {
@@ -100,4 +114,14 @@ func (c Client) Send(method, path string, body any) *Response {
 		t.Errorf("the response to %s %s breaks the contract: %v", method, path, err)
 	}
 	return response
+}
+
+type hookedBody struct {
+	io.ReadCloser
+	onRead func()
+}
+
+func (b hookedBody) Read(buffer []byte) (int, error) {
+	b.onRead()
+	return b.ReadCloser.Read(buffer)
 }

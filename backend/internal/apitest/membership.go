@@ -40,6 +40,12 @@ func (f *Family) RegisterPushToken(pushToken string) {
 	f.Parent().Put("/device-tokens", Object{"memberId": f.ParentID, "token": pushToken, "platform": "ios"}).RequireSuccess()
 }
 
+// LogOut ends the client's session.
+func (c Client) LogOut() {
+	c.server.t.Helper()
+	c.Post("/auth/logout", nil).RequireSuccess()
+}
+
 // GetMe returns the body of GET /me.
 func (c Client) GetMe() openapi.Me {
 	c.server.t.Helper()

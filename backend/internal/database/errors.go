@@ -11,7 +11,10 @@ import (
 	"github.com/jackc/pgx/v5/pgconn"
 )
 
-const uniqueViolationCode = "23505"
+const (
+	foreignKeyViolationCode = "23503"
+	uniqueViolationCode     = "23505"
+)
 
 // transientCodeClasses are the SQLSTATE classes of connection exceptions, transaction rollbacks
 // (deadlocks), insufficient resources and operator intervention (shutdown).
@@ -21,6 +24,15 @@ var transientCodeClasses = []string{"08", "40", "53", "57"}
 func IsUniqueViolation(err error) bool {
 	serverError, isServerError := errors.AsType[*pgconn.PgError](err)
 	return isServerError && serverError.Code == uniqueViolationCode
+}
+
+// GetViolatedForeignKey returns the name of the foreign key constraint that err comes from, or "".
+func GetViolatedForeignKey(err error) string {
+	serverError, isServerError := errors.AsType[*pgconn.PgError](err)
+	if !isServerError || serverError.Code != foreignKeyViolationCode {
+		return ""
+	}
+	return serverError.ConstraintName
 }
 
 // IsTransient reports whether err is a lost or refused connection, or another failure that a retry can cure.

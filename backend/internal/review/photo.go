@@ -110,11 +110,18 @@ func replacePhoto(tx *familytx.Tx, instance *model.InstanceWithPhoto, photoID st
 	if err := detachPhoto(tx, instance); err != nil {
 		return err
 	}
-	return tx.DB.Exec(`
-		WITH photo AS (UPDATE photos SET instance_id = ?, is_stored = true WHERE id = ? RETURNING instance_id)
+	// session_id is NULL if the device was revoked while the photo was being stored.
+	attached := tx.DB.Exec(`
+		WITH photo AS (
+			UPDATE photos SET instance_id = ?, is_stored = true WHERE id = ? AND session_id IS NOT NULL RETURNING instance_id
+		)
 		UPDATE instances SET has_unsubmitted_photo = true FROM photo WHERE id = photo.instance_id`,
 		instance.ID, photoID,
-	).Error
+	)
+	if attached.Error == nil && attached.RowsAffected == 0 {
+		return apierror.SessionEnded()
+	}
+	return attached.Error
 }
 
 // detachPhoto leaves the instance's photo, if it has one, to the job that removes unreferenced photos.
