@@ -32,11 +32,6 @@ func (s *Service) ListTasks(ctx context.Context, page pagination.Request) (opena
 // CreateTask creates a task and its instances.
 func (s *Service) CreateTask(ctx context.Context, input openapi.TaskInput) (openapi.Task, error) {
 	return familytx.Write(ctx, s.Runner, func(tx *familytx.Tx) (openapi.Task, error) {
-		activeTasks := selectActiveTasks(tx.DB, tx.Family.ID)
-		if err := familytx.RequireFreeSlot(activeTasks, "active tasks", model.MaxActiveTaskCount); err != nil {
-			return openapi.Task{}, err
-		}
-
 		task := model.Task{
 			ID:        model.NewID(),
 			FamilyID:  tx.Family.ID,
@@ -44,6 +39,9 @@ func (s *Service) CreateTask(ctx context.Context, input openapi.TaskInput) (open
 			Active:    true,
 			CreatedBy: &requestcontext.GetCaller(ctx).Parent.MemberID,
 			CreatedAt: tx.Now,
+		}
+		if err := requireFreeTaskSlot(tx, task.ID); err != nil {
+			return openapi.Task{}, err
 		}
 		if err := applyInput(tx, &task, input); err != nil {
 			return openapi.Task{}, err
@@ -63,6 +61,9 @@ func (s *Service) UpdateTask(ctx context.Context, taskID string, input openapi.T
 	return familytx.Write(ctx, s.Runner, func(tx *familytx.Tx) (openapi.Task, error) {
 		var task model.Task
 		if err := selectActiveTasks(tx.DB, tx.Family.ID).Take(&task, "id = ?", taskID).Error; err != nil {
+			return openapi.Task{}, err
+		}
+		if err := requireFreeTaskSlot(tx, task.ID); err != nil {
 			return openapi.Task{}, err
 		}
 		if err := applyInput(tx, &task, input); err != nil {
