@@ -89,7 +89,7 @@ func TestInviteCodeHasSixCharactersWithoutLookAlikes(t *testing.T) {
 
 	for range 30 {
 		actual := apitest.Decode[openapi.Family](family.Parent().Post("/families/"+family.ID+"/invite-code", nil))
-		assert.Regexp(t, `^[A-HJKMNP-Z2-9]{6}$`, *actual.InviteCode)
+		assert.Regexp(t, `^[A-HJKMNPQRT-Y347]{6}$`, *actual.InviteCode)
 	}
 }
 

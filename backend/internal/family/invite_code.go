@@ -14,8 +14,9 @@ const (
 	inviteCodeLifetime = 7 * 24 * time.Hour
 )
 
-// lookAlikeRemover removes from the base32 alphabet (A-Z, 2-7) what can be misread as 0 or 1.
-var lookAlikeRemover = strings.NewReplacer("I", "", "L", "", "O", "")
+// lookAlikeRemover removes from the base32 alphabet (A-Z, 2-7) what can be misread as 0 or 1, and the pairs
+// 2/Z and 5/S. Without 6, G has no look-alike.
+var lookAlikeRemover = strings.NewReplacer("I", "", "L", "", "O", "", "2", "", "Z", "", "5", "", "S", "", "6", "")
 
 // assignInviteCode gives family, without saving it, a code that no family has.
 func assignInviteCode(tx *familytx.Tx, family *model.Family) error {

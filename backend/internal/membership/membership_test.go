@@ -228,3 +228,13 @@ func TestApprovalBeyondTheDeviceLimitIsRefused(t *testing.T) {
 
 	family.Parent().Post(path, nil).RequireProblem(http.StatusConflict, openapi.ErrorCodeLimitReached)
 }
+
+func TestInviteCodeOfTheEarlierAlphabetIsAccepted(t *testing.T) {
+	t.Parallel()
+	server := apitest.NewServer(t)
+	family := server.CreateFamily()
+	family.InviteCode = "2Z5S6G"
+	require.NoError(t, server.DB.Exec("UPDATE families SET invite_code = ?", family.InviteCode).Error)
+
+	assert.Equal(t, family.ID, family.JoinByCode().GetMe().Family.ID)
+}
