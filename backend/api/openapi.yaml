@@ -658,7 +658,9 @@ paths:
       operationId: approveSubmissions
       tags: [review]
       summary: Approve several submissions in one transaction
-      description: A submission that has been reviewed, withdrawn or replaced since `submittedAt` is skipped.
+      description: >-
+        A submission that has been reviewed, withdrawn or replaced since `submittedAt` is skipped, and so is an
+        `instanceId` that the family does not have.
       security: [parentToken: []]
       parameters:
         - $ref: '#/components/parameters/IdempotencyKey'

@@ -123,9 +123,10 @@ var accessCases = map[string]accessCase{
 		return accessRequest{ownedID: instance.ID, body: apitest.Object{"decision": "approve"}}
 	}},
 	"markInstanceDone": {level: parentOnly, arrange: arrangeOpenInstance},
+	// A batch has no ownedID, because it skips an instance that it does not find.
 	"approveSubmissions": {level: parentOnly, arrange: func(_ *apitest.Server, family *apitest.Family) accessRequest {
 		instance := family.Submit(family.CreateInstance(nil).ID)
-		return accessRequest{ownedID: instance.ID, body: apitest.NewBatchApproval(instance)}
+		return accessRequest{body: apitest.NewBatchApproval(instance)}
 	}},
 	"withdrawSubmission": {level: sessionOnly, isAboutChild: true, arrange: func(_ *apitest.Server, family *apitest.Family) accessRequest {
 		return accessRequest{ownedID: family.Submit(family.CreateInstance(nil).ID).ID}

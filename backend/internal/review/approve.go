@@ -2,6 +2,9 @@ package review
 
 import (
 	"context"
+	"errors"
+
+	"gorm.io/gorm"
 
 	"tidystar/backend/internal/apierror"
 	"tidystar/backend/internal/calendar"
@@ -16,6 +19,7 @@ import (
 const maxMarkDoneDayCount = 7
 
 // ApproveSubmissions approves those of submissions that are still pending and have not been replaced.
+// It skips an instance that was deleted and one of another family alike, so the result reveals neither.
 func (s *Service) ApproveSubmissions(
 	ctx context.Context, submissions []openapi.SubmissionReference,
 ) (openapi.BatchApprovalResult, error) {
@@ -25,6 +29,9 @@ func (s *Service) ApproveSubmissions(
 		var dates []calendar.Date
 		for _, submission := range submissions {
 			instance, err := findInstance(tx.DB, caller, submission.InstanceID)
+			if errors.Is(err, gorm.ErrRecordNotFound) {
+				continue
+			}
 			if err != nil {
 				return result, err
 			}

@@ -106,6 +106,27 @@ func TestBatchApprovalSkipsAReplacedSubmission(t *testing.T) {
 	assert.Empty(t, approveAll(family, seen))
 }
 
+func TestBatchApprovalSkipsTheInstanceOfADeletedChild(t *testing.T) {
+	t.Parallel()
+	family := apitest.NewServer(t).CreateFamily()
+	leoID := family.AddChild("Leo")
+	deleted := family.Submit(family.CreateInstance(apitest.Object{"assigneeIds": []string{leoID}}).ID)
+	remaining := family.Submit(family.CreateInstance(nil).ID)
+	family.Parent().Delete("/members/" + leoID).RequireSuccess()
+
+	assert.Equal(t, []string{remaining.ID}, approveAll(family, deleted, remaining))
+}
+
+func TestBatchApprovalSkipsAnotherFamilysInstance(t *testing.T) {
+	t.Parallel()
+	server := apitest.NewServer(t)
+	family := server.CreateFamily()
+	instance := family.Submit(family.CreateInstance(nil).ID)
+
+	assert.Empty(t, approveAll(server.CreateFamily(), instance))
+	assert.Equal(t, openapi.InstanceStatePending, family.GetInstance(instance.ID).State)
+}
+
 func TestBatchApprovalPaysARepeatedSubmissionOnce(t *testing.T) {
 	t.Parallel()
 	family := apitest.NewServer(t).CreateFamily()
