@@ -23,6 +23,12 @@ func (f *Family) Withdraw(instanceID string) *Response {
 	return f.Child().Post("/instances/"+instanceID+"/withdraw", nil)
 }
 
+// RejectAndExcuse reviews a pending instance with the decision "excuse".
+func (f *Family) RejectAndExcuse(instanceID string) {
+	f.server.t.Helper()
+	f.Parent().Post("/instances/"+instanceID+"/review", Object{"decision": "excuse"}).RequireSuccess()
+}
+
 // UndoReview asks, as a parent, to take back an approval or a rejection.
 func (f *Family) UndoReview(instanceID string) *Response {
 	f.server.t.Helper()

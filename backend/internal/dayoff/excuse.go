@@ -29,7 +29,7 @@ func (s *Service) RevokeExcuse(ctx context.Context, instanceID string) (openapi.
 		if instance.DayOffReason != "" && !instance.Date.Before(family.OpenDate) {
 			return apierror.InvalidState("a day off covers the instance of %s", instance.Date)
 		}
-		instance.IsExcused, instance.DayOffReason = false, ""
+		instance.IsExcused, instance.IsExcusedByReview, instance.DayOffReason = false, false, ""
 		return nil
 	})
 }
@@ -50,7 +50,7 @@ func (s *Service) changeExcuse(
 		if err := change(tx.Family, &instance.Instance); err != nil {
 			return openapi.Instance{}, err
 		}
-		if err := tx.DB.Select("is_excused", "day_off_reason").Updates(&instance.Instance).Error; err != nil {
+		if err := tx.DB.Select("is_excused", "is_excused_by_review", "day_off_reason").Updates(&instance.Instance).Error; err != nil {
 			return openapi.Instance{}, err
 		}
 		tx.SetChild(instance.ChildID)

@@ -102,7 +102,7 @@ func TestExcusingInsteadOfRejectingKeepsTheStreakAndPaysNothing(t *testing.T) {
 	server.AdvanceDays(1)
 	pending := family.Submit(family.GetChildToday().Instances[0].ID)
 
-	family.Parent().Post("/instances/"+pending.ID+"/review", apitest.Object{"decision": "excuse"}).RequireSuccess()
+	family.RejectAndExcuse(pending.ID)
 	server.AdvanceDays(1)
 
 	actual := family.GetChildToday()

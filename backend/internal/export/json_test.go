@@ -85,7 +85,7 @@ func TestEveryColumnIsExportedOrLeftOutOnPurpose(t *testing.T) {
 	t.Parallel()
 	omittedTables := []string{
 		"accounts", "password_resets", "join_requests", "device_tokens", "photos", "child_days", "idempotency_records",
-		"parent_token_revocations", "rate_limits", "parent_token_revocations", "goose_db_version",
+		"parent_token_revocations", "rate_limits", "goose_db_version",
 	}
 	omittedColumns := []string{
 		"families.invite_code", "families.invite_code_expires_at", "families.open_date", "families.day_ends_at",
@@ -93,6 +93,7 @@ func TestEveryColumnIsExportedOrLeftOutOnPurpose(t *testing.T) {
 		"members.account_id", "members.pin_hash", "members.pin_failure_count", "members.pin_locked_until",
 		"members.celebrated_level", "sessions.id", "sessions.account_id", "sessions.needs_child_choice",
 		"sessions.pin_failure_count", "instances.has_unsubmitted_photo", "earned_achievements.is_seen",
+		"instances.is_excused_by_review", "tasks.finished_date",
 	}
 	var expected []string
 	require.NoError(t, apitest.NewDatabase(t).Raw(`

@@ -43,6 +43,8 @@ type Task struct {
 	Active          bool
 	CreatedBy       *string
 	CreatedAt       time.Time
+	// FinishedDate gets no instances, because a child who has since been deleted did the shared task for that date.
+	FinishedDate *calendar.Date
 }
 
 // Recurrence returns the dates on which the task occurs.
@@ -101,6 +103,8 @@ type Instance struct {
 	// IsExcused is a parent's excuse of this instance alone. DayOffReason is empty unless a day off covers it.
 	IsExcused    bool
 	DayOffReason DayOffReason
+	// IsExcusedByReview is whether the latest rejection set IsExcused, which undoing it then clears.
+	IsExcusedByReview bool
 
 	HasUnsubmittedPhoto bool
 	SubmittedAt         *time.Time

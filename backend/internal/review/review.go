@@ -31,7 +31,8 @@ func (s *Service) ReviewInstance(ctx context.Context, instanceID string, review 
 
 		instance.ReviewedBy = &caller.Parent.MemberID
 		instance.ReviewNote = dto.GetOrDefault(review.Note, "")
-		instance.IsExcused = instance.IsExcused || review.Decision == openapi.ReviewDecisionExcuse
+		instance.IsExcusedByReview = review.Decision == openapi.ReviewDecisionExcuse && !instance.IsExcused
+		instance.IsExcused = instance.IsExcused || instance.IsExcusedByReview
 		if review.Decision == openapi.ReviewDecisionApprove {
 			err = approveInstance(tx, &instance.Instance)
 		} else {
@@ -78,6 +79,7 @@ func rejectInstance(tx *familytx.Tx, instance *model.Instance) error {
 
 func saveDecision(tx *familytx.Tx, instance *model.Instance) error {
 	instance.ReviewedAt = &tx.Now
-	return tx.DB.Select("state", "last_submit_date", "reviewed_at", "reviewed_by", "review_note", "is_excused").
-		Updates(instance).Error
+	return tx.DB.Select(
+		"state", "last_submit_date", "reviewed_at", "reviewed_by", "review_note", "is_excused", "is_excused_by_review",
+	).Updates(instance).Error
 }

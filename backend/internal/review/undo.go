@@ -45,12 +45,15 @@ func (s *Service) UndoReview(ctx context.Context, instanceID string, expectedRev
 	})
 }
 
-// undoRejection also takes back the excuse that the decision "excuse" has set.
+// undoRejection also takes back the excuse that the decision "excuse" has set, and no other.
 func undoRejection(tx *familytx.Tx, instance *model.InstanceWithPhoto) error {
 	if err := checkUnclaimed(instance); err != nil {
 		return err
 	}
-	instance.State, instance.IsExcused = model.InstancePending, false
+	instance.State = model.InstancePending
+	if instance.IsExcusedByReview {
+		instance.IsExcused = false
+	}
 	return saveWithoutReview(tx, &instance.Instance)
 }
 

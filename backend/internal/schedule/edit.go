@@ -28,6 +28,7 @@ func reschedule(db *gorm.DB, family *model.Family, now time.Time, task *model.Ta
 	if err != nil {
 		return err
 	}
+	scheduled = skipFinishedDates(task, scheduled, stored)
 	if task.AssignmentMode == model.AssignmentTakeTurns && len(scheduled) > 0 {
 		turns, err := loadRotation(db, task, scheduled[0].Date, now)
 		if err != nil {

@@ -30,36 +30,13 @@ type rotation struct {
 // RescheduleTurns reassigns the upcoming turns of the family's tasks after a change to who is away.
 func RescheduleTurns(db *gorm.DB, family *model.Family, now time.Time) error {
 	var tasks []model.Task
-	err := db.Find(&tasks, "family_id = ? AND active AND assignment_mode = 'take_turns'", family.ID).Error
+	err := db.Where("family_id = ? AND active AND assignment_mode = 'take_turns'", family.ID).
+		Find(&tasks, "deadline_date IS NULL OR deadline_date >= ?", family.OpenDate).Error
 	if err != nil {
 		return fmt.Errorf("list tasks with turns: %w", err)
 	}
 	for index := range tasks {
 		if err := UpdateTask(db, family, now, &tasks[index]); err != nil {
-			return err
-		}
-	}
-	return nil
-}
-
-// LeaveSharedTasks takes a child out of the tasks with turns or a first to finish. It runs before the child is
-// deleted, while their instances still show what has been done today.
-func LeaveSharedTasks(db *gorm.DB, family *model.Family, now time.Time, childID string) error {
-	var tasks []model.Task
-	const isShared = "family_id = ? AND active AND assignment_mode <> 'everyone' AND jsonb_exists(assignee_ids, ?)"
-	if err := db.Find(&tasks, isShared, family.ID, childID).Error; err != nil {
-		return fmt.Errorf("list shared tasks: %w", err)
-	}
-	for index := range tasks {
-		task := &tasks[index]
-		task.AssigneeIDs = slices.DeleteFunc(task.AssigneeIDs, func(assigneeID string) bool { return assigneeID == childID })
-		if len(task.AssigneeIDs) == 1 {
-			task.AssignmentMode = model.AssignmentEveryone
-		}
-		if err := db.Select("assignee_ids", "assignment_mode").Updates(task).Error; err != nil {
-			return err
-		}
-		if err := UpdateTask(db, family, now, task); err != nil {
 			return err
 		}
 	}
