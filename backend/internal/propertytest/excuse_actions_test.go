@@ -3,7 +3,6 @@ package propertytest
 import (
 	"fmt"
 	"slices"
-	"time"
 
 	"pgregory.net/rapid"
 
@@ -42,8 +41,8 @@ func (m *machine) createDayOff(t *rapid.T) {
 	created.lastDay = created.firstDay + rapid.IntRange(0, 5).Draw(t, "further day count")
 	input := apitest.Object{
 		"childId":   nil,
-		"startDate": m.getTime(created.firstDay, 0).Format(time.DateOnly),
-		"endDate":   m.getTime(created.lastDay, 0).Format(time.DateOnly),
+		"startDate": m.formatDate(created.firstDay),
+		"endDate":   m.formatDate(created.lastDay),
 	}
 	if created.child != nil {
 		input["childId"] = created.child.id

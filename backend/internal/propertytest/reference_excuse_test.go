@@ -43,10 +43,10 @@ func (r *reference) excuse(instance *instance) bool {
 }
 
 func (r *reference) revokeExcuse(instance *instance) bool {
-	if instance.isDayOff && instance.day == r.today || instance.lastSubmitDay < r.today-maxExcuseDayCount {
+	if instance.isDayOff && instance.day >= r.today || instance.lastSubmitDay < r.today-maxExcuseDayCount {
 		return false
 	}
-	instance.isExcused, instance.isDayOff = false, false
+	instance.isExcused, instance.isExcusedByReview, instance.isDayOff = false, false, false
 	r.rescheduleTurns()
 	return true
 }

@@ -1,11 +1,11 @@
 package propertytest
 
-import (
-	"fmt"
-	"slices"
-)
+import "slices"
 
 func (r *reference) occursToday(task *task) bool {
+	if r.today < task.startDay {
+		return false
+	}
 	if task.monthDay != 0 {
 		monthDay, isLastOfMonth := r.getTime(r.today, 0).Day(), r.getTime(r.today+1, 0).Day() == 1
 		return monthDay == task.monthDay || isLastOfMonth && monthDay < task.monthDay
@@ -30,8 +30,11 @@ func (t *task) assign(assignees []*child, mode string) {
 	}
 }
 
-// listScheduledChildren returns who should have task today. isOverdue keeps a turn from moving.
+// listScheduledChildren returns who should have task on its scheduled day. isOverdue keeps a turn from moving.
 func (r *reference) listScheduledChildren(task *task, isOverdue bool) []*child {
+	if task.isOneOff {
+		return r.listOneOffChildren(task)
+	}
 	if !r.occursToday(task) {
 		return nil
 	}
@@ -93,7 +96,8 @@ func (r *reference) rescheduleTurns() {
 
 func (r *reference) isClaimed(own *instance) bool {
 	return own.mode == "first_to_finish" && slices.ContainsFunc(r.instances, func(i *instance) bool {
-		return i != own && i.task == own.task && i.day == own.day && i.isPendingOrApproved()
+		isSameOccurrence := i.task == own.task && (i.day == own.day || i.isOneOff && own.isOneOff)
+		return isSameOccurrence && i.child != own.child && i.isPendingOrApproved()
 	})
 }
 
@@ -109,17 +113,4 @@ func (r *reference) countToday(child *child) int {
 	return len(r.filterInstances(func(i *instance) bool {
 		return i.child == child && i.day == r.today && (!i.isOptional() || i.isPendingOrApproved())
 	}))
-}
-
-func (r *reference) listTodayInstances(child *child) []string {
-	var formatted []string
-	for _, own := range r.filterInstances(func(i *instance) bool { return i.child == child && i.day == r.today }) {
-		formatted = append(formatted, formatInstance(own.task.id, own.state, own.isExcused || own.isDayOff, r.isClaimed(own)))
-	}
-	slices.Sort(formatted)
-	return formatted
-}
-
-func formatInstance(taskID, state string, isExcused, isClaimed bool) string {
-	return fmt.Sprintf("%s %s excused=%t claimed=%t", taskID, state, isExcused, isClaimed)
 }

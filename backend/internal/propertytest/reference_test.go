@@ -31,6 +31,9 @@ type task struct {
 	startDay       int
 	weekdays       []int
 	intervalWeeks  int
+	isOneOff       bool
+	// oneOffDay is the day on which a one-off task is due.
+	oneOffDay int
 	// monthDay is 0 for a weekly task.
 	monthDay    int
 	assignees   []*child
@@ -39,13 +42,14 @@ type task struct {
 }
 
 type instance struct {
-	task                               *task
-	child                              *child
-	state                              string
-	day, lastSubmitDay, stars, dueHour int
-	mode                               string
-	isExcused, isDayOff                bool
-	autoApprove, wasReversed           bool
+	task                                   *task
+	child                                  *child
+	state                                  string
+	day, firstSubmitDay, lastSubmitDay     int
+	stars, dueHour                         int
+	mode                                   string
+	isOneOff, autoApprove, wasReversed     bool
+	isExcused, isExcusedByReview, isDayOff bool
 	// submittedAt is zero without a submission.
 	submittedAt time.Time
 	reviewDay   int
@@ -71,61 +75,21 @@ func (r *reference) getTime(day, hour int) time.Time {
 	return time.Date(2027, time.March, 1+day, hour, 0, 0, 0, r.location)
 }
 
-func (r *reference) addInstance(task *task, child *child) {
-	r.instances = append(r.instances, &instance{
-		task: task, child: child, state: "open", day: r.today, lastSubmitDay: r.today, stars: task.stars, dueHour: task.dueHour,
-		mode: task.mode, isDayOff: r.isAway(child, r.today), autoApprove: task.autoApprove,
-	})
-}
-
-func (r *reference) addTodaysInstances(task *task) {
-	for _, child := range r.listScheduledChildren(task, false) {
-		r.addInstance(task, child)
-	}
-}
-
-// applyEdit brings today in line with an edited task. Later days get their instances when they start.
-func (r *reference) applyEdit(task *task) {
-	isNewDueAhead := task.dueHour > r.hour
-	scheduledChildren := r.listScheduledChildren(task, !isNewDueAhead)
-	for _, child := range r.children {
-		index := slices.IndexFunc(r.instances, func(i *instance) bool {
-			return i.task == task && i.child == child && i.day == r.today
-		})
-		isScheduled := slices.Contains(scheduledChildren, child)
-		if index == -1 {
-			if isScheduled && isNewDueAhead {
-				r.addInstance(task, child)
-			}
-			continue
-		}
-		existing := r.instances[index]
-		isOldDueAhead := existing.dueHour > r.hour
-		switch {
-		case existing.state != "open":
-		case isScheduled && (isOldDueAhead || isNewDueAhead):
-			existing.stars, existing.dueHour, existing.mode = task.stars, task.dueHour, task.mode
-			existing.autoApprove = task.autoApprove
-		case !isScheduled && isOldDueAhead:
-			r.instances = slices.Delete(r.instances, index, index+1)
-		}
-	}
-}
-
-func (r *reference) deleteTask(deleted *task) {
-	r.tasks = slices.DeleteFunc(r.tasks, func(task *task) bool { return task == deleted })
-	r.instances = slices.DeleteFunc(r.instances, func(i *instance) bool { return i.task == deleted && i.state == "open" })
+func (r *reference) formatDate(day int) string {
+	return r.getTime(day, 0).Format(time.DateOnly)
 }
 
 func (r *reference) closeDay() {
 	for _, instance := range r.instances {
-		if instance.state == "open" {
+		if instance.state == "open" && instance.day == r.today {
 			instance.state = "missed"
 		}
 	}
 	r.today++
 	for _, task := range r.tasks {
-		r.addTodaysInstances(task)
+		if !task.isOneOff {
+			r.addInstances(task)
+		}
 	}
 }
 
@@ -133,15 +97,22 @@ func (r *reference) isFailed(instance *instance) bool {
 	return instance.state == "missed" || instance.state == "rejected" && instance.lastSubmitDay < r.today
 }
 
+// canStart holds the conditions that a submission and marking as done have in common.
+func (r *reference) canStart(instance *instance) bool {
+	isRepetition := instance.isOneOff && instance.state == "missed" && r.hasSubmittedOneOff(instance.task, instance.child)
+	return instance.firstSubmitDay <= r.today && !r.isClaimed(instance) && !isRepetition
+}
+
 // submit, like the actions below, reports whether the rules allow it. completedAt, if set, lies in the last
 // hour in which the instance could be submitted.
 func (r *reference) submit(instance *instance, completedAt *time.Time) bool {
-	if instance.isPendingOrApproved() || r.isClaimed(instance) {
+	if instance.isPendingOrApproved() || !r.canStart(instance) {
 		return false
 	}
 	if r.isFailed(instance) && (completedAt == nil || r.getTime(r.today, r.hour).Sub(*completedAt) > 7*24*time.Hour) {
 		return false
 	}
+	r.removeReplacement(instance)
 	isAutomatic := instance.autoApprove && instance.state == "open" && !instance.wasReversed
 	instance.state, instance.submittedAt = "pending", r.getTime(r.today, r.hour)
 	if isAutomatic {
@@ -155,7 +126,8 @@ func (r *reference) review(instance *instance, decision string) bool {
 	case instance.state != "pending":
 		return false
 	case decision != "approve":
-		instance.state, instance.lastSubmitDay, instance.reviewDay = "rejected", r.today, r.today
+		instance.state, instance.lastSubmitDay, instance.reviewDay = "rejected", max(instance.day, r.today), r.today
+		instance.isExcusedByReview = decision == "excuse" && !instance.isExcused
 		instance.isExcused = instance.isExcused || decision == "excuse"
 	default:
 		r.approve(instance)

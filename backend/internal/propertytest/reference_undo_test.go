@@ -13,9 +13,10 @@ func (r *reference) approve(instance *instance) {
 }
 
 func (r *reference) markDone(instance *instance) bool {
-	if instance.state == "approved" || instance.lastSubmitDay < r.today-maxMarkDoneDayCount || r.isClaimed(instance) {
+	if instance.state == "approved" || instance.lastSubmitDay < r.today-maxMarkDoneDayCount || !r.canStart(instance) {
 		return false
 	}
+	r.removeReplacement(instance)
 	r.approve(instance)
 	return true
 }
@@ -33,7 +34,7 @@ func (r *reference) undoReview(instance *instance) bool {
 	case instance.reviewDay != r.today:
 		return false
 	case instance.state == "rejected" && !r.isClaimed(instance):
-		instance.state, instance.isExcused = "pending", false
+		instance.state, instance.isExcused = "pending", instance.isExcused && !instance.isExcusedByReview
 	case instance.state == "approved" && instance.child.balance >= instance.stars:
 		instance.child.earn(-instance.stars)
 		instance.state, instance.wasReversed = "pending", true

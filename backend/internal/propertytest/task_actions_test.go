@@ -2,6 +2,7 @@ package propertytest
 
 import (
 	"fmt"
+	"maps"
 	"slices"
 	"time"
 
@@ -31,7 +32,12 @@ func (m *machine) drawTaskInput(t *rapid.T, task *task) apitest.Object {
 	task.intervalWeeks = drawOne(t, []int{1, 1, 1, 1, 2, 3, 4}, "interval weeks")
 	task.monthDay = drawOne(t, []int{0, 0, 0, 0, 0, m.getTime(m.today+1, 0).Day(), 31}, "month day")
 	assignees := drawOne(t, [][]*child{m.children, m.children[1:], m.children[:1]}, "assignees")
-	mode := drawOne(t, []string{"take_turns", "everyone", "first_to_finish"}, "mode")
+	task.isOneOff = rapid.IntRange(0, 2).Draw(t, "one-off if 1") == 1 || m.hasFutureExcuse(task)
+	modes := []string{"take_turns", "everyone", "first_to_finish"}
+	if task.isOneOff {
+		modes = modes[1:]
+	}
+	mode := drawOne(t, modes, "mode")
 	task.assign(assignees, mode)
 
 	repeat := "weekly"
@@ -42,7 +48,7 @@ func (m *machine) drawTaskInput(t *rapid.T, task *task) apitest.Object {
 	for _, child := range assignees {
 		assigneeIDs = append(assigneeIDs, child.id)
 	}
-	return m.family.NewTaskInput(apitest.Object{
+	input := m.family.NewTaskInput(apitest.Object{
 		"stars":          task.stars,
 		"autoApprove":    task.autoApprove,
 		"dueTime":        fmt.Sprintf("%02d:00", task.dueHour),
@@ -53,13 +59,34 @@ func (m *machine) drawTaskInput(t *rapid.T, task *task) apitest.Object {
 		"repeatDays":     task.weekdays,
 		"assigneeIds":    assigneeIDs,
 	})
+	if task.isOneOff {
+		maps.Copy(input, m.drawOneOffDates(t, task))
+	}
+	return input
+}
+
+// drawOneOffDates gives task random dates, one of them beyond the horizon, and returns them as request fields.
+func (m *machine) drawOneOffDates(t *rapid.T, task *task) apitest.Object {
+	task.startDay = drawOne(t, []int{task.startDay, m.today, m.today + 1}, "start day")
+	task.oneOffDay = max(task.startDay, m.today) + drawOne(t, []int{0, 1, 2, 3, 17}, "days until the deadline")
+	fields := apitest.Object{"repeat": "none", "startDate": m.formatDate(task.startDay)}
+	if task.oneOffDay > task.startDay {
+		fields["deadlineDate"] = m.formatDate(task.oneOffDay)
+	}
+	return fields
+}
+
+// hasFutureExcuse keeps a task one-off, because the reference has no future instance of a repeating task that
+// could take the excuse over.
+func (m *machine) hasFutureExcuse(task *task) bool {
+	return slices.ContainsFunc(m.instances, func(i *instance) bool { return i.task == task && i.day > m.today && i.isExcused })
 }
 
 func (m *machine) createTask(t *rapid.T) {
 	created := &task{startDay: m.today}
 	created.id = m.family.CreateTask(m.drawTaskInput(t, created)).ID
 	m.tasks = append(m.tasks, created)
-	m.addTodaysInstances(created)
+	m.addInstances(created)
 }
 
 func (m *machine) editTask(t *rapid.T) {
@@ -76,7 +103,7 @@ func (m *machine) removeTask(t *rapid.T) {
 
 func (m *machine) findInstancePath(t *rapid.T, instance *instance) string {
 	var stored model.Instance
-	date := m.getTime(instance.day, 0).Format(time.DateOnly)
+	date := m.formatDate(instance.day)
 	query := m.server.DB.Select("id").Where("task_id = ? AND child_id = ? AND date = ?", instance.task.id, instance.child.id, date)
 	require.NoError(t, query.Take(&stored).Error, "the instance of %s", date)
 	return "/instances/" + stored.ID
