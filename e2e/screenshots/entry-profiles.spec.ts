@@ -1,6 +1,7 @@
 import { captureScreen } from '../support/capture';
 import { arrangeCrowdedFamily } from '../support/crowdedFamily';
 import { PARENT } from '../support/family';
+import { openChildTab, requirePurchasePin } from '../support/rewards';
 import { captureOffline, suspendRequests } from '../support/screenStates';
 import { addSecondParent } from '../support/settingsSteps';
 import {
@@ -52,6 +53,18 @@ test('profile picker with six children', async ({ openPhone, family }) => {
   await captureScreen(page, 'profile-picker-crowded');
 });
 
+test('PIN sheet with a choice of parents', async ({ openPhone, family, server }) => {
+  await addSecondParent(server, family);
+  await family.addReward({ title: 'Ice cream', cost: 20 });
+  await family.grantStars(30);
+  await requirePurchasePin(family);
+  const { page } = await openPhone();
+  await openChildTab(page, 'Shop');
+  await pressButton(page, 'Buy Ice cream');
+  await pressButton(page, 'Ask a parent');
+  await captureScreen(page, 'pin-sheet-two-parents');
+});
+
 test('a forgotten PIN and password', async ({ openPhone, family }) => {
   await family.addChild('Leo', 'panda');
   const { page } = await openPhone();
@@ -65,7 +78,7 @@ test('a forgotten PIN and password', async ({ openPhone, family }) => {
   await captureScreen(page, 'pin-sheet-reset-email');
 
   await pressButton(page, 'Send code');
-  await expect(page.getByText('Check your e-mail')).toBeVisible();
+  await expect(page.getByText('Check your inbox')).toBeVisible();
   await captureScreen(page, 'pin-sheet-reset-code');
 
   await pressButton(page, 'Close');

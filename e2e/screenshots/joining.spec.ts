@@ -1,8 +1,8 @@
 import { captureScreen } from '../support/capture';
 import { openParentPhone } from '../support/parentPhone';
 import { captureOffline, failRequests } from '../support/screenStates';
-import { askToJoin, createJoinRequest } from '../support/settingsSteps';
-import { fillField, openChildProfile, pressButton, switchProfile } from '../support/steps';
+import { askToJoin, createJoinRequest, SECOND_PARENT } from '../support/settingsSteps';
+import { enterPin, fillField, openChildProfile, pressButton, signUp, switchProfile } from '../support/steps';
 import { expect, test } from '../support/test';
 
 test("joining as a child's device", async ({ family, openPhone }) => {
@@ -47,6 +47,19 @@ test('joining as a second parent', async ({ family, openPhone }) => {
   await family.api.DELETE('/join-requests/{id}', { params: { path: { id } } });
   await expect(page.getByText('Not this time')).toBeVisible();
   await captureScreen(page, 'join-declined');
+});
+
+test('a refused code after signing up', async ({ openPhone }) => {
+  const { page } = await openPhone();
+  await signUp(page, SECOND_PARENT);
+  await pressButton(page, 'Join a family with a code instead');
+  await fillField(page, 'Your name', SECOND_PARENT.displayName);
+  await pressButton(page, 'Continue');
+  await enterPin(page, SECOND_PARENT.pin.repeat(2));
+  await fillField(page, 'Invite code', 'AAAAAA');
+  await pressButton(page, 'Ask to join');
+  await expect(page.getByText(/That code doesn't work/)).toBeVisible();
+  await captureScreen(page, 'join-parent-wrong-code');
 });
 
 test("a parent's view of a request to join", async ({ family, server, openPhone }) => {

@@ -28,8 +28,6 @@ export async function askToJoin(page: Page, code: string, onStep?: (name: string
   await pressButton(page, 'Continue');
   await enterPin(page, SECOND_PARENT.pin);
   await enterPin(page, SECOND_PARENT.pin);
-  await onStep?.('request');
-  await pressButton(page, 'Ask to join');
   await expect(page.getByRole('heading', { name: 'Almost there' })).toBeVisible();
 }
 

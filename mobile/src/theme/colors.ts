@@ -2,7 +2,7 @@ import { createContext, useContext } from 'react';
 
 import palette from './palette.json';
 
-export type ThemeScheme = keyof typeof palette;
+type ThemeScheme = keyof typeof palette;
 export type ThemePreference = ThemeScheme | 'system';
 export type ColorToken = keyof typeof palette.light;
 export type ThemeColors = Record<ColorToken, string>;

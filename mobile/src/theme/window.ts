@@ -3,6 +3,8 @@ import { useWindowDimensions } from 'react-native';
 export const MAX_FONT_SCALE = 2;
 /** For the labels of buttons, chips and badges, which have little room to wrap. */
 export const MAX_CONTROL_FONT_SCALE = 1.6;
+/** For headers and footers, which do not scroll and would leave no room for the content or the keyboard. */
+export const MAX_BAR_FONT_SCALE = 1.3;
 
 const LARGE_FONT_SCALE = 1.3;
 const COMPACT_WINDOW_HEIGHT = 720;

@@ -8,6 +8,8 @@ import {
 } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { MAX_BAR_FONT_SCALE } from '../../theme';
+import { FontScaleLimitContext } from '../ui';
 import { contentColumnClasses, type ScreenProps } from './Screen';
 
 // Leaves room for the error message below the focused field.
@@ -48,7 +50,7 @@ export function FormScreen({ header, footer, contentClassName, scrollRef, childr
             onLayout={({ nativeEvent }) => setFooterHeight(nativeEvent.layout.height)}
             className={cn(contentColumnClasses, 'gap-2 bg-background pb-3 pt-2')}
           >
-            {footer}
+            <FontScaleLimitContext value={MAX_BAR_FONT_SCALE}>{footer}</FontScaleLimitContext>
           </View>
         </KeyboardStickyView>
       )}

@@ -1,36 +1,15 @@
 import { cn } from '@gluestack-ui/utils/nativewind-utils';
 import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
-import { useContext, useState, type ReactElement, type ReactNode } from 'react';
-import { RefreshControl, ScrollView, View, type RefreshControlProps } from 'react-native';
+import { useContext, type ReactElement, type ReactNode } from 'react';
+import { ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { useIsOnline } from '../../hooks/useIsOnline';
-import { useThemeColors } from '../../theme';
+import { MAX_BAR_FONT_SCALE } from '../../theme';
+import { FontScaleLimitContext } from '../ui';
+import { useRefreshControl } from './useRefreshControl';
 
 /** The screen margin, and the width limit that centers content on a tablet. */
 export const contentColumnClasses = 'w-full max-w-content self-center px-4';
-
-/** Returns the `refreshControl` of a ScrollView or FlashList. It spins for a pull only, not for background refetches. */
-export function useRefreshControl(onRefresh?: () => Promise<unknown>): ReactElement<RefreshControlProps> | undefined {
-  const colors = useThemeColors();
-  const [isRefreshing, setIsRefreshing] = useState(false);
-  // An offline refetch does not settle until the connection returns.
-  const isOnline = useIsOnline();
-  if (!onRefresh) return undefined;
-
-  return (
-    <RefreshControl
-      refreshing={isRefreshing && isOnline}
-      onRefresh={() => {
-        setIsRefreshing(true);
-        void onRefresh().finally(() => setIsRefreshing(false));
-      }}
-      tintColor={colors.muted}
-      colors={[colors.accent]}
-      progressBackgroundColor={colors.raised}
-    />
-  );
-}
 
 export interface ScreenProps {
   /** Stays above the scrolling content. */
@@ -68,6 +47,8 @@ export function Screen({
         {header && <View className={contentColumnClasses}>{header}</View>}
         {scrollable ? (
           <ScrollView
+            // Lets a hardware keyboard scroll content that has no control.
+            tabIndex={0}
             refreshControl={refreshControl}
             keyboardShouldPersistTaps="handled"
             contentContainerStyle={{ flexGrow: 1, paddingBottom: footer ? 0 : bottomInset }}
@@ -81,7 +62,7 @@ export function Screen({
         )}
         {footer && (
           <View className={cn(contentColumnClasses, 'gap-2 pt-2')} style={{ paddingBottom: bottomInset + 12 }}>
-            {footer}
+            <FontScaleLimitContext value={MAX_BAR_FONT_SCALE}>{footer}</FontScaleLimitContext>
           </View>
         )}
       </View>

@@ -2,10 +2,8 @@ import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import { MAX_BAR_FONT_SCALE } from '../../theme';
 import { FittedText, FontScaleLimitContext, IconButton, Text } from '../ui';
-
-// The header does not scroll, so larger text would leave no room for the title or the content.
-const MAX_HEADER_FONT_SCALE = 1.3;
 
 interface ScreenHeaderProps {
   title?: string;
@@ -23,27 +21,25 @@ export function ScreenHeader({ title, caption, onBack, onClose, left, right }: S
   const { t } = useTranslation();
 
   return (
-    <View className="min-h-[68px] flex-row items-center gap-3 pb-3 pt-1.5">
-      {onBack && <IconButton icon="chevron-back" label={t('common.back')} onPress={onBack} />}
-      {onClose && <IconButton icon="close" label={t('common.close')} onPress={onClose} />}
-      {left}
-      <View className="flex-1">
-        {caption ? (
-          <Text variant="caption" numberOfLines={1} maxFontSizeMultiplier={MAX_HEADER_FONT_SCALE}>
-            {caption}
-          </Text>
-        ) : null}
-        {title ? (
-          <FittedText role="heading" variant={onBack || onClose ? 'heading' : 'title'} numberOfLines={2}>
-            {title}
-          </FittedText>
-        ) : null}
+    <FontScaleLimitContext value={MAX_BAR_FONT_SCALE}>
+      <View className="min-h-[68px] flex-row items-center gap-3 pb-3 pt-1.5">
+        {onBack && <IconButton icon="chevron-back" label={t('common.back')} onPress={onBack} />}
+        {onClose && <IconButton icon="close" label={t('common.close')} onPress={onClose} />}
+        {left}
+        <View className="flex-1">
+          {caption ? (
+            <Text variant="caption" numberOfLines={1}>
+              {caption}
+            </Text>
+          ) : null}
+          {title ? (
+            <FittedText role="heading" variant={onBack || onClose ? 'heading' : 'title'} numberOfLines={2}>
+              {title}
+            </FittedText>
+          ) : null}
+        </View>
+        {right && <View className="flex-row items-center gap-2">{right}</View>}
       </View>
-      {right && (
-        <FontScaleLimitContext value={MAX_HEADER_FONT_SCALE}>
-          <View className="flex-row items-center gap-2">{right}</View>
-        </FontScaleLimitContext>
-      )}
-    </View>
+    </FontScaleLimitContext>
   );
 }

@@ -68,7 +68,7 @@ function Tab({ label, options, isActive, onPress }: TabProps): ReactElement {
 export function TabBar({ state, descriptors, navigation, insets }: BottomTabBarProps): ReactElement {
   return (
     <View className="border-t border-border bg-card" style={{ paddingBottom: Math.max(insets.bottom - 6, 6) }}>
-      <View role="tablist" className="w-full max-w-content flex-row self-center">
+      <View role="tablist" className="w-full max-w-content flex-row self-center px-1">
         {state.routes.map((route, index) => {
           const options = descriptors[route.key]?.options ?? {};
           const isActive = index === state.index;

@@ -13,10 +13,12 @@ import Animated, {
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { scheduleOnRN } from 'react-native-worklets';
 
+import { MAX_BAR_FONT_SCALE } from '../../theme';
 import { FittedText } from './FittedText';
 import { IconButton } from './IconButton';
 import { ModalLayer } from './ModalLayer';
 import { SheetScrollView } from './SheetScrollView';
+import { FontScaleLimitContext } from './Text';
 
 const CLOSE_DISTANCE = 100;
 const CLOSE_VELOCITY = 900;
@@ -68,7 +70,7 @@ function SheetPanel({
             role="dialog"
             aria-modal
             aria-label={title}
-            className="w-full max-w-content shrink self-center rounded-t-sheet bg-card"
+            className="w-full max-w-xl shrink self-center rounded-t-sheet border-t border-border bg-card"
           >
             <GestureDetector gesture={dragGesture}>
               <View collapsable={false} className="pb-3 pl-5 pr-14 pt-6">
@@ -83,7 +85,11 @@ function SheetPanel({
               </View>
             </GestureDetector>
             <SheetScrollView>{children}</SheetScrollView>
-            {footer && <View className="gap-2 px-5 pt-3">{footer}</View>}
+            {footer && (
+              <View className="gap-2 px-5 pt-3">
+                <FontScaleLimitContext value={MAX_BAR_FONT_SCALE}>{footer}</FontScaleLimitContext>
+              </View>
+            )}
             <IconButton
               variant="plain"
               icon="close"

@@ -1,11 +1,14 @@
 import { cn } from '@gluestack-ui/utils/nativewind-utils';
 import type { ReactElement } from 'react';
 
-import { MAX_CONTROL_FONT_SCALE, resolveArtKey, useHasLargeText } from '../../theme';
+import { MAX_CONTROL_FONT_SCALE, resolveArtKey, useFontScale } from '../../theme';
 import { Art } from './Art';
 import { Icon } from './Icon';
 import { Pressable } from './Pressable';
 import { Text } from './Text';
+
+// A long name would otherwise take a whole row.
+const MAX_MEMBER_CHIP_WIDTH = 176;
 
 interface ChipProps {
   label: string;
@@ -32,7 +35,7 @@ export function Chip({
   'aria-label': accessibleLabel = label,
 }: ChipProps): ReactElement {
   const isPill = shape === 'pill';
-  const hasLargeText = useHasLargeText();
+  const fontScale = useFontScale(MAX_CONTROL_FONT_SCALE);
 
   return (
     <Pressable
@@ -46,10 +49,9 @@ export function Chip({
         selected ? 'border-2 border-selection bg-primary-soft' : 'border border-border bg-card',
         // The padding offsets the thicker border, so that selection does not change the width.
         isPill && (selected ? 'px-[13px]' : 'px-3.5'),
-        // A long name would otherwise take a whole row.
-        avatar !== undefined && (hasLargeText ? 'max-w-64' : 'max-w-44'),
         disabled && 'opacity-40',
       )}
+      style={avatar === undefined ? undefined : { maxWidth: MAX_MEMBER_CHIP_WIDTH * fontScale }}
     >
       {avatar !== undefined && <Art name={resolveArtKey(avatar, 'avatar')} size={24} />}
       <Text variant="label" numberOfLines={1} maxFontSizeMultiplier={MAX_CONTROL_FONT_SCALE} className="shrink">

@@ -50,6 +50,7 @@ export function ConfirmDialog({
           className="w-full max-w-sm shrink gap-2 rounded-sheet border border-border bg-card p-5"
         >
           <ScrollView
+            tabIndex={0}
             alwaysBounceVertical={false}
             className="shrink grow-0"
             contentContainerClassName="items-center gap-2 pb-3 pt-1"

@@ -1,8 +1,8 @@
 import { cn } from '@gluestack-ui/utils/nativewind-utils';
-import { useState, type ReactElement } from 'react';
+import { useContext, useState, type ReactElement } from 'react';
 
 import { useFontScale } from '../../theme';
-import { getMaxFontScale, Text, type TextProps } from './Text';
+import { FontScaleLimitContext, getMaxFontScale, Text, type TextProps } from './Text';
 import { fitText } from './textFitting';
 
 const metricsByVariant = {
@@ -12,6 +12,9 @@ const metricsByVariant = {
   rowTitle: { fontSize: 17, lineHeight: 23, minFontSize: 13 },
   label: { fontSize: 15, lineHeight: 21, minFontSize: 12 },
 };
+
+// With large text a word needs more room to shrink, so minFontSize grows less than fontSize.
+const MIN_FONT_SIZE_SCALE_LIMIT = 1.3;
 
 interface FittedTextProps extends Pick<TextProps, 'role' | 'numberOfLines' | 'className'> {
   variant: keyof typeof metricsByVariant;
@@ -26,12 +29,12 @@ interface FittedTextProps extends Pick<TextProps, 'role' | 'numberOfLines' | 'cl
  */
 export function FittedText({ variant, numberOfLines, className, children, ...props }: FittedTextProps): ReactElement {
   const metrics = metricsByVariant[variant];
-  const fontScale = useFontScale(getMaxFontScale(variant));
+  const fontScale = useFontScale(Math.min(getMaxFontScale(variant), useContext(FontScaleLimitContext)));
   const [width, setWidth] = useState(Infinity);
   const { fontSize, hasOverflowingWord } = fitText(children, {
     width,
     maxLineCount: numberOfLines,
-    minFontSize: metrics.minFontSize * fontScale,
+    minFontSize: metrics.minFontSize * Math.min(fontScale, MIN_FONT_SIZE_SCALE_LIMIT),
     maxFontSize: metrics.fontSize * fontScale,
   });
 

@@ -1,25 +1,9 @@
 import { Overlay } from '@gluestack-ui/core/overlay/creator';
-import { useEffect, useId, type ReactElement, type ReactNode } from 'react';
-import { Keyboard, Pressable, StyleSheet, View } from 'react-native';
+import type { ReactElement, ReactNode } from 'react';
+import { Pressable, StyleSheet, View } from 'react-native';
 import Animated, { FadeIn, FadeOut } from 'react-native-reanimated';
-import { create } from 'zustand';
 
-/** IDs of the open layers, bottom first. Only the last one is exposed to screen readers and the back button. */
-export const useModalLayerIds = create<{ ids: string[] }>(() => ({ ids: [] }));
-
-/** Registers the caller as a layer above those that are open. Returns whether it is still the topmost. */
-export function useModalLayer(): boolean {
-  const id = useId();
-  const isTopmost = useModalLayerIds(({ ids }) => ids.at(-1) === id);
-
-  useEffect(() => {
-    Keyboard.dismiss();
-    useModalLayerIds.setState(({ ids }) => ({ ids: [...ids, id] }));
-    return () => useModalLayerIds.setState(({ ids }) => ({ ids: ids.filter((openId) => openId !== id) }));
-  }, [id]);
-
-  return isTopmost;
-}
+import { useModalLayer } from './useModalLayer';
 
 interface ModalLayerProps {
   onClose: () => void;

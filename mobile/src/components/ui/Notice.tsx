@@ -1,6 +1,5 @@
 import { cn } from '@gluestack-ui/utils/nativewind-utils';
 import { useEffect, type ReactElement, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { AccessibilityInfo, View } from 'react-native';
 
 import { useIsNarrowLayout } from '../../theme';
@@ -50,12 +49,5 @@ export function Notice({ message, title, tone = 'info', icon, action, className 
         {action && <View className={cn(isNarrow && '-mt-3 max-w-full')}>{action}</View>}
       </View>
     </View>
-  );
-}
-
-export function OfflineBanner({ message, className }: { message?: string; className?: string }): ReactElement {
-  const { t } = useTranslation();
-  return (
-    <Notice tone="neutral" icon="cloud-offline-outline" message={message ?? t('ui.offline')} className={className} />
   );
 }

@@ -2,7 +2,7 @@ import { cn } from '@gluestack-ui/utils/nativewind-utils';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
-import type { ArtKey } from '../../theme';
+import { MAX_BAR_FONT_SCALE, type ArtKey } from '../../theme';
 import { Art } from './Art';
 import { Pressable } from './Pressable';
 import { Text } from './Text';
@@ -31,7 +31,7 @@ export function Pill({ label, art, isArtMuted, tone = 'neutral', onPress, ...pro
       {art && <Art name={art} size={20} muted={isArtMuted} />}
       <Text
         variant={tone === 'star' ? 'rowTitle' : 'label'}
-        maxFontSizeMultiplier={1.3}
+        maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
         className={cn(tone === 'star' && 'font-black text-star')}
       >
         {label}

@@ -78,7 +78,7 @@ export function PinKeypad({ value, onChange, onComplete, disabled = false }: Pin
         onPress={() => appendDigit(digit)}
         className={cn(keyClasses, 'bg-input active:bg-primary-soft')}
       >
-        <Text variant="title" className="font-extrabold">
+        <Text variant="title" maxFontSizeMultiplier={1.2} className="font-extrabold">
           {digit}
         </Text>
       </Pressable>

@@ -5,7 +5,7 @@ import { Pressable as NativePressable } from 'react-native';
 
 const BasePressable = createPressable({ Root: NativePressable });
 
-export type PressableProps = ComponentProps<typeof BasePressable> & { className?: string };
+type PressableProps = ComponentProps<typeof BasePressable> & { className?: string };
 
 /** The base of every control: it has the button role and dims while pressed. */
 export function Pressable({ className, ...props }: PressableProps): ReactElement {

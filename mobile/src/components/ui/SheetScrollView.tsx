@@ -22,6 +22,7 @@ export function SheetScrollView({ children }: { children: ReactNode }): ReactEle
   return (
     <ScrollView
       ref={scrollViewRef}
+      tabIndex={0}
       keyboardShouldPersistTaps="handled"
       alwaysBounceVertical={false}
       className="shrink grow-0"

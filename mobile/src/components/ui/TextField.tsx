@@ -81,7 +81,11 @@ export function TextField({
             setIsFocused(false);
             onBlur?.(event);
           }}
-          className={cn('min-h-[46px] min-w-0 flex-1 px-3', multiline && 'max-h-40 min-h-[70px] py-3', inputClassName)}
+          className={cn(
+            'min-h-[46px] min-w-0 flex-1 px-3 py-2',
+            multiline && 'max-h-40 min-h-[70px] py-3',
+            inputClassName,
+          )}
           {...inputProps}
         />
         {characterLimit !== undefined && value !== '' && <CharacterCounter text={value} limit={characterLimit} />}

@@ -1,14 +1,14 @@
-import { createToastHook } from '@gluestack-ui/core/toast/creator';
-import { useCallback, type ReactElement } from 'react';
-import { AccessibilityInfo, useWindowDimensions, View } from 'react-native';
+import { cn } from '@gluestack-ui/utils/nativewind-utils';
+import { createContext, useCallback, useContext, useEffect, useState, type ReactElement, type ReactNode } from 'react';
+import { AccessibilityInfo, View } from 'react-native';
+import Animated, { FadeInUp, FadeOutUp } from 'react-native-reanimated';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { MAX_CONTROL_FONT_SCALE } from '../../theme';
 import { Icon } from './Icon';
-import { Pressable } from './Pressable';
 import { Text } from './Text';
 
 const DURATION_MS = 4000;
-const MAX_WIDTH = 480;
-const SCREEN_MARGIN = 16;
 
 const tones = {
   success: { background: 'bg-success-fill', icon: 'checkmark-circle' },
@@ -16,48 +16,61 @@ const tones = {
   info: { background: 'bg-hero-middle', icon: 'information-circle' },
 } as const;
 
-export type ToastTone = keyof typeof tones;
-
 interface ToastProps {
   message: string;
-  tone: ToastTone;
-  onDismiss: () => void;
+  tone: keyof typeof tones;
 }
 
-function Toast({ message, tone, onDismiss }: ToastProps): ReactElement {
-  const { width } = useWindowDimensions();
+type ShowToast = (message: string, tone?: ToastProps['tone']) => void;
+
+const ToastContext = createContext<ShowToast>(() => {});
+
+function Toast({ message, tone }: ToastProps): ReactElement {
+  const { background, icon } = tones[tone];
 
   return (
-    <Pressable
-      onPress={onDismiss}
-      role="alert"
-      className={`pointer-events-auto mt-2 flex-row items-center gap-2.5 rounded-button px-4 py-3.5 ${tones[tone].background}`}
-      style={{ width: Math.min(width - 2 * SCREEN_MARGIN, MAX_WIDTH) }}
-    >
-      <Icon name={tones[tone].icon} size={22} color="on-fill" />
-      <Text variant="label" className="flex-1 text-on-fill">
-        {message}
-      </Text>
-    </Pressable>
+    <Animated.View entering={FadeInUp.duration(180)} exiting={FadeOutUp.duration(180)}>
+      <View
+        accessible
+        role="alert"
+        className={cn(
+          'w-full max-w-lg flex-row items-center gap-2.5 self-center rounded-button px-4 py-3.5',
+          background,
+        )}
+      >
+        <Icon name={icon} size={22} color="on-fill" />
+        <Text variant="label" maxFontSizeMultiplier={MAX_CONTROL_FONT_SCALE} className="flex-1 text-on-fill">
+          {message}
+        </Text>
+      </View>
+    </Animated.View>
   );
 }
 
-const useToastQueue = createToastHook(View);
+/** Draws the current toast above `children`. Touches pass through it, because it covers the header's buttons. */
+export function ToastProvider({ children }: { children: ReactNode }): ReactElement {
+  const insets = useSafeAreaInsets();
+  const [toast, setToast] = useState<ToastProps | null>(null);
+  const showToast = useCallback<ShowToast>((message, tone = 'success') => setToast({ message, tone }), []);
+
+  useEffect(() => {
+    if (!toast) return undefined;
+    AccessibilityInfo.announceForAccessibility(toast.message);
+    const timeoutId = setTimeout(() => setToast(null), DURATION_MS);
+    return () => clearTimeout(timeoutId);
+  }, [toast]);
+
+  return (
+    <ToastContext value={showToast}>
+      <View className="flex-1">{children}</View>
+      <View pointerEvents="none" collapsable={false} className="absolute inset-x-4" style={{ top: insets.top + 6 }}>
+        {toast && <Toast {...toast} />}
+      </View>
+    </ToastContext>
+  );
+}
 
 /** Returns a function that shows `message` at the top of the screen, replacing the previous toast. */
-export function useToast(): (message: string, tone?: ToastTone) => void {
-  const { show, closeAll } = useToastQueue();
-
-  return useCallback(
-    (message, tone = 'success') => {
-      closeAll();
-      show({
-        placement: 'top',
-        duration: DURATION_MS,
-        render: () => <Toast message={message} tone={tone} onDismiss={closeAll} />,
-      });
-      AccessibilityInfo.announceForAccessibility(message);
-    },
-    [show, closeAll],
-  );
+export function useToast(): ShowToast {
+  return useContext(ToastContext);
 }

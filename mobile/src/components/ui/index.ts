@@ -30,5 +30,5 @@ export * from './Text';
 export * from './TextButton';
 export * from './TextField';
 export * from './TextInput';
-export * from './Toast';
+export { useToast } from './Toast';
 export { useConfirm } from './useConfirm';

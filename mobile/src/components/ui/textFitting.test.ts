@@ -25,3 +25,7 @@ it('does not shrink short words without maxLineCount', () => {
 it('reports a word that overflows at minFontSize', () => {
   expect(fitText('Meerschweinchenkäfigreinigung', BOUNDS)).toEqual({ fontSize: 15, hasOverflowingWord: true });
 });
+
+it('does not shrink for an overflowing word without maxLineCount', () => {
+  expect(fitText('Meerschweinchenkäfigreinigung', { ...BOUNDS, maxLineCount: undefined }).fontSize).toBe(28);
+});

@@ -50,12 +50,17 @@ interface TextFit {
 export function fitText(text: string, bounds: TextBounds): TextFit {
   const { width, maxLineCount = Infinity, minFontSize, maxFontSize } = bounds;
   const words = splitWords(text);
-  const longestWordWidth = Math.max(0, ...words.map((word) => estimateWidth(word.trimEnd())));
-  const hasOverflowingWord = (fontSize: number): boolean => longestWordWidth * fontSize > width;
+  const wordWidths = words.map((word) => estimateWidth(word.trimEnd()));
+  const fittingWordWidths = wordWidths.filter((wordWidth) => wordWidth * minFontSize <= width);
+  const hasOverflowingWord = fittingWordWidths.length < wordWidths.length;
+  // Shrinking shows more of a truncated text, but it does not help a word that is broken at any size.
+  if (hasOverflowingWord && maxLineCount !== Infinity) return { fontSize: minFontSize, hasOverflowingWord };
+
   const fitsAt = (fontSize: number): boolean =>
-    !hasOverflowingWord(fontSize) && countLines(words, width / fontSize) <= maxLineCount;
+    fittingWordWidths.every((wordWidth) => wordWidth * fontSize <= width) &&
+    countLines(words, width / fontSize) <= maxLineCount;
 
   let fontSize = maxFontSize;
   while (fontSize > minFontSize && !fitsAt(fontSize)) fontSize = Math.max(fontSize - 1, minFontSize);
-  return { fontSize, hasOverflowingWord: hasOverflowingWord(fontSize) };
+  return { fontSize, hasOverflowingWord };
 }

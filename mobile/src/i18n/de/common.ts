@@ -20,6 +20,6 @@ export const common = {
   hoursAgo: 'vor {{count}} Std.',
   daysAgo_one: 'vor {{count}} Tag',
   daysAgo_other: 'vor {{count}} Tagen',
-  stars_one: '{{count}} Stern',
-  stars_other: '{{count}} Sterne',
+  stars_one: '{{count, number}} Stern',
+  stars_other: '{{count, number}} Sterne',
 };

@@ -2,7 +2,7 @@ export const reset = {
   title: 'Passwort vergessen?',
   message: 'Das kommt vor. Wir schicken dir einen Code, mit dem du ein neues wählst.',
   send: 'Code senden',
-  codeTitle: 'Schau in deine E-Mails',
+  codeTitle: 'Schau in dein Postfach',
   codeMessage: 'Wenn es zu {{email}} ein Konto gibt, ist ein Code unterwegs.',
   code: 'Code aus der E-Mail',
   codeLength: 'Der Code hat {{length}} Ziffern.',

@@ -20,6 +20,6 @@ export const common = {
   hoursAgo: '{{count}} h ago',
   daysAgo_one: '{{count}} day ago',
   daysAgo_other: '{{count}} days ago',
-  stars_one: '{{count}} star',
-  stars_other: '{{count}} stars',
+  stars_one: '{{count, number}} star',
+  stars_other: '{{count, number}} stars',
 } as const;

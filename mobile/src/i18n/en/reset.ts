@@ -1,8 +1,8 @@
 export const reset = {
   title: 'Forgot your password?',
-  message: "It happens. We'll e-mail you a code to choose a new one.",
+  message: "It happens. We'll send you a code to choose a new one.",
   send: 'Send code',
-  codeTitle: 'Check your e-mail',
+  codeTitle: 'Check your inbox',
   codeMessage: 'If {{email}} has an account, a code is on its way.',
   code: 'Code from the e-mail',
   codeLength: 'The code has {{length}} digits.',

@@ -20,6 +20,6 @@ export const common = {
   hoursAgo: 'hace {{count}} h',
   daysAgo_one: 'hace {{count}} día',
   daysAgo_other: 'hace {{count}} días',
-  stars_one: '{{count}} estrella',
-  stars_other: '{{count}} estrellas',
+  stars_one: '{{count, number}} estrella',
+  stars_other: '{{count, number}} estrellas',
 };

@@ -5,6 +5,7 @@ import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 
+import { ConnectionBanner } from '../../components/features/ConnectionBanner';
 import { emailInputProps, FormIntro, FormSubmit, FormTextField } from '../../components/features/form';
 import { FormScreen, ScreenHeader } from '../../components/layout';
 import { Card, type TextFieldProps } from '../../components/ui';
@@ -61,6 +62,7 @@ export function CredentialsForm({
         />
       }
     >
+      <ConnectionBanner message={t('auth.needsConnection')} />
       <FormIntro {...intro} />
       <Card className="gap-4 p-4">
         <FormTextField

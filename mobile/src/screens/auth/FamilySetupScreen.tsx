@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { FormIntro, FormSubmit } from '../../components/features/form';
 import { ChildFields, useChildForm } from '../../components/features/member/ChildForm';
 import { useParentForm } from '../../components/features/member/ParentForm';
+import { SetupPinEntry } from '../../components/features/pin/SetupPinEntry';
 import { FamilyNameStep } from '../../components/features/setup/FamilyNameStep';
 import { ParentStep } from '../../components/features/setup/ParentStep';
 import { SetupStep } from '../../components/features/setup/SetupStep';
@@ -15,7 +16,6 @@ import type { FamilySetupStepParams, SetupScreenProps } from '../../navigation/t
 import { useStackScreenOptions } from '../../navigation/useStackScreenOptions';
 import { hasFieldError } from '../../services/apiError';
 import { showServerError } from '../../utils/errors';
-import { SetupPinEntry } from './SetupPinEntry';
 
 const STEP_COUNT = 4;
 

@@ -6,7 +6,7 @@ import { ParentVerification } from '../../components/features/pin/ParentVerifica
 import { PasswordCheck } from '../../components/features/pin/PasswordCheck';
 import { FormScreen, ScreenHeader } from '../../components/layout';
 import { ArtTile, TextButton } from '../../components/ui';
-import { useModalLayer } from '../../components/ui/ModalLayer';
+import { useModalLayer } from '../../components/ui/useModalLayer';
 import { useHardwareBack } from '../../hooks/useHardwareBack';
 import { signOut } from '../../services/auth';
 import { leaveProfile, unlockParentAccess } from '../../services/session';
@@ -35,7 +35,7 @@ export function LockScreen({ parent }: { parent?: Member }): ReactElement {
             <View className="items-center">
               <ArtTile name="lock" size={96} shape="circle" />
             </View>
-            <PasswordCheck onVerified={unlockParentAccess} />
+            <PasswordCheck message={t('auth.pin.setupLocked')} onVerified={unlockParentAccess} />
           </>
         )}
       </FormScreen>

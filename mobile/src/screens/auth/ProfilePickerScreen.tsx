@@ -50,7 +50,7 @@ export function ProfilePickerScreen(): ReactElement {
   return (
     <Screen onRefresh={meQuery.refetch}>
       <View className={cn('items-center', isCompact ? 'pb-1 pt-4' : 'pb-4 pt-[14%]')}>
-        <Text numberOfLines={2} className="w-full text-center text-muted">
+        <Text numberOfLines={2} maxFontSizeMultiplier={1.4} className="w-full text-center text-muted">
           {meQuery.data?.family?.name}
         </Text>
         <Text role="heading" variant="title" className="text-center text-[32px] leading-[42px]">

@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { ConnectionBanner } from '../../components/features/ConnectionBanner';
 import { FormIntro, FormSubmit } from '../../components/features/form';
 import { ResetCodeFields, useResetCodeForm } from '../../components/features/password/ResetCodeForm';
 import { FormScreen, ScreenHeader } from '../../components/layout';
@@ -27,6 +28,7 @@ export function ResetPasswordScreen({ navigation, route }: AuthScreenProps<'Rese
       header={<ScreenHeader onBack={navigation.goBack} />}
       footer={<FormSubmit {...form} label={t('reset.submit')} />}
     >
+      <ConnectionBanner message={t('auth.needsConnection')} />
       <FormIntro art="envelope" title={t('reset.codeTitle')} message={t('reset.codeMessage', { email })} />
       <Card className="gap-4 p-4">
         <ResetCodeFields form={form} />

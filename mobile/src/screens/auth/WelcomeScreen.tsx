@@ -10,7 +10,7 @@ import { contentColumnClasses } from '../../components/layout';
 import { Art, Button, HeroBackground, Notice, Text, TextButton } from '../../components/ui';
 import type { AuthScreenProps } from '../../navigation/types';
 import { useSessionStore } from '../../stores/sessionStore';
-import { useIsCompactWindow } from '../../theme';
+import { MAX_CONTROL_FONT_SCALE, useIsCompactWindow } from '../../theme';
 
 const DESIGN_WINDOW_HEIGHT = 844;
 
@@ -84,8 +84,10 @@ export function WelcomeScreen({ navigation }: AuthScreenProps<'Welcome'>): React
           label={t('auth.welcome.joinFamily')}
           onPress={() => navigation.navigate('JoinFamily')}
         />
-        <View className="flex-row flex-wrap items-center justify-center gap-x-1">
-          <Text className="text-muted">{t('auth.welcome.hasAccount')}</Text>
+        <View className="flex-row flex-wrap items-center justify-center gap-x-1.5">
+          <Text maxFontSizeMultiplier={MAX_CONTROL_FONT_SCALE} className="text-muted">
+            {t('auth.welcome.hasAccount')}
+          </Text>
           <TextButton label={t('auth.welcome.signIn')} onPress={() => navigation.navigate('SignIn')} />
         </View>
       </View>

@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { FormIntro, FormSubmit } from '../../components/features/form';
 import { InviteCodeField, useInviteCodeForm } from '../../components/features/join/InviteCodeForm';
 import { useParentForm } from '../../components/features/member/ParentForm';
+import { SetupPinEntry } from '../../components/features/pin/SetupPinEntry';
 import { ParentStep } from '../../components/features/setup/ParentStep';
 import { SetupStep } from '../../components/features/setup/SetupStep';
 import { TextButton } from '../../components/ui';
@@ -13,41 +14,56 @@ import { updateCachedMe } from '../../hooks/useMe';
 import type { JoinAsParentStepParams, SetupScreenProps } from '../../navigation/types';
 import { useStackScreenOptions } from '../../navigation/useStackScreenOptions';
 import { requestToJoin } from '../../services/membership';
-import { useParentInviteStore } from '../../stores/parentInviteStore';
+import { setParentInviteCode, useParentInviteStore } from '../../stores/parentInviteStore';
 import { showServerError } from '../../utils/errors';
-import { SetupPinEntry } from '../auth/SetupPinEntry';
 
-const STEP_COUNT = 3;
+// Differs from the default of the parent who created the family.
+const DEFAULT_AVATAR = 'bear';
 
 const Stack = createNativeStackNavigator<JoinAsParentStepParams>();
 
-/** The code comes last, because only the request can tell whether it is right. */
+/**
+ * The code comes last, because only the request can tell whether it is right.
+ * If it was entered before the sign-up, its step opens only when the request fails.
+ */
 export function JoinAsParentScreen({ navigation }: SetupScreenProps<'JoinAsParent'>): ReactElement {
   const { t } = useTranslation();
   const screenOptions = useStackScreenOptions();
   const [pin, setPin] = useState('');
-  const parentForm = useParentForm();
-  const codeForm = useInviteCodeForm(useParentInviteStore(({ inviteCode }) => inviteCode ?? ''));
+  const knownCode = useParentInviteStore(({ inviteCode }) => inviteCode);
+  const parentForm = useParentForm({ displayName: '', avatar: DEFAULT_AVATAR });
+  const codeForm = useInviteCodeForm(knownCode ?? '');
   const request = useApiMutation({
     mutationFn: requestToJoin,
     topics: ['family'],
-    onSuccess: (joinRequest) => updateCachedMe({ joinRequest }),
-    onError: (error) => showServerError(codeForm, error, { fieldByCode: { invalid_invite_code: 'code' } }),
+    onSuccess: (joinRequest) => {
+      // After a declined or withdrawn request, the next one asks for a code.
+      setParentInviteCode('');
+      updateCachedMe({ joinRequest });
+    },
+    onError: (error) => {
+      showServerError(codeForm, error, { fieldByCode: { invalid_invite_code: 'code' } });
+      openStep('Code');
+    },
   });
-
-  const submitCode = codeForm.handleSubmit(({ code }) => {
-    const { displayName, avatar } = parentForm.getValues();
-    request.mutate({ code, parent: { displayName: displayName.trim(), avatar, pin } });
-  });
+  const stepCount = knownCode ? 2 : 3;
 
   function openStep(screen: keyof JoinAsParentStepParams): void {
     navigation.navigate('JoinAsParent', { screen });
   }
 
+  function sendRequest(code: string, chosenPin: string): void {
+    const { displayName, avatar } = parentForm.getValues();
+    request.mutate({ code, parent: { displayName: displayName.trim(), avatar, pin: chosenPin } });
+  }
+
   function submitPin(chosenPin: string): void {
     setPin(chosenPin);
-    openStep('Code');
+    if (knownCode) sendRequest(knownCode, chosenPin);
+    else openStep('Code');
   }
+
+  const submitCode = codeForm.handleSubmit(({ code }) => sendRequest(code, pin));
 
   return (
     <Stack.Navigator screenOptions={screenOptions}>
@@ -55,7 +71,7 @@ export function JoinAsParentScreen({ navigation }: SetupScreenProps<'JoinAsParen
         {() => (
           <ParentStep
             step={1}
-            stepCount={STEP_COUNT}
+            stepCount={stepCount}
             title={t('join.parent.title')}
             form={parentForm}
             onSubmit={() => openStep('Pin')}
@@ -66,16 +82,16 @@ export function JoinAsParentScreen({ navigation }: SetupScreenProps<'JoinAsParen
       </Stack.Screen>
       <Stack.Screen name="Pin">
         {() => (
-          <SetupStep step={2} stepCount={STEP_COUNT}>
-            <SetupPinEntry onComplete={submitPin} />
+          <SetupStep step={2} stepCount={stepCount}>
+            <SetupPinEntry isBusy={request.isPending} onComplete={submitPin} />
           </SetupStep>
         )}
       </Stack.Screen>
       <Stack.Screen name="Code">
         {() => (
           <SetupStep
-            step={3}
-            stepCount={STEP_COUNT}
+            step={stepCount}
+            stepCount={stepCount}
             footer={
               <FormSubmit
                 control={codeForm.control}

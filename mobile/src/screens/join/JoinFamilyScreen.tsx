@@ -1,6 +1,7 @@
 import { useEffect, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { ConnectionBanner } from '../../components/features/ConnectionBanner';
 import { FormIntro, FormSubmit } from '../../components/features/form';
 import { InviteCodeField, useInviteCodeForm } from '../../components/features/join/InviteCodeForm';
 import { FormScreen, ScreenHeader } from '../../components/layout';
@@ -51,6 +52,7 @@ export function JoinFamilyScreen({ navigation }: AuthScreenProps<'JoinFamily'>):
         />
       }
     >
+      <ConnectionBanner message={t('auth.needsConnection')} />
       <FormIntro art="key" title={t('join.title')} message={t('join.message')} />
       <SegmentedControl
         label={t('join.role')}

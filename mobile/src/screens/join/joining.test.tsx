@@ -1,7 +1,17 @@
 import { act, screen, userEvent, waitFor } from '@testing-library/react-native';
 
 import { invalidateTopics } from '../../services/queryClient';
-import { apiStub, buildChild, buildDevice, buildMe, buildParent, fillField, pressButton } from '../../testing';
+import { setParentInviteCode } from '../../stores/parentInviteStore';
+import {
+  apiStub,
+  buildChild,
+  buildDevice,
+  buildMe,
+  buildParent,
+  enterPin,
+  fillField,
+  pressButton,
+} from '../../testing';
 import { renderApp } from '../../testing/renderApp';
 
 const JOIN_ROUTE = 'POST /families/join';
@@ -54,6 +64,51 @@ describe("a child's device", () => {
     await pressButton('Continue');
 
     expect(apiStub.getRequests('PUT /me/children')).toMatchObject([{ body: { allowedChildIds: ['leo'] } }]);
+  });
+});
+
+describe('a parent who entered the code before signing up', () => {
+  async function fillProfile() {
+    await fillField('Your name', 'Dad');
+    await pressButton('Continue');
+    await enterPin('13571357');
+  }
+
+  async function submitProfile() {
+    setParentInviteCode('K7M4QX');
+    await renderApp({ profile: 'none', me: WITHOUT_FAMILY });
+    await fillProfile();
+  }
+
+  it('asks to join without entering the code again', async () => {
+    await submitProfile();
+
+    const body = { code: 'K7M4QX', parent: { displayName: 'Dad', avatar: 'bear', pin: '1357' } };
+    await waitFor(() => expect(apiStub.getRequests(JOIN_ROUTE)).toMatchObject([{ body }]));
+  });
+
+  it('is asked for a code after a declined request', async () => {
+    apiStub.respond(JOIN_ROUTE, () => {
+      apiStub.respond('GET /me', WAITING);
+      return WAITING.joinRequest;
+    });
+    await submitProfile();
+    await screen.findByText('Almost there');
+    await refetchMe(WITHOUT_FAMILY);
+
+    await pressButton('Start again');
+    await fillProfile();
+
+    expect(await screen.findByLabelText('Invite code')).toHaveDisplayValue('');
+  });
+
+  it('is shown the code when it is refused', async () => {
+    apiStub.refuse(JOIN_ROUTE, 404, 'invalid_invite_code');
+
+    await submitProfile();
+
+    expect(await screen.findByText(/That code doesn't work/)).toBeOnTheScreen();
+    expect(screen.getByLabelText('Invite code')).toHaveDisplayValue('K7M4QX');
   });
 });
 

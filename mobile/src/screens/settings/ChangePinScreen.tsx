@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { SetupPinEntry } from '../../components/features/pin/SetupPinEntry';
 import { SettingsForm } from '../../components/features/settings/SettingsForm';
 import { useActiveProfile } from '../../hooks/useActiveProfile';
 import { useApiMutation } from '../../hooks/useApiMutation';
@@ -8,7 +9,6 @@ import { useCloseWithToast } from '../../hooks/useCloseWithToast';
 import { clearPinLockout } from '../../hooks/usePinLockout';
 import { changePin } from '../../services/auth';
 import { getErrorMessage } from '../../utils/errors';
-import { SetupPinEntry } from '../auth/SetupPinEntry';
 
 export function ChangePinScreen(): ReactElement {
   const { t } = useTranslation();

@@ -6,7 +6,7 @@ import type { ArtEntry } from './types';
 
 const catalog = { ...avatarArt, ...taskArt, ...rewardArt, ...decorationArt };
 
-export type AvatarKey = keyof typeof avatarArt;
+type AvatarKey = keyof typeof avatarArt;
 export type TaskArtKey = keyof typeof taskArt;
 export type RewardArtKey = keyof typeof rewardArt;
 export type ArtKey = keyof typeof catalog;

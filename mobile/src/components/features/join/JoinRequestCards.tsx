@@ -7,7 +7,7 @@ import { useApiQuery } from '../../../hooks/useApiQuery';
 import { approveJoinRequest, deleteJoinRequest, fetchJoinRequests } from '../../../services/membership';
 import type { JoinRequest } from '../../../types';
 import { getErrorMessage } from '../../../utils/errors';
-import { Avatar, Button, ButtonRow, Card, Text, useConfirm, useToast } from '../../ui';
+import { Avatar, Button, ButtonRow, Card, FittedText, Text, useConfirm, useToast } from '../../ui';
 
 function JoinRequestCard({ request }: { request: JoinRequest }): ReactElement {
   const { t } = useTranslation();
@@ -42,7 +42,7 @@ function JoinRequestCard({ request }: { request: JoinRequest }): ReactElement {
       <View className="flex-row items-center gap-3">
         <Avatar avatar={request.avatar} />
         <View className="flex-1">
-          <Text variant="rowTitle">{t('join.request.title', { name })}</Text>
+          <FittedText variant="rowTitle">{t('join.request.title', { name })}</FittedText>
           <Text variant="caption">{email}</Text>
         </View>
       </View>

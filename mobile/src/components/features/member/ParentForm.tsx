@@ -15,7 +15,7 @@ const parentSchema = z.object({ displayName: nameRule, avatar: z.string() });
 export type ParentForm = UseFormReturn<z.infer<typeof parentSchema>>;
 
 /** Pass `parent` to edit one. */
-export function useParentForm(parent?: Member): ParentForm {
+export function useParentForm(parent?: Pick<Member, 'displayName' | 'avatar'>): ParentForm {
   return useForm({
     resolver: zodResolver(parentSchema),
     defaultValues: { displayName: parent?.displayName ?? '', avatar: parent?.avatar ?? 'owl' },

@@ -2,41 +2,18 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { useApiMutation } from '../../../hooks/useApiMutation';
-import { clearPinLockout } from '../../../hooks/usePinLockout';
-import { changePin } from '../../../services/auth';
 import { useIsCompactWindow } from '../../../theme';
 import type { Member } from '../../../types';
-import { getErrorMessage } from '../../../utils/errors';
 import { Avatar, TextButton } from '../../ui';
-import { NewPinEntry } from './NewPinEntry';
 import { PasswordCheck } from './PasswordCheck';
 import { PinCheck } from './PinCheck';
+import { PinReset } from './PinReset';
 
 type Step = { name: 'pin' | 'pinDisabled' | 'forgotPin' } | { name: 'newPin'; parentToken: string };
 
 interface ParentVerificationProps {
   parent: Member;
   onVerified: (parentToken: string) => void;
-}
-
-function PinReset({
-  parent,
-  parentToken,
-  onVerified,
-}: ParentVerificationProps & { parentToken: string }): ReactElement {
-  const pinChange = useApiMutation({
-    mutationFn: (pin: string) => changePin(pin, { token: parentToken }),
-    onSuccess: () => clearPinLockout(parent.id),
-  });
-
-  return (
-    <NewPinEntry
-      isBusy={pinChange.isPending}
-      error={pinChange.isError ? getErrorMessage(pinChange.error) : undefined}
-      onComplete={(pin) => pinChange.mutate(pin, { onSuccess: () => onVerified(parentToken) })}
-    />
-  );
 }
 
 /** Obtains a parent token with the PIN, or with the password when the PIN is forgotten or disabled. */
@@ -71,7 +48,9 @@ export function ParentVerification({ parent, onVerified }: ParentVerificationPro
           <TextButton label={t('auth.pin.usePin')} color="muted" onPress={() => setStep({ name: 'pin' })} />
         </>
       )}
-      {step.name === 'newPin' && <PinReset parent={parent} parentToken={step.parentToken} onVerified={onVerified} />}
+      {step.name === 'newPin' && (
+        <PinReset parentId={parent.id} parentToken={step.parentToken} onReset={() => onVerified(step.parentToken)} />
+      )}
     </View>
   );
 }

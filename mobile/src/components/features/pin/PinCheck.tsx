@@ -37,7 +37,9 @@ export function PinCheck({ parent, onVerified, onPinDisabled }: PinCheckProps): 
     if (lockoutSeconds > 0) return t('auth.pin.lockedFor', { seconds: lockoutSeconds });
     return isOnline ? undefined : t('auth.pin.needsConnection');
   }
-  const hasVisibleError = pinCheck.isError && !hasErrorCode(pinCheck.error, 'pin_locked');
+  // An error would replace the message that says why the keypad is disabled.
+  const isDisabled = lockoutSeconds > 0 || !isOnline;
+  const hasVisibleError = pinCheck.isError && !isDisabled && !hasErrorCode(pinCheck.error, 'pin_locked');
 
   return (
     <PinEntry
@@ -45,7 +47,7 @@ export function PinCheck({ parent, onVerified, onPinDisabled }: PinCheckProps): 
       message={getStatusMessage()}
       error={hasVisibleError ? getErrorMessage(pinCheck.error) : undefined}
       isBusy={pinCheck.isPending}
-      isDisabled={lockoutSeconds > 0 || !isOnline}
+      isDisabled={isDisabled}
       // Unlike the hook's callback, this one does not run after the sheet has been closed.
       onComplete={(pin) => pinCheck.mutate(pin, { onSuccess: ({ parentToken }) => onVerified(parentToken) })}
     />

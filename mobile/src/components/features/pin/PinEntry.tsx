@@ -51,7 +51,7 @@ export function PinEntry({
         </FittedText>
       </View>
       <PinDots enteredCount={isBusy ? PIN_LENGTH : digits.length} hasError={visibleError !== undefined} />
-      <View className="min-h-10 items-center justify-center py-1">{renderStatus()}</View>
+      <View className="min-h-10 items-center justify-center pb-2">{renderStatus()}</View>
       <PinKeypad value={digits} onChange={handleChange} onComplete={onComplete} disabled={isBusy || isDisabled} />
     </View>
   );

@@ -165,6 +165,17 @@ it('explains that the PIN needs a connection', async () => {
   expect(screen.getByText('The parent side needs a connection.')).toBeOnTheScreen();
 });
 
+it('replaces the error of a wrong PIN with the offline message', async () => {
+  await renderSheet();
+  apiStub.refuse(PIN_ROUTE, 403, 'wrong_pin');
+  await enterPin('0000');
+  await screen.findByText('Wrong PIN. Try again.');
+
+  await setOnline(false);
+
+  expect(screen.getByText('The parent side needs a connection.')).toBeOnTheScreen();
+});
+
 it('asks for the PIN of the selected parent', async () => {
   await renderSheet([mom, buildParent({ id: 'dad', displayName: 'Dad' })]);
 

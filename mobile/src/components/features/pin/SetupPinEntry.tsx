@@ -2,9 +2,9 @@ import type { ComponentProps, ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { NewPinEntry } from '../../components/features/pin/NewPinEntry';
-import { ArtTile } from '../../components/ui';
-import { useIsCompactWindow } from '../../theme';
+import { useIsCompactWindow } from '../../../theme';
+import { ArtTile } from '../../ui';
+import { NewPinEntry } from './NewPinEntry';
 
 /** Fills a screen on which a parent chooses a PIN. */
 export function SetupPinEntry(props: Omit<ComponentProps<typeof NewPinEntry>, 'message'>): ReactElement {

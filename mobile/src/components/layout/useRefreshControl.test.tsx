@@ -1,7 +1,7 @@
 import { act } from '@testing-library/react-native';
 
 import { renderHookWithProviders, setOnline } from '../../testing';
-import { useRefreshControl } from './Screen';
+import { useRefreshControl } from './useRefreshControl';
 
 it.each([true, false])('shows the spinner of an unfinished refresh only online (isOnline: %s)', async (isOnline) => {
   const { result } = await renderHookWithProviders(() => useRefreshControl(() => new Promise(() => {})));
