@@ -90,6 +90,11 @@ paths:
       tags: [auth]
       summary: Read the family and renew the session token
       security: [sessionToken: []]
+      parameters:
+        - name: Accept-Language
+          in: header
+          description: On a device that signed in to an account, it sets the language of that account's e-mails and pushes.
+          schema: { type: string }
       responses:
         '200':
           description: OK
@@ -465,6 +470,7 @@ paths:
       operationId: updateTask
       tags: [task]
       summary: Edit a task and its future open instances
+      description: Answers `limit_reached` while the family has 500 other unfinished tasks.
       security: [parentToken: []]
       requestBody:
         required: true
@@ -537,7 +543,7 @@ paths:
       tags: [review]
       summary: Attach the proof photo
       description: >-
-        JPEG, PNG or WebP, up to 10 MB and 13 megapixels. Replaces an earlier upload that was not submitted.
+        JPEG, PNG or WebP, up to 10 MB and 13 megapixels. Replaces an earlier upload that was not submitted or was rejected.
       security: [sessionToken: []]
       parameters:
         - { name: source, in: query, schema: { $ref: '#/components/schemas/PhotoSource' } }
@@ -644,6 +650,7 @@ paths:
       description: >-
         The instance is pending again, or open or missed if it has no submission. Undoing an approval posts a
         `reversal` of its stars and XP, and answers `insufficient_balance` if the child no longer has them.
+        Undoing the decision `excuse` also revokes the excuse that it gave.
       security: [parentToken: []]
       parameters:
         - $ref: '#/components/parameters/IdempotencyKey'

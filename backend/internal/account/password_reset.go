@@ -15,6 +15,7 @@ import (
 	"tidystar/backend/internal/credential"
 	"tidystar/backend/internal/dto"
 	"tidystar/backend/internal/familytx"
+	"tidystar/backend/internal/i18n"
 	"tidystar/backend/internal/mail"
 	"tidystar/backend/internal/model"
 	"tidystar/backend/internal/openapi"
@@ -26,15 +27,9 @@ import (
 const ResetMailJob = "send_reset_code"
 
 const (
-	resetCodeLifetime   = 15 * time.Minute
-	resetCodeCount      = 100_000_000
-	maxAttemptsPerCode  = 5
-	resetMailTextFormat = `Your Tidystar code is %s
-
-Enter it in the app within 15 minutes to choose a new password.
-
-If you didn't ask for it, you can ignore this e-mail. Your password stays the same.
-`
+	resetCodeLifetime  = 15 * time.Minute
+	resetCodeCount     = 100_000_000
+	maxAttemptsPerCode = 5
 )
 
 var (
@@ -80,11 +75,8 @@ func (s *Service) SendResetCode(ctx context.Context, email string) error {
 	if err := db.Clauses(clause.OnConflict{UpdateAll: true}).Create(&reset).Error; err != nil {
 		return fmt.Errorf("store reset code: %w", err)
 	}
-	return s.MailSender.Send(ctx, mail.Message{
-		To:      account.Email,
-		Subject: "Reset your Tidystar password",
-		Text:    fmt.Sprintf(resetMailTextFormat, code),
-	})
+	text := i18n.GetTexts(account.Language).ResetMail
+	return s.MailSender.Send(ctx, mail.Message{To: account.Email, Subject: text.Title, Text: fmt.Sprintf(text.Body, code)})
 }
 
 // ConfirmPasswordReset sets a new password with a reset code, ends the account's sessions and starts a new one.

@@ -58,8 +58,8 @@ func (h *Handler) CheckPin(
 
 // GetMe handles GET /me.
 func (h *Handler) GetMe(
-	ctx context.Context, _ openapi.GetMeRequestObject,
+	ctx context.Context, request openapi.GetMeRequestObject,
 ) (openapi.GetMeResponseObject, error) {
-	me, err := h.service.GetMe(ctx)
+	me, err := h.service.GetMe(ctx, request.Params.AcceptLanguage)
 	return openapi.GetMe200JSONResponse(me), err
 }

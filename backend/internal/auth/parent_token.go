@@ -81,11 +81,7 @@ func countPinAttempt(tx *familytx.Tx, parent *model.Member, sessionID string) er
 }
 
 func announcePinLockout(tx *familytx.Tx) error {
-	tx.NotifyParents(push.Notice{
-		Type:  openapi.LiveEventTypePinLocked,
-		Title: "A parent PIN was locked",
-		Body:  "Someone entered a wrong PIN five times in a row.",
-	})
+	tx.NotifyParents(push.Notice{Type: openapi.LiveEventTypePinLocked})
 	return nil
 }
 

@@ -67,11 +67,7 @@ func insertJoinRequest(tx *familytx.Tx, joinRequest model.JoinRequest) error {
 		return err
 	}
 	tx.PublishToParents(openapi.LiveEventTypeFamily)
-	tx.NotifyParents(push.Notice{
-		Type:  openapi.LiveEventTypeJoinRequested,
-		Title: "A parent asks to join your family",
-		Body:  "Open Tidystar to approve or decline.",
-	})
+	tx.NotifyParents(push.Notice{Type: openapi.LiveEventTypeJoinRequested})
 	joinRequest.CreatedAt = tx.Now
 	return tx.DB.Create(&joinRequest).Error
 }

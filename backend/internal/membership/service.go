@@ -83,11 +83,7 @@ func insertDevice(tx *familytx.Tx, name string) (string, error) {
 		return "", err
 	}
 	tx.PublishToParents(openapi.LiveEventTypeFamily)
-	tx.NotifyParents(push.Notice{
-		Type:  openapi.LiveEventTypeDeviceJoined,
-		Title: "A new device joined your family",
-		Body:  "You can see it, or remove it, in Settings.",
-	})
+	tx.NotifyParents(push.Notice{Type: openapi.LiveEventTypeDeviceJoined})
 	return device.ID, checkDeviceLimit(tx)
 }
 

@@ -10,6 +10,8 @@ type Account struct {
 	ReviewEmails      bool
 	ReviewEmailSentAt *time.Time
 	CreatedAt         time.Time
+	// Language is the code of the language of e-mails and pushes, or empty if no device has reported one.
+	Language string
 }
 
 // PasswordReset is the outstanding reset code of an account.

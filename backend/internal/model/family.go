@@ -8,11 +8,11 @@ import (
 
 // The most rows that one family may have.
 const (
-	MaxMemberCount       = 30
-	MaxDeviceCount       = 30
-	MaxActiveTaskCount   = 500
-	MaxActiveRewardCount = 500
-	MaxDayOffCount       = 100
+	MaxMemberCount         = 30
+	MaxDeviceCount         = 30
+	MaxUnfinishedTaskCount = 500
+	MaxActiveRewardCount   = 500
+	MaxDayOffCount         = 100
 )
 
 const xpPerLevel = 100

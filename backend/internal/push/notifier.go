@@ -1,12 +1,14 @@
 package push
 
 import (
+	"cmp"
 	"context"
 	"errors"
 	"log/slog"
 	"maps"
 	"time"
 
+	"tidystar/backend/internal/i18n"
 	"tidystar/backend/internal/openapi"
 )
 
@@ -15,9 +17,10 @@ const notifyTimeout = 2 * time.Second
 
 // Notice is a push to a family's parents.
 type Notice struct {
-	Type  openapi.LiveEventType
-	Title string
-	Body  string
+	// Type selects the title, and the body unless Body is set, from the texts of the recipient's language.
+	Type openapi.LiveEventType
+	// Body is the family's own text, such as the title of a task.
+	Body string
 	// Data is sent along with Type.
 	Data map[string]string
 	// ActorID, if set, is the parent who caused the notice, and who does not get it.
@@ -38,9 +41,10 @@ func (n *Notifier) NotifyParents(ctx context.Context, familyID string, notice No
 
 	data := map[string]string{"type": string(notice.Type)}
 	maps.Copy(data, notice.Data)
-	tokens, err := n.Registry.ListParentTokens(ctx, familyID, notice.ActorID)
-	for _, token := range tokens {
-		err = errors.Join(err, n.Sender.Send(ctx, token, notice.Title, notice.Body, data))
+	recipients, err := n.Registry.ListParentRecipients(ctx, familyID, notice.ActorID)
+	for _, recipient := range recipients {
+		text := i18n.GetTexts(recipient.Language).Notices[notice.Type]
+		err = errors.Join(err, n.Sender.Send(ctx, recipient.Token, text.Title, cmp.Or(notice.Body, text.Body), data))
 	}
 	if err != nil {
 		n.Logger.WarnContext(ctx, "send push", "type", notice.Type, "error", err)

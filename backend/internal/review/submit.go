@@ -59,10 +59,9 @@ func (s *Service) SubmitInstance(ctx context.Context, instanceID string, complet
 			return dto.ToInstance(instance, caller), tx.RefreshProgress(instance.Date)
 		}
 		tx.NotifyParents(push.Notice{
-			Type:  openapi.LiveEventTypeReviewPending,
-			Title: "A task is ready to review",
-			Body:  instance.Title,
-			Data:  map[string]string{"instanceId": instance.ID},
+			Type: openapi.LiveEventTypeReviewPending,
+			Body: instance.Title,
+			Data: map[string]string{"instanceId": instance.ID},
 		})
 		return dto.ToInstance(instance, caller), nil
 	})

@@ -10,6 +10,7 @@ import (
 	"github.com/jonboulle/clockwork"
 	"gorm.io/gorm"
 
+	"tidystar/backend/internal/i18n"
 	"tidystar/backend/internal/mail"
 	"tidystar/backend/internal/model"
 )
@@ -17,12 +18,6 @@ import (
 const (
 	reviewWaitDuration = 2 * time.Hour
 	minMailInterval    = 24 * time.Hour
-	mailTextFormat     = `%s
-
-Open Tidystar to take a look and hand out the stars.
-
-You can turn these e-mails off in the app, under Settings > Notifications.
-`
 )
 
 const dueRecipientsQuery = `
@@ -66,14 +61,18 @@ func (s *Service) sendMail(ctx context.Context, recipient recipient, now time.Ti
 		return claim.Error
 	}
 
-	summary := fmt.Sprintf("%d tasks are waiting for your review", recipient.PendingCount)
-	if recipient.PendingCount == 1 {
-		summary = "1 task is waiting for your review"
-	}
-	message := mail.Message{To: recipient.Email, Subject: summary, Text: fmt.Sprintf(mailTextFormat, summary+".")}
-	if err := s.MailSender.Send(ctx, message); err != nil {
+	if err := s.MailSender.Send(ctx, buildMessage(recipient)); err != nil {
 		release := s.DB.WithContext(context.WithoutCancel(ctx)).Exec(setSentAt, recipient.ReviewEmailSentAt, recipient.ID)
 		return errors.Join(fmt.Errorf("send review e-mail to account %s: %w", recipient.ID, err), release.Error)
 	}
 	return nil
+}
+
+func buildMessage(recipient recipient) mail.Message {
+	texts := i18n.GetTexts(recipient.Language)
+	subject := texts.OneReviewSubject
+	if recipient.PendingCount != 1 {
+		subject = fmt.Sprintf(texts.OtherReviewCountSubject, recipient.PendingCount)
+	}
+	return mail.Message{To: recipient.Email, Subject: subject, Text: fmt.Sprintf(texts.ReviewMailBody, subject)}
 }

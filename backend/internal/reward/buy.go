@@ -55,10 +55,9 @@ func (s *Service) CreatePurchase(ctx context.Context, input openapi.PurchaseInpu
 		if offer.Handover {
 			purchase.State = model.PurchaseBought
 			tx.NotifyParents(push.Notice{
-				Type:  openapi.LiveEventTypePurchaseToDeliver,
-				Title: "A reward to hand over",
-				Body:  purchase.Title,
-				Data:  map[string]string{"purchaseId": purchase.ID},
+				Type: openapi.LiveEventTypePurchaseToDeliver,
+				Body: purchase.Title,
+				Data: map[string]string{"purchaseId": purchase.ID},
 			})
 		}
 		entry := buildEntry(&purchase, model.TransactionPurchase, -purchase.Cost)

@@ -15,5 +15,5 @@ END`
 // It also precedes an edit, which can schedule a finished task again.
 func requireFreeTaskSlot(tx *familytx.Tx, taskID string) error {
 	otherTasks := selectActiveTasks(tx.DB, tx.Family.ID).Where("id <> ?", taskID).Where(isUnfinishedCondition, tx.Family.OpenDate)
-	return familytx.RequireFreeSlot(otherTasks, "unfinished tasks", model.MaxActiveTaskCount)
+	return familytx.RequireFreeSlot(otherTasks, "unfinished tasks", model.MaxUnfinishedTaskCount)
 }

@@ -18,7 +18,7 @@ func arrangeTaskLimit(t *testing.T, server *apitest.Server, overrides apitest.Ob
 	instance := family.CreateInstance(overrides)
 	var template model.Task
 	require.NoError(t, server.DB.Take(&template, "id = ?", family.CreateTask(nil).ID).Error)
-	copies := make([]model.Task, model.MaxActiveTaskCount-2)
+	copies := make([]model.Task, model.MaxUnfinishedTaskCount-2)
 	for index := range copies {
 		copies[index] = template
 		copies[index].ID = model.NewID()
