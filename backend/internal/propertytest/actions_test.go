@@ -19,7 +19,7 @@ func (m *machine) listActions() []action {
 		{"submit", m.submitAny, m.hasInstance("open", "rejected")},
 		{"review", m.reviewAny, m.hasInstance("pending")},
 		{"undo a review", m.undoAnyReview, m.hasInstance("approved", "rejected")},
-		{"play days", m.playDays, canAdvance},
+		{"complete days", m.completeDays, canAdvance},
 		{"mark done", m.markAnyDone, m.hasInstance("open", "missed", "rejected")},
 		{"edit a task", m.editTask, hasTasks},
 		{"withdraw", m.withdrawAny, m.hasInstance("pending")},

@@ -11,6 +11,13 @@ import (
 	"tidystar/backend/internal/openapi"
 )
 
+// repeatedOneOffQuery counts the violations of a rule that the reference could share with the server.
+const repeatedOneOffQuery = `
+	SELECT count(*) FROM (
+		SELECT FROM instances WHERE family_id = ? AND is_one_off AND state <> 'missed'
+		GROUP BY task_id, child_id HAVING count(*) > 1
+	) AS repeated`
+
 type childState struct {
 	Balance, LedgerSum, XP       int
 	CurrentStreak, LongestStreak int
@@ -35,6 +42,9 @@ func (m *machine) compareStates(t *rapid.T) {
 		require.GreaterOrEqual(t, actual.Balance, 0)
 		require.Equal(t, m.computeChildState(child), actual, "child %d with the days %s", index, m.formatDays(child))
 	}
+	var repeatedOneOffCount int
+	require.NoError(t, m.server.DB.Raw(repeatedOneOffQuery, m.family.ID).Scan(&repeatedOneOffCount).Error)
+	require.Zero(t, repeatedOneOffCount, "a child can be paid twice for a one-off task")
 	for _, reward := range m.rewards {
 		stored := model.Reward{ID: reward.id}
 		require.NoError(t, m.server.DB.Take(&stored).Error)

@@ -46,7 +46,7 @@ func (r *reference) copyTask(instance *instance) {
 	}
 }
 
-// applyEdit brings the open instances whose old or new due time is ahead in line with an edited task.
+// applyEdit applies an edited task to its open instances whose old or new due time is ahead.
 func (r *reference) applyEdit(task *task) {
 	isNewDueAhead := r.isAhead(r.getScheduledDay(task), task.dueHour)
 	var scheduled []*instance

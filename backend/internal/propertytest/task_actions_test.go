@@ -140,8 +140,8 @@ func (m *machine) reviewAny(t *rapid.T) {
 	m.sendReview(t, m.drawInstance(t, "pending"), drawOne(t, []string{"approve", "reject", "excuse"}, "decision"))
 }
 
-// playDays has the children do everything for some days, because single actions would rarely build a streak.
-func (m *machine) playDays(t *rapid.T) {
+// completeDays submits every open instance on 1 to 3 days, because single actions would rarely build a streak.
+func (m *machine) completeDays(t *rapid.T) {
 	for range rapid.IntRange(1, 3).Draw(t, "day count") {
 		isReviewed := rapid.IntRange(0, 3).Draw(t, "left pending if 3") != 3
 		for _, instance := range m.filterInstances(func(i *instance) bool { return i.state == "open" }) {

@@ -46,8 +46,8 @@ func reschedule(db *gorm.DB, family *model.Family, now time.Time, task *model.Ta
 	return upsertInstances(db, saved)
 }
 
-// ReapplyTask brings an instance that is open again in line with the edits or the deletion of its task,
-// which left it alone while it was submitted.
+// ReapplyTask applies the edits or the deletion of a task to an instance that is open again, which they
+// skipped while it was submitted.
 func ReapplyTask(db *gorm.DB, family *model.Family, now time.Time, taskID string) error {
 	var task model.Task
 	if err := db.Take(&task, "id = ?", taskID).Error; err != nil {
@@ -90,23 +90,24 @@ func planEdit(stored, scheduled []model.Instance, now time.Time) (saved []model.
 	return saved, deletedIDs
 }
 
-// findPrevious returns the stored instance that scheduled continues: the child's instance of the same
-// date, or else the open one-off instance that moves to that date.
+// findPrevious returns the stored instance that scheduled continues, or nil: the child's instance of the same
+// date, or the open one-off instance that moves to that date.
 func findPrevious(stored []model.Instance, scheduled *model.Instance) *model.Instance {
-	var moved *model.Instance
+	var sameDate, moved *model.Instance
 	for index := range stored {
-		candidate := &stored[index]
-		if candidate.ChildID != scheduled.ChildID {
-			continue
-		}
-		if candidate.Date == scheduled.Date {
-			return candidate
-		}
-		if scheduled.IsOneOff && candidate.IsOneOff && candidate.State == model.InstanceOpen {
+		switch candidate := &stored[index]; {
+		case candidate.ChildID != scheduled.ChildID:
+		case candidate.Date == scheduled.Date:
+			sameDate = candidate
+		case scheduled.IsOneOff && candidate.IsOneOff && candidate.State == model.InstanceOpen:
 			moved = candidate
 		}
 	}
-	return moved
+	// An overdue one-off survives an edit to a repeating task. It must replace sameDate, or the child would have two.
+	if sameDate == nil || (moved != nil && moved.Date.Before(sameDate.Date)) {
+		return moved
+	}
+	return sameDate
 }
 
 func hasSubmittedOneOff(stored []model.Instance, childID string) bool {

@@ -133,3 +133,15 @@ func TestOneOffBecomesARepeatingTask(t *testing.T) {
 
 	assert.Equal(t, []string{"03-01", "03-02"}, listDates(actual))
 }
+
+func TestOverdueOneOffThatRepeatedMeanwhileIsNotAssignedTwice(t *testing.T) {
+	t.Parallel()
+	family := apitest.NewServer(t).CreateFamily()
+	expected := family.CreateInstance(apitest.Object{"repeat": "none", "dueTime": "07:00"})
+	editTask(family, expected.TaskID, apitest.Object{"dueTime": "07:00"})
+
+	actual := editTask(family, expected.TaskID, apitest.Object{"repeat": "none", "deadlineDate": "2027-03-03"})
+
+	require.Equal(t, []string{"03-03"}, listDates(actual))
+	assert.Equal(t, expected.ID, actual[0].ID)
+}

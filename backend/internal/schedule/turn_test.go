@@ -6,6 +6,7 @@ import (
 	"testing"
 
 	"github.com/stretchr/testify/assert"
+	"github.com/stretchr/testify/require"
 
 	"tidystar/backend/internal/apitest"
 	"tidystar/backend/internal/openapi"
@@ -145,4 +146,25 @@ func TestLastChildOfARotationGetsEveryDay(t *testing.T) {
 	family.Parent().Delete("/members/" + family.avaID).RequireSuccess()
 
 	assert.Len(t, family.listUpcoming(), 15)
+}
+
+func TestAddedChildJoinsTheEndOfTheOrder(t *testing.T) {
+	t.Parallel()
+	family := createTurnFamily(t)
+	family.editTask(apitest.Object{"assigneeIds": []string{family.ChildID, family.avaID}})
+
+	family.editTask(apitest.Object{"assigneeIds": []string{family.leoID, family.ChildID, family.avaID}})
+
+	assert.Equal(t, "MALMAL", family.formatTurns())
+}
+
+func TestTurnIsExcusedWhenAllChildrenAreAway(t *testing.T) {
+	t.Parallel()
+	family := createTurnFamily(t)
+
+	family.CreateDayOff(apitest.Object{"childId": nil})
+
+	actual := family.ListInstances("to=2027-03-01")
+	require.Len(t, actual, 1)
+	assert.Equal(t, new(openapi.ExcuseSick), actual[0].Excuse)
 }
