@@ -26,8 +26,8 @@ type devRoutes struct {
 func (r *devRoutes) wrapHandler(apiHandler http.Handler) http.Handler {
 	router := gin.New()
 	router.PUT("/dev/clock", r.setClock)
-	router.GET("/dev/mails", func(c *gin.Context) { respondWithItems(c, r.mailSender.ListMessages()) })
-	router.GET("/dev/pushes", func(c *gin.Context) { respondWithItems(c, r.pushSender.ListPushes()) })
+	router.GET("/dev/mails", func(c *gin.Context) { c.JSON(http.StatusOK, gin.H{"items": r.mailSender.ListMessages()}) })
+	router.GET("/dev/pushes", func(c *gin.Context) { c.JSON(http.StatusOK, gin.H{"items": r.pushSender.ListPushes()}) })
 
 	return http.HandlerFunc(func(writer http.ResponseWriter, request *http.Request) {
 		if strings.HasPrefix(request.URL.Path, "/dev/") && isLoopback(request) {
@@ -52,10 +52,6 @@ func (r *devRoutes) setClock(c *gin.Context) {
 		return
 	}
 	c.Status(http.StatusNoContent)
-}
-
-func respondWithItems[Item any](c *gin.Context, items []Item) {
-	c.JSON(http.StatusOK, gin.H{"items": append([]Item{}, items...)})
 }
 
 // isLoopback reads the socket's address, since a client can forge headers.

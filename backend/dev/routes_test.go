@@ -10,9 +10,11 @@ import (
 	"time"
 
 	"github.com/stretchr/testify/assert"
+	"github.com/stretchr/testify/require"
 
 	"tidystar/backend/dev/fake"
 	"tidystar/backend/internal/job"
+	"tidystar/backend/internal/mail"
 )
 
 const loopbackAddress = "127.0.0.1:40000"
@@ -64,4 +66,22 @@ func TestDevRoutesAnswerLoopbackClientsOnly(t *testing.T) {
 		assert.JSONEq(t, `{"items":[]}`, sendRequest(routes, loopbackAddress, http.MethodGet, path, "").Body.String())
 		assert.Equal(t, http.StatusNotFound, sendRequest(routes, "192.0.2.1:40000", http.MethodGet, path, "").Code)
 	}
+}
+
+func TestPushesAreListedWithTheirFields(t *testing.T) {
+	routes := newTestRoutes(job.NewRegistry())
+	require.NoError(t, routes.pushSender.Send(t.Context(), "token", "Title", "Body", map[string]string{"type": "stars"}))
+
+	actual := sendRequest(routes, loopbackAddress, http.MethodGet, "/dev/pushes", "").Body.String()
+
+	assert.JSONEq(t, `{"items":[{"token":"token","title":"Title","body":"Body","data":{"type":"stars"}}]}`, actual)
+}
+
+func TestMailsAreListedWithTheirFields(t *testing.T) {
+	routes := newTestRoutes(job.NewRegistry())
+	require.NoError(t, routes.mailSender.Send(t.Context(), mail.Message{To: "alex@example.com", Subject: "Subject", Text: "Text"}))
+
+	actual := sendRequest(routes, loopbackAddress, http.MethodGet, "/dev/mails", "").Body.String()
+
+	assert.JSONEq(t, `{"items":[{"to":"alex@example.com","subject":"Subject","text":"Text"}]}`, actual)
 }

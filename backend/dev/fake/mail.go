@@ -4,7 +4,6 @@ import (
 	"context"
 	"errors"
 	"log/slog"
-	netmail "net/mail"
 
 	"tidystar/backend/internal/mail"
 )
@@ -23,7 +22,7 @@ func NewMailSender(logger *slog.Logger) *MailSender {
 
 // Send implements mail.Sender.
 func (s *MailSender) Send(ctx context.Context, message mail.Message) error {
-	if _, err := netmail.ParseAddress(message.To); err != nil {
+	if !mail.IsValidAddress(message.To) {
 		return errors.New("invalid recipient address")
 	}
 	s.messages.add(message)

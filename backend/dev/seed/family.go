@@ -15,9 +15,9 @@ const (
 type demoChild struct {
 	name, avatar, goal string
 	age                int
-	// diligence is the probability of doing a task, except in the last perfectDayCount days.
-	diligence       float64
-	perfectDayCount int
+	// completionProbability is the probability of doing a task, except in the last perfectDayCount days.
+	completionProbability float64
+	perfectDayCount       int
 }
 
 type demoTask struct {
@@ -37,9 +37,9 @@ type demoAdjustment struct {
 }
 
 var children = []demoChild{
-	{name: "Mia", avatar: "fox", age: 8, goal: "Camping weekend", diligence: 0.92, perfectDayCount: 9},
-	{name: "Leo", avatar: "panda", age: 11, goal: "New board game", diligence: 0.78, perfectDayCount: 1},
-	{name: "Zoe", avatar: "unicorn", age: 5, goal: "Trip to the zoo", diligence: 0.85, perfectDayCount: 3},
+	{name: "Mia", avatar: "fox", age: 8, goal: "Camping weekend", completionProbability: 0.92, perfectDayCount: 9},
+	{name: "Leo", avatar: "panda", age: 11, goal: "New board game", completionProbability: 0.78, perfectDayCount: 1},
+	{name: "Zoe", avatar: "unicorn", age: 5, goal: "Trip to the zoo", completionProbability: 0.85, perfectDayCount: 3},
 }
 
 var tasks = []demoTask{
@@ -75,15 +75,15 @@ var tasks = []demoTask{
 	},
 }
 
-// treats are bought along the way. Each child keeps enough stars to buy the first on the last evening.
-var treats = []openapi.RewardInput{
+// smallRewards are bought during the simulation. Each child keeps enough stars to buy the first on the last evening.
+var smallRewards = []openapi.RewardInput{
 	{Title: "Ice cream", Icon: new("ice-cream"), Cost: 20, Handover: true},
 	{Title: "30 min of games", Icon: new("video-game"), Cost: 30},
 	{Title: "Pick the movie", Icon: new("movie"), Cost: 45},
 	{Title: "Stay up late", Icon: new("late-night"), Cost: 60},
 }
 
-var bigRewards = []openapi.RewardInput{
+var largeRewards = []openapi.RewardInput{
 	{Title: "Pizza night", Icon: new("pizza"), Cost: 150, Stock: new(2), Handover: true},
 	{Title: "Trip to the zoo", Icon: new("zoo"), Cost: 300, Stock: new(1), Handover: true},
 	{Title: "New board game", Icon: new("board-game"), Cost: 450, Stock: new(1), Handover: true},

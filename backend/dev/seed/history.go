@@ -19,9 +19,9 @@ const (
 	purchaseProbability  = 0.2
 )
 
-// player plays the family's days. Its choices come from a seeded generator, so runs that end at the same
+// simulator generates the family's days. Its choices come from a seeded generator, so runs that end at the same
 // time give the same history.
-type player struct {
+type simulator struct {
 	client
 	clock    *clockwork.FakeClock
 	random   *rand.Rand
@@ -40,13 +40,13 @@ type event struct {
 	run  func()
 }
 
-// playHistory sets clock back by dayCount days, and plays until the time at which it stood.
-func playHistory(ctx context.Context, handler http.Handler, clock *clockwork.FakeClock, dayCount int) error {
+// simulateHistory sets clock back by dayCount days, and simulates the days up to its original time.
+func simulateHistory(ctx context.Context, handler http.Handler, clock *clockwork.FakeClock, dayCount int) error {
 	location, err := calendar.LoadLocation(timezone)
 	if err != nil {
 		return err
 	}
-	p := &player{
+	s := &simulator{
 		client:          client{ctx: ctx, handler: handler},
 		clock:           clock,
 		random:          rand.New(rand.NewPCG(randomSeed, randomSeed)), //nolint:gosec // The history must be repeatable.
@@ -57,71 +57,71 @@ func playHistory(ctx context.Context, handler http.Handler, clock *clockwork.Fak
 		rewardIDByTitle: map[string]string{},
 	}
 
-	p.setClock(p.getTime(0, 0))
-	p.createFamily()
-	p.createTasks()
-	p.createShop()
-	for ; p.daysAgo >= 0 && p.err == nil; p.daysAgo-- {
-		p.playDay()
+	s.setClock(s.getTime(0, 0))
+	s.createFamily()
+	s.createTasks()
+	s.createShop()
+	for ; s.daysAgo >= 0 && s.err == nil; s.daysAgo-- {
+		s.simulateDay()
 	}
-	p.setClock(p.endTime)
-	p.finish()
-	return p.err
+	s.setClock(s.endTime)
+	s.finishHistory()
+	return s.err
 }
 
-// getTime returns a local time of the day that is being played.
-func (p *player) getTime(hour, minute int) time.Time {
-	year, month, day := p.endTime.Date()
-	return time.Date(year, month, day-p.daysAgo, hour, minute, 0, 0, p.location)
+// getTime returns a local time of the day that is being simulated.
+func (s *simulator) getTime(hour, minute int) time.Time {
+	year, month, day := s.endTime.Date()
+	return time.Date(year, month, day-s.daysAgo, hour, minute, 0, 0, s.location)
 }
 
-func (p *player) setClock(instant time.Time) {
-	p.clock.Advance(instant.Sub(p.clock.Now()))
-	p.token = p.sessionToken
+func (s *simulator) setClock(instant time.Time) {
+	s.clock.Advance(instant.Sub(s.clock.Now()))
+	s.token = s.sessionToken
 }
 
 // enterPin gives the requests a parent token until the clock is set again.
-func (p *player) enterPin() {
+func (s *simulator) enterPin() {
 	var checked openapi.ParentToken
-	p.send(http.MethodPost, "/members/"+p.memberIDByName[parentName]+"/pin-check", openapi.PinRequest{Pin: pin}, &checked)
-	p.token = checked.ParentToken
+	s.send(http.MethodPost, "/members/"+s.memberIDByName[parentName]+"/pin-check", openapi.PinRequest{Pin: pin}, &checked)
+	s.token = checked.ParentToken
 }
 
 // listChildDays returns today's state in the order of children.
-func (p *player) listChildDays() []openapi.ChildToday {
+func (s *simulator) listChildDays() []openapi.ChildToday {
 	var today openapi.Today
-	p.send(http.MethodGet, "/families/"+p.familyID+"/today", nil, &today)
+	s.send(http.MethodGet, "/families/"+s.familyID+"/today", nil, &today)
 	return today.Children
 }
 
-func (p *player) playDay() {
-	p.setClock(p.getTime(0, 0))
-	events := append(p.planSubmissions(), event{p.getTime(12, 40), p.reviewSubmissions}, event{p.getTime(15, 45), p.buyTreats})
+func (s *simulator) simulateDay() {
+	s.setClock(s.getTime(0, 0))
+	events := append(s.planSubmissions(), event{s.getTime(12, 40), s.reviewSubmissions}, event{s.getTime(15, 45), s.buyRewards})
 	// The parent skips the last evenings, so that reviews and handovers wait at any time of day.
-	if p.daysAgo > 1 {
+	if s.daysAgo > 1 {
 		events = append(events,
-			event{p.getTime(19, 5), p.reviewSubmissions},
-			event{p.getTime(19, 20), p.resubmitRejected},
-			event{p.getTime(19, 45), p.adjustStars},
-			event{p.getTime(20, 10), p.finishEvening},
+			event{s.getTime(19, 5), s.reviewSubmissions},
+			event{s.getTime(19, 20), s.resubmitRejected},
+			event{s.getTime(19, 45), s.adjustStars},
+			event{s.getTime(20, 10), s.processQueues},
 		)
 	}
 
 	slices.SortStableFunc(events, func(first, second event) int { return first.time.Compare(second.time) })
 	for _, event := range events {
-		if event.time.Before(p.endTime) {
-			p.setClock(event.time)
+		if event.time.Before(s.endTime) {
+			s.setClock(event.time)
 			event.run()
 		}
 	}
 }
 
-// finish leaves the family as if its members had just put the phone down.
-func (p *player) finish() {
-	for _, day := range p.listChildDays() {
-		p.send(http.MethodPost, "/members/"+day.ID+"/celebrations/seen", day.Celebrations, nil)
+// finishHistory marks the celebrations as seen, renews the invite code and ends the session.
+func (s *simulator) finishHistory() {
+	for _, day := range s.listChildDays() {
+		s.send(http.MethodPost, "/members/"+day.ID+"/celebrations/seen", day.Celebrations, nil)
 	}
-	p.enterPin()
-	p.send(http.MethodPost, "/families/"+p.familyID+"/invite-code", nil, nil)
-	p.send(http.MethodPost, "/auth/logout", nil, nil)
+	s.enterPin()
+	s.send(http.MethodPost, "/families/"+s.familyID+"/invite-code", nil, nil)
+	s.send(http.MethodPost, "/auth/logout", nil, nil)
 }

@@ -1,4 +1,4 @@
-// Command seed adds a demo family with 60 days of history to the development database. It plays those days
+// Command seed adds a demo family with 60 days of history to the development database. It simulates those days
 // through the API with a moving clock, so the history obeys every rule.
 package main
 
@@ -24,7 +24,7 @@ import (
 	"tidystar/backend/internal/realtime"
 )
 
-// discardQueue drops the pushes and e-mails of past days.
+// discardQueue drops the jobs that the simulated days enqueue.
 type discardQueue struct{}
 
 func (discardQueue) Enqueue(context.Context, string, any) error { return nil }
@@ -90,6 +90,6 @@ func seedFamily(
 		if err != nil {
 			return err
 		}
-		return playHistory(ctx, handler, clock, dayCount)
+		return simulateHistory(ctx, handler, clock, dayCount)
 	})
 }

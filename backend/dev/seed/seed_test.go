@@ -35,7 +35,7 @@ func TestPrintedLoginAndPinWork(t *testing.T) {
 	parent.Post("/members/"+parentID+"/pin-check", apitest.Object{"pin": pin}).RequireSuccess()
 }
 
-func TestPhotoAndHandoverWaitForTheParent(t *testing.T) {
+func TestReviewQueueHasAReadablePhoto(t *testing.T) {
 	t.Parallel()
 	parent := seedAndLogIn(t)
 
@@ -48,6 +48,12 @@ func TestPhotoAndHandoverWaitForTheParent(t *testing.T) {
 	}
 
 	assert.Positive(t, photoCount)
+}
+
+func TestPurchaseAwaitsItsHandover(t *testing.T) {
+	t.Parallel()
+	parent := seedAndLogIn(t)
+
 	assert.NotEmpty(t, apitest.Decode[openapi.PurchaseList](parent.Get("/purchases?state=bought")).Items)
 }
 

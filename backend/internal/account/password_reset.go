@@ -101,7 +101,7 @@ func (s *Service) ConfirmPasswordReset(ctx context.Context, input openapi.Passwo
 	return s.Sessions.StartSession(ctx, accountID, dto.GetOrDefault(input.DeviceName, ""))
 }
 
-// redeemResetCode counts an attempt and returns the account's ID if code is right. The right code uses up
+// redeemResetCode counts an attempt and returns the account's ID if code is correct. A correct code uses up
 // all attempts in the same statement, so concurrent requests can neither exceed the limit nor reuse it.
 func (s *Service) redeemResetCode(ctx context.Context, email, code string) (string, error) {
 	codeHash := s.hashResetCode(code)

@@ -81,7 +81,7 @@ func TestResetCodeExpiresAfter15Minutes(t *testing.T) {
 	confirmReset(server, family, code).RequireFieldError("code", openapi.FieldErrorCodeInvalid)
 }
 
-func TestFiveWrongTriesVoidTheResetCode(t *testing.T) {
+func TestFiveWrongAttemptsInvalidateTheResetCode(t *testing.T) {
 	t.Parallel()
 	server := apitest.NewServer(t)
 	family := server.CreateFamily()
@@ -94,7 +94,7 @@ func TestFiveWrongTriesVoidTheResetCode(t *testing.T) {
 	confirmReset(server, family, code).RequireFieldError("code", openapi.FieldErrorCodeInvalid)
 }
 
-func TestNewResetCodeAllowsNewTries(t *testing.T) {
+func TestNewResetCodeAllowsNewAttempts(t *testing.T) {
 	t.Parallel()
 	server := apitest.NewServer(t)
 	family := server.CreateFamily()
@@ -115,7 +115,7 @@ func TestResetCodeOfAnotherAccountIsRefused(t *testing.T) {
 	confirmReset(server, family, code).RequireFieldError("code", openapi.FieldErrorCodeInvalid)
 }
 
-func TestUnknownAddressGetsTheSameAnswerAndNoMail(t *testing.T) {
+func TestUnknownAddressGetsTheSameResponseAndNoMail(t *testing.T) {
 	t.Parallel()
 	server := apitest.NewServer(t)
 	family := server.CreateFamily()
@@ -137,7 +137,7 @@ func TestAnAddressGetsFiveResetCodesAnHour(t *testing.T) {
 	requestReset(server, family.Email).RequireProblem(http.StatusTooManyRequests, openapi.ErrorCodeRateLimited)
 }
 
-func TestPasswordChangeVoidsTheResetCode(t *testing.T) {
+func TestPasswordChangeInvalidatesTheResetCode(t *testing.T) {
 	t.Parallel()
 	server := apitest.NewServer(t)
 	family := server.CreateFamily()
@@ -156,4 +156,13 @@ func TestOneClientGetsTwentyResetMailsAnHour(t *testing.T) {
 	}
 
 	requestReset(server, "another@example.com").RequireProblem(http.StatusTooManyRequests, openapi.ErrorCodeRateLimited)
+}
+
+func TestResetIgnoresTheCaseOfTheAddress(t *testing.T) {
+	t.Parallel()
+	server := apitest.NewServer(t)
+	family := server.CreateFamily()
+	family.Email = strings.ToUpper(family.Email)
+
+	confirmReset(server, family, requestResetCode(server, family)).RequireSuccess()
 }

@@ -82,7 +82,7 @@ func (s *Service) ChangePin(ctx context.Context, pin string) error {
 	})
 }
 
-// replacePassword also voids the account's reset code, and ends its sessions and revokes its parent
+// replacePassword also deletes the account's reset code, and ends its sessions and revokes its parent
 // tokens on the devices other than keptSessionID.
 func replacePassword(tx *familytx.Tx, accountID, passwordHash, keptSessionID string) error {
 	parent, err := roster.LockOwnFamily(tx, accountID)

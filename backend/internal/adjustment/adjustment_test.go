@@ -22,14 +22,21 @@ func TestBonusAddsStarsAndXP(t *testing.T) {
 	assert.Equal(t, []int{100, 2}, []int{child.Xp, child.Level})
 }
 
-func TestPenaltyOfTheWholeBalanceIsNotCappedAndKeepsXP(t *testing.T) {
+func TestPenaltyOfTheWholeBalanceIsNotCapped(t *testing.T) {
 	t.Parallel()
 	family := apitest.NewServer(t).CreateFamily()
 	family.GrantBonus(10)
 
-	result := family.ApplyPenalty(10)
+	assert.Equal(t, openapi.AdjustmentResult{AppliedAmount: 10}, family.ApplyPenalty(10))
+}
 
-	assert.Equal(t, openapi.AdjustmentResult{AppliedAmount: 10}, result)
+func TestPenaltyKeepsXP(t *testing.T) {
+	t.Parallel()
+	family := apitest.NewServer(t).CreateFamily()
+	family.GrantBonus(10)
+
+	family.ApplyPenalty(10)
+
 	assert.Equal(t, 10, family.GetChildToday().Xp)
 }
 

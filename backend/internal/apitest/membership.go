@@ -52,7 +52,7 @@ func (c Client) GetMe() openapi.Me {
 	return Decode[openapi.Me](c.Get("/me"))
 }
 
-// RequireSessionEnded fails the test unless the client's session is gone.
+// RequireSessionEnded fails the test unless the client's session has ended.
 func (c Client) RequireSessionEnded() {
 	c.server.t.Helper()
 	c.Get("/me").RequireProblem(http.StatusUnauthorized, openapi.ErrorCodeSessionExpired)

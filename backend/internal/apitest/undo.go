@@ -17,7 +17,7 @@ func (f *Family) MarkDone(instanceID string) *Response {
 	return f.Parent().Post("/instances/"+instanceID+"/mark-done", nil)
 }
 
-// Withdraw asks, as a child, to take back a submission.
+// Withdraw asks, as a child, to withdraw a submission.
 func (f *Family) Withdraw(instanceID string) *Response {
 	f.server.t.Helper()
 	return f.Child().Post("/instances/"+instanceID+"/withdraw", nil)
@@ -29,7 +29,7 @@ func (f *Family) RejectAndExcuse(instanceID string) {
 	f.Parent().Post("/instances/"+instanceID+"/review", Object{"decision": "excuse"}).RequireSuccess()
 }
 
-// UndoReview asks, as a parent, to take back an approval or a rejection.
+// UndoReview asks, as a parent, to revert an approval or a rejection.
 func (f *Family) UndoReview(instanceID string) *Response {
 	f.server.t.Helper()
 	return f.Parent().Post("/instances/"+instanceID+"/undo-review", nil)

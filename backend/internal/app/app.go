@@ -40,7 +40,7 @@ type Dependencies struct {
 	Publisher realtime.Publisher
 
 	JWTSecret []byte
-	// TrustedProxies lists the addresses or networks whose X-Forwarded-For header is believed.
+	// TrustedProxies lists the addresses or networks whose X-Forwarded-For header is trusted.
 	TrustedProxies []string
 	// CORSOrigins lists the browser origins that may call the API; "*" allows all.
 	CORSOrigins []string

@@ -1,28 +1,14 @@
 package app_test
 
 import (
-	"context"
 	"net/http"
 	"testing"
 
 	"github.com/stretchr/testify/assert"
 
 	"tidystar/backend/internal/apitest"
-	"tidystar/backend/internal/app"
 	"tidystar/backend/internal/openapi"
-	"tidystar/backend/internal/photo"
 )
-
-// hookedStore runs onPut before it stores a photo.
-type hookedStore struct {
-	photo.Store
-	onPut func()
-}
-
-func (s *hookedStore) Put(ctx context.Context, key string, content []byte) error {
-	s.onPut()
-	return s.Store.Put(ctx, key, content)
-}
 
 func TestUploadOfADeviceRevokedWhileItSendsIsRefused(t *testing.T) {
 	t.Parallel()
@@ -38,13 +24,11 @@ func TestUploadOfADeviceRevokedWhileItSendsIsRefused(t *testing.T) {
 
 func TestUploadOfADeviceRevokedWhileThePhotoIsStoredIsRefused(t *testing.T) {
 	t.Parallel()
-	store := &hookedStore{}
-	family := apitest.NewServer(t, func(dependencies *app.Dependencies) {
-		store.Store, dependencies.PhotoStore = dependencies.PhotoStore, store
-	}).CreateFamily()
+	hook := &apitest.PhotoHook{}
+	family := apitest.NewServer(t, hook.Install).CreateFamily()
 	device := family.JoinByCode()
 	devicePath := "/devices/" + device.GetMe().Device.ID
-	store.onPut = func() { family.Parent().Delete(devicePath).RequireSuccess() }
+	hook.AfterPut = func() { family.Parent().Delete(devicePath).RequireSuccess() }
 
 	response := device.UploadPhoto(family.CreateInstance(nil).ID)
 

@@ -85,7 +85,7 @@ func newEngine(c *components) (*gin.Engine, error) {
 	return router, nil
 }
 
-// copyContext hands a handler a copy of the Gin context. Gin reuses the original for another request while
+// copyContext passes a handler a copy of the Gin context. Gin reuses the original for another request while
 // goroutines of database/sql may still be reading it.
 func copyContext(next openapi.StrictHandlerFunc, _ string) openapi.StrictHandlerFunc {
 	return func(ctx *gin.Context, request any) (any, error) {

@@ -59,7 +59,7 @@ func TestPasswordWithBytesBeyondThe72ndDoesNotMatch(t *testing.T) {
 	response.RequireProblem(http.StatusUnauthorized, openapi.ErrorCodeInvalidCredentials)
 }
 
-func TestUnknownEmailAndWrongPasswordGetTheSameAnswer(t *testing.T) {
+func TestUnknownEmailAndWrongPasswordGetTheSameResponse(t *testing.T) {
 	t.Parallel()
 	server := apitest.NewServer(t)
 

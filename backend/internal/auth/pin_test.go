@@ -64,7 +64,7 @@ func TestEveryFifthWrongPinAnswers429(t *testing.T) {
 	}
 }
 
-func TestLockoutRefusesTheRightPinOnEveryDeviceFor60Seconds(t *testing.T) {
+func TestLockoutRefusesTheCorrectPinOnEveryDeviceFor60Seconds(t *testing.T) {
 	t.Parallel()
 	server := apitest.NewServer(t)
 	family := server.CreateFamily()
@@ -81,7 +81,7 @@ func TestLockoutRefusesTheRightPinOnEveryDeviceFor60Seconds(t *testing.T) {
 	checkPin(tablet, family, apitest.Pin).RequireSuccess()
 }
 
-func TestRightPinOnTheFifthAttemptResetsTheCount(t *testing.T) {
+func TestCorrectPinOnTheFifthAttemptResetsTheCount(t *testing.T) {
 	t.Parallel()
 	family := apitest.NewServer(t).CreateFamily()
 	enterWrongPins(family.Child(), family, 4)
@@ -91,7 +91,7 @@ func TestRightPinOnTheFifthAttemptResetsTheCount(t *testing.T) {
 	assert.Equal(t, []int{403, 403, 403, 403}, enterWrongPins(family.Child(), family, 4))
 }
 
-func TestConcurrentWrongPinsGetOnlyFiveTries(t *testing.T) {
+func TestConcurrentWrongPinsGetOnlyFiveAttempts(t *testing.T) {
 	t.Parallel()
 	family := apitest.NewServer(t).CreateFamily()
 
@@ -132,4 +132,14 @@ func TestPasswordEnablesThePinAgain(t *testing.T) {
 	tablet.Post("/auth/password-check", apitest.Object{"memberId": family.ParentID, "password": apitest.Password}).RequireSuccess()
 
 	checkPin(tablet, family, apitest.Pin).RequireSuccess()
+}
+
+func TestLockoutLeavesTheOtherParentsPinUsable(t *testing.T) {
+	t.Parallel()
+	family := apitest.NewServer(t).CreateFamily()
+	secondParent := family.AddParent()
+
+	enterWrongPins(family.Child(), family, 5)
+
+	checkPin(family.Child(), secondParent, apitest.Pin).RequireSuccess()
 }

@@ -35,7 +35,7 @@ func GetViolatedForeignKey(err error) string {
 	return serverError.ConstraintName
 }
 
-// IsTransient reports whether err is a lost or refused connection, or another failure that a retry can cure.
+// IsTransient reports whether err is a lost or refused connection, or another failure that a retry can resolve.
 func IsTransient(err error) bool {
 	if _, isConnectError := errors.AsType[*pgconn.ConnectError](err); isConnectError {
 		return true

@@ -52,7 +52,7 @@ func (s *Service) CreateDayOff(ctx context.Context, input openapi.DayOffInput) (
 }
 
 // DeleteDayOff makes the instances of a day off count again from today on, or with includePast as far back
-// as an excuse can be taken back.
+// as an excuse can be revoked.
 func (s *Service) DeleteDayOff(ctx context.Context, dayOffID string, includePast bool) error {
 	return s.Runner.Run(ctx, requestcontext.GetCaller(ctx).Family.ID, func(tx *familytx.Tx) error {
 		var dayOff model.DayOff

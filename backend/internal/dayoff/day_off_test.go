@@ -136,7 +136,7 @@ func TestDaysOffAreLimited(t *testing.T) {
 	response.RequireProblem(http.StatusConflict, openapi.ErrorCodeLimitReached)
 }
 
-func TestDayOffTellsDevicesToRefetch(t *testing.T) {
+func TestDayOffNotifiesDevicesToRefetch(t *testing.T) {
 	t.Parallel()
 	server := apitest.NewServer(t)
 	family := server.CreateFamily()

@@ -94,20 +94,26 @@ func TestLateSubmissionOfAnExcusedInstanceStillPays(t *testing.T) {
 	assert.Equal(t, 5, family.GetChildToday().StarBalance)
 }
 
-func TestExcusingInsteadOfRejectingKeepsTheStreakAndPaysNothing(t *testing.T) {
+func TestExcuseDecisionKeepsTheStreak(t *testing.T) {
 	t.Parallel()
 	server := apitest.NewServer(t)
 	family := server.CreateFamily()
 	family.Complete(family.CreateInstance(nil).ID)
 	server.AdvanceDays(1)
-	pending := family.Submit(family.GetChildToday().Instances[0].ID)
 
-	family.RejectAndExcuse(pending.ID)
+	family.RejectAndExcuse(family.Submit(family.GetChildToday().Instances[0].ID).ID)
 	server.AdvanceDays(1)
 
-	actual := family.GetChildToday()
-	assert.Equal(t, 1, actual.CurrentStreak)
-	assert.Equal(t, 5, actual.StarBalance)
+	assert.Equal(t, 1, family.GetChildToday().CurrentStreak)
+}
+
+func TestExcuseDecisionPaysNothing(t *testing.T) {
+	t.Parallel()
+	family := apitest.NewServer(t).CreateFamily()
+
+	family.RejectAndExcuse(family.Submit(family.CreateInstance(nil).ID).ID)
+
+	assert.Zero(t, family.GetChildToday().StarBalance)
 }
 
 func TestApprovedInstanceCannotBeExcused(t *testing.T) {

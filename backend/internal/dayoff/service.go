@@ -10,7 +10,7 @@ import (
 	"tidystar/backend/internal/schedule"
 )
 
-// maxPastDayCount is how many days back an excuse can be given or taken back.
+// maxPastDayCount is how many days back an excuse can be given or revoked.
 const maxPastDayCount = 7
 
 // Service holds the rules of excuses.

@@ -1,35 +1,49 @@
 package deletion_test
 
 import (
-	"context"
 	"testing"
 
+	"github.com/stretchr/testify/assert"
+	"github.com/stretchr/testify/require"
+
 	"tidystar/backend/internal/apitest"
-	"tidystar/backend/internal/app"
 	"tidystar/backend/internal/openapi"
-	"tidystar/backend/internal/photo"
 )
-
-// observedStore calls afterPut when an object is stored, which is before the upload has attached it.
-type observedStore struct {
-	photo.Store
-	afterPut func()
-}
-
-func (s observedStore) Put(ctx context.Context, key string, content []byte) error {
-	defer s.afterPut()
-	return s.Store.Put(ctx, key, content)
-}
 
 func TestPhotoRemovalSkipsAnUploadInProgress(t *testing.T) {
 	t.Parallel()
-	var server *apitest.Server
-	server = apitest.NewServer(t, func(dependencies *app.Dependencies) {
-		dependencies.PhotoStore = observedStore{dependencies.PhotoStore, func() { server.RunJobs() }}
-	})
+	hook := &apitest.PhotoHook{}
+	server := apitest.NewServer(t, hook.Install)
+	hook.AfterPut = server.RunJobs
 	family := server.CreateFamily()
 
 	uploaded := apitest.Decode[openapi.UploadedPhoto](family.Child().UploadPhoto(family.CreateInstance(nil).ID))
 
 	family.Parent().Get(uploaded.PhotoURL).RequireSuccess()
+}
+
+func TestPhotoRemovalFinishesAfterAnOutageOfTheStore(t *testing.T) {
+	t.Parallel()
+	server := apitest.NewServer(t)
+	family := server.CreateFamily()
+	addHistory(family)
+	family.Parent().Delete("/members/" + family.ChildID).RequireSuccess()
+	server.PhotoStore.SetUnavailable(true)
+	require.Error(t, server.Queue.RunPeriodicJobs(t.Context()))
+
+	server.PhotoStore.SetUnavailable(false)
+
+	assert.Empty(t, listStoredPhotos(t, server))
+}
+
+func TestReplacedPhotoIsRemoved(t *testing.T) {
+	t.Parallel()
+	server := apitest.NewServer(t)
+	family := server.CreateFamily()
+	instance := family.CreateInstance(nil)
+
+	family.Child().UploadPhoto(instance.ID).RequireSuccess()
+	family.Child().UploadPhoto(instance.ID).RequireSuccess()
+
+	assert.Len(t, listStoredPhotos(t, server), 1)
 }

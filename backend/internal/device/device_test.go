@@ -61,7 +61,7 @@ func TestEmptyListAllowsNoChild(t *testing.T) {
 	device.Get("/members/"+family.ChildID+"/transactions").RequireProblem(http.StatusNotFound, openapi.ErrorCodeNotFound)
 }
 
-func TestParentCanLiftTheLimit(t *testing.T) {
+func TestParentCanRemoveTheLimit(t *testing.T) {
 	t.Parallel()
 	family := apitest.NewServer(t).CreateFamily()
 	device := family.AddChildDevice(family.ChildID)
@@ -114,4 +114,16 @@ func TestParentsPushTokenNeedsThatParentsToken(t *testing.T) {
 	for _, client := range []*apitest.Client{family.Child(), family.AddParent().Parent()} {
 		client.Put("/device-tokens", newTokenInput(family.ParentID)).RequireProblem(http.StatusForbidden, openapi.ErrorCodeParentRequired)
 	}
+}
+
+func TestLimitedDeviceReadsASiblingsFeedEvents(t *testing.T) {
+	t.Parallel()
+	family := apitest.NewServer(t).CreateFamily()
+	device := family.AddChildDevice(family.AddChild("Leo"))
+	family.GrantBonus(5)
+
+	actual := apitest.Decode[openapi.FeedEventList](device.Get("/feed")).Items
+
+	require.Len(t, actual, 1)
+	assert.Equal(t, family.ChildID, actual[0].ChildID)
 }

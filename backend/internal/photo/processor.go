@@ -53,7 +53,7 @@ func NewProcessor() *Processor {
 
 // Process reads upload and returns it as a JPEG image of at most 1,600 pixels a side.
 func (p *Processor) Process(ctx context.Context, upload io.Reader) ([]byte, error) {
-	// Uploads wait for their turn on disk, so the number of parallel uploads does not affect memory.
+	// Uploads are queued on disk, so the number of parallel uploads does not affect memory.
 	file, err := os.CreateTemp("", "tidystar-upload-*")
 	if err != nil {
 		return nil, fmt.Errorf("create temporary file: %w", err)

@@ -70,7 +70,7 @@ func (l *Limiter) Acquire(ctx context.Context, rule Rule, subject string) error 
 	return apierror.Throttled(openapi.ErrorCodeRateLimited, max(windowEndsAt.Sub(now), time.Second))
 }
 
-// Release takes back one attempt that Acquire counted.
+// Release decrements the count that Acquire incremented.
 func (l *Limiter) Release(ctx context.Context, rule Rule, subject string) error {
 	return l.db.WithContext(ctx).Exec(
 		"UPDATE rate_limits SET attempt_count = attempt_count - 1 WHERE key_hmac = ? AND attempt_count > 0",

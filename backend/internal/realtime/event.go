@@ -1,4 +1,4 @@
-// Package realtime tells a family's devices, over WebSocket, what to refetch. An event carries no
+// Package realtime notifies a family's devices, over WebSocket, of what to refetch. An event carries no
 // data, so delivery is best effort.
 package realtime
 

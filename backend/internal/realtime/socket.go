@@ -152,7 +152,7 @@ func (s *socket) writeEvent(eventType string) error {
 	return s.connection.WriteJSON(eventMessage{Type: eventType})
 }
 
-// close ignores errors, since the peer may already be gone.
+// close ignores errors, since the peer may already have disconnected.
 func (s *socket) close(closeCode int) {
 	closeMessage := websocket.FormatCloseMessage(closeCode, "")
 	_ = s.connection.WriteControl(websocket.CloseMessage, closeMessage, time.Now().Add(writeTimeout))

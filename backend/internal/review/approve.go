@@ -51,7 +51,7 @@ func (s *Service) ApproveSubmissions(
 	})
 }
 
-// MarkInstanceDone approves an instance on a parent's word, so it needs neither a submission nor a photo.
+// MarkInstanceDone approves an instance without a submission, so it needs no photo.
 func (s *Service) MarkInstanceDone(ctx context.Context, instanceID string) (openapi.Instance, error) {
 	caller := requestcontext.GetCaller(ctx)
 	return familytx.Write(ctx, s.Runner, func(tx *familytx.Tx) (openapi.Instance, error) {

@@ -194,3 +194,15 @@ func TestOneOffTaskThatWasMarkedDoneIsNotScheduledAgain(t *testing.T) {
 
 	assert.Len(t, family.ListTaskInstances(instance.TaskID), 1)
 }
+
+func TestResubmissionAfterARejectionIsNotApprovedAutomatically(t *testing.T) {
+	t.Parallel()
+	server := apitest.NewServer(t)
+	family := server.CreateFamily()
+	instance := family.CreateInstance(automatic)
+	server.AdvanceDays(1)
+	family.Child().Post("/instances/"+instance.ID+"/submit", apitest.Object{"completedAt": apitest.StartTime}).RequireSuccess()
+	family.Reject(instance.ID, "")
+
+	assert.Equal(t, openapi.InstanceStatePending, family.Submit(instance.ID).State)
+}

@@ -48,15 +48,22 @@ func TestExactlyOneOfConcurrentSiblingsClaimsTheTask(t *testing.T) {
 	assert.Equal(t, map[int]int{http.StatusOK: 1, http.StatusConflict: 7}, apitest.CountStatuses(responses))
 }
 
-func TestClaimedInstanceNamesTheSiblingAndHasNoReminder(t *testing.T) {
+func TestClaimedInstanceNamesTheSibling(t *testing.T) {
+	t.Parallel()
+	task := createSharedTask(t, nil)
+
+	task.Submit(task.mia.ID)
+
+	assert.Equal(t, &task.ChildID, task.GetInstance(task.leo.ID).ClaimedBy)
+}
+
+func TestClaimedInstanceHasNoReminder(t *testing.T) {
 	t.Parallel()
 	task := createSharedTask(t, apitest.Object{"reminderMinutes": 15})
 
 	task.Submit(task.mia.ID)
 
-	actual := task.GetInstance(task.leo.ID)
-	assert.Equal(t, &task.ChildID, actual.ClaimedBy)
-	assert.Nil(t, actual.ReminderAt)
+	assert.Nil(t, task.GetInstance(task.leo.ID).ReminderAt)
 }
 
 func TestLateSiblingIsRefusedEvenWithAnEarlierCompletedAt(t *testing.T) {
@@ -109,7 +116,7 @@ func TestUnclaimedTaskBreaksNoStreak(t *testing.T) {
 	assert.Equal(t, 1, task.GetChildToday().CurrentStreak)
 }
 
-func TestDeletingTheWinnerLeavesTheSiblingsStreak(t *testing.T) {
+func TestDeletingTheClaimantLeavesTheSiblingsStreak(t *testing.T) {
 	t.Parallel()
 	task := createSharedTask(t, nil)
 	task.Complete(task.mia.ID)

@@ -5,8 +5,6 @@ import (
 	"errors"
 	"fmt"
 	"io"
-	"net/http"
-	"os"
 	"time"
 
 	"gorm.io/gorm"
@@ -26,7 +24,7 @@ func (s *Service) UploadPhoto(
 	ctx context.Context, instanceID string, source openapi.PhotoSource, upload io.Reader,
 ) (openapi.UploadedPhoto, error) {
 	caller := requestcontext.GetCaller(ctx)
-	// This check only saves the work of decoding; the one under the lock decides.
+	// This check only avoids needless decoding. The one under the lock is authoritative.
 	if _, err := findUploadTarget(s.DB.WithContext(ctx), caller, &caller.Family, instanceID, s.Clock.Now()); err != nil {
 		return openapi.UploadedPhoto{}, err
 	}
@@ -132,31 +130,4 @@ func detachPhoto(tx *familytx.Tx, instance *model.InstanceWithPhoto) error {
 	err := tx.DB.Model(&model.Photo{ID: instance.PhotoID}).Update("instance_id", nil).Error
 	instance.PhotoID, instance.PhotoSessionID, instance.PhotoSource = "", "", ""
 	return err
-}
-
-func toUploadError(err error) error {
-	_, isBodyTooLarge := errors.AsType[*http.MaxBytesError](err)
-	switch {
-	case isBodyTooLarge, errors.Is(err, photo.ErrTooLarge):
-		return newPhotoError(openapi.ErrorCodePayloadTooLarge, openapi.FieldErrorCodeTooLarge, photo.ErrTooLarge)
-	case errors.Is(err, photo.ErrTooManyPixels):
-		return newPhotoError(openapi.ErrorCodePayloadTooLarge, openapi.FieldErrorCodeTooLarge, photo.ErrTooManyPixels)
-	case errors.Is(err, photo.ErrUnsupported):
-		return newPhotoError(openapi.ErrorCodeUnsupportedImage, openapi.FieldErrorCodeInvalid, photo.ErrUnsupported)
-	case errors.Is(err, os.ErrDeadlineExceeded):
-		// A slow connection is not the photo's fault, and the app discards what is refused with a 4xx.
-		return apierror.Unavailable("the request body", err)
-	case errors.Is(err, photo.ErrIncomplete):
-		return newPhotoError(openapi.ErrorCodeValidationFailed, openapi.FieldErrorCodeInvalid, photo.ErrIncomplete)
-	default:
-		return fmt.Errorf("process photo: %w", err)
-	}
-}
-
-func newPhotoError(code openapi.ErrorCode, fieldCode openapi.FieldErrorCode, reason error) error {
-	return &apierror.Error{
-		Code:   code,
-		Detail: reason.Error(),
-		Fields: []openapi.FieldError{{Field: photoField, Code: fieldCode}},
-	}
 }

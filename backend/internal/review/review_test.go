@@ -14,7 +14,7 @@ import (
 	"tidystar/backend/internal/realtime"
 )
 
-func TestApprovalCreditsStarsAndXP(t *testing.T) {
+func TestApprovalRecordsItsParent(t *testing.T) {
 	t.Parallel()
 	family := apitest.NewServer(t).CreateFamily()
 	instance := family.Submit(family.CreateInstance(nil).ID)
@@ -23,6 +23,15 @@ func TestApprovalCreditsStarsAndXP(t *testing.T) {
 
 	assert.Equal(t, openapi.InstanceStateApproved, approved.State)
 	assert.Equal(t, &family.ParentID, approved.ReviewedBy)
+}
+
+func TestApprovalCreditsStarsAndXP(t *testing.T) {
+	t.Parallel()
+	family := apitest.NewServer(t).CreateFamily()
+	instance := family.Submit(family.CreateInstance(nil).ID)
+
+	family.Approve(instance.ID)
+
 	child := family.GetChildToday()
 	assert.Equal(t, 5, child.StarBalance)
 	assert.Equal(t, 5, child.Xp)
@@ -55,17 +64,26 @@ func TestConcurrentApprovalsPayOnce(t *testing.T) {
 	assert.Equal(t, 5, family.GetChildToday().StarBalance)
 }
 
-func TestRejectionShowsTheNoteAndPaysNothing(t *testing.T) {
+func TestRejectionShowsItsNoteToTheChild(t *testing.T) {
 	t.Parallel()
 	family := apitest.NewServer(t).CreateFamily()
 	instance := family.Submit(family.CreateInstance(nil).ID)
 
 	family.Reject(instance.ID, "Missed back teeth")
 
-	child := family.GetChildToday()
-	assert.Equal(t, openapi.InstanceStateRejected, child.Instances[0].State)
-	assert.Equal(t, new("Missed back teeth"), child.Instances[0].ReviewNote)
-	assert.Zero(t, child.StarBalance)
+	actual := family.GetChildToday().Instances[0]
+	assert.Equal(t, openapi.InstanceStateRejected, actual.State)
+	assert.Equal(t, new("Missed back teeth"), actual.ReviewNote)
+}
+
+func TestRejectionPaysNothing(t *testing.T) {
+	t.Parallel()
+	family := apitest.NewServer(t).CreateFamily()
+	instance := family.Submit(family.CreateInstance(nil).ID)
+
+	family.Reject(instance.ID, "")
+
+	assert.Zero(t, family.GetChildToday().StarBalance)
 }
 
 func TestOpenInstanceCannotBeReviewed(t *testing.T) {
@@ -121,7 +139,7 @@ func TestReviewAppliesOnlyToTheSubmissionThatTheParentSaw(t *testing.T) {
 	current.RequireSuccess()
 }
 
-func TestApprovalTellsEveryDeviceToRefetchInstancesAndStars(t *testing.T) {
+func TestApprovalNotifiesEveryDeviceToRefetchInstancesAndStars(t *testing.T) {
 	t.Parallel()
 	server := apitest.NewServer(t)
 	family := server.CreateFamily()

@@ -28,7 +28,7 @@ func (s *Service) WithdrawSubmission(ctx context.Context, instanceID string, exp
 	})
 }
 
-// UndoReview takes back an approval or a rejection that was made today. expectedReviewedAt may be nil.
+// UndoReview reverts an approval or a rejection that was made today. expectedReviewedAt may be nil.
 func (s *Service) UndoReview(ctx context.Context, instanceID string, expectedReviewedAt *time.Time) error {
 	parentID := requestcontext.GetCaller(ctx).Parent.MemberID
 	return s.revertInstance(ctx, instanceID, func(tx *familytx.Tx, instance *model.InstanceWithPhoto) error {
@@ -45,7 +45,7 @@ func (s *Service) UndoReview(ctx context.Context, instanceID string, expectedRev
 	})
 }
 
-// undoRejection also takes back the excuse that the decision "excuse" has set, and no other.
+// undoRejection also revokes the excuse that the decision "excuse" has set, and no other.
 func undoRejection(tx *familytx.Tx, instance *model.InstanceWithPhoto) error {
 	if err := checkUnclaimed(instance); err != nil {
 		return err
@@ -94,7 +94,7 @@ func isReviewedToday(tx *familytx.Tx, instance *model.Instance) bool {
 		calendar.DateOf(*instance.ReviewedAt, location) == calendar.DateOf(tx.Now, location)
 }
 
-// reversePayment takes back the stars and the XP of an approval, and removes its event from the feed.
+// reversePayment deducts the stars and the XP of an approval, and removes its event from the feed.
 func reversePayment(tx *familytx.Tx, instance *model.Instance, parentID string) error {
 	reversal := buildPayment(instance)
 	reversal.Kind, reversal.Amount, reversal.ParentID = model.TransactionReversal, -instance.Stars, &parentID

@@ -69,7 +69,7 @@ func TestWithdrawalRemovesTheInstanceOfADeletedTask(t *testing.T) {
 	assert.Empty(t, family.ListInstances(""))
 }
 
-func TestUndoneApprovalTakesBackStarsXPAndStreak(t *testing.T) {
+func TestUndoneApprovalRevertsStarsXPAndStreak(t *testing.T) {
 	t.Parallel()
 	family, _ := arrangeUndoneApproval(t)
 
@@ -113,14 +113,18 @@ func TestUndoneApprovalDoesNotCountInStatistics(t *testing.T) {
 	assert.Nil(t, stats.CompletionRate)
 }
 
-func TestUndoneApprovalKeepsItsMedalAndCountsTowardNoOther(t *testing.T) {
+func TestUndoneApprovalKeepsItsMedal(t *testing.T) {
 	t.Parallel()
 	family, _ := arrangeUndoneApproval(t)
 
-	achievements := family.ListAchievements(family.ChildID)
+	assert.Equal(t, []string{"tasks_1"}, family.ListEarnedMedals(family.ChildID))
+}
 
-	assert.NotNil(t, achievements[0].EarnedAt)
-	assert.Zero(t, achievements[1].Progress)
+func TestUndoneApprovalDoesNotCountTowardTheNextMedal(t *testing.T) {
+	t.Parallel()
+	family, _ := arrangeUndoneApproval(t)
+
+	assert.Zero(t, family.ListAchievements(family.ChildID)[1].Progress)
 }
 
 func TestApprovingAgainPaysOnceMore(t *testing.T) {

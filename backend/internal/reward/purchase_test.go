@@ -92,7 +92,7 @@ func TestPurchaseWithHandoverIsOwedUntilDelivered(t *testing.T) {
 	assert.Len(t, listPurchases(family.Parent(), "state=delivered"), 1)
 }
 
-func TestParentsAreToldOnlyOfAPurchaseToHandOver(t *testing.T) {
+func TestParentsAreNotifiedOnlyOfAPurchaseToHandOver(t *testing.T) {
 	t.Parallel()
 	server := apitest.NewServer(t)
 	for _, handover := range []bool{false, true} {
@@ -118,13 +118,22 @@ func TestRefundReturnsThePricePaidButNoXP(t *testing.T) {
 	assert.Equal(t, []int{30, 30}, []int{child.StarBalance, child.Xp})
 }
 
-func TestPurchaseTakesOneUnitOfStockAndRefundRestoresIt(t *testing.T) {
+func TestPurchaseTakesOneUnitOfStock(t *testing.T) {
 	t.Parallel()
 	family, reward := createShop(apitest.NewServer(t), apitest.Object{"stock": 3})
 
-	purchase := family.Buy(reward)
+	family.Buy(reward)
+
 	assert.Equal(t, new(2), listRewards(family)[0].Stock)
+}
+
+func TestRefundRestoresOneUnitOfStock(t *testing.T) {
+	t.Parallel()
+	family, reward := createShop(apitest.NewServer(t), apitest.Object{"stock": 3})
+	purchase := family.Buy(reward)
+
 	family.Refund(purchase.ID)
+
 	assert.Equal(t, new(3), listRewards(family)[0].Stock)
 }
 

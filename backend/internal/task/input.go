@@ -83,13 +83,13 @@ func applyAssignment(task *model.Task, input openapi.TaskInput) error {
 		return apierror.InvalidField("assignmentMode", openapi.FieldErrorCodeInvalid)
 	}
 	if previousMode == model.AssignmentTakeTurns {
-		task.AssigneeIDs = keepOrder(previousIDs, input.AssigneeIds)
+		task.AssigneeIDs = preserveOrder(previousIDs, input.AssigneeIds)
 	}
 	return nil
 }
 
-// keepOrder returns assigneeIDs in the order of previousIDs, followed by the new ones.
-func keepOrder(previousIDs, assigneeIDs []string) []string {
+// preserveOrder returns assigneeIDs in the order of previousIDs, followed by the new ones.
+func preserveOrder(previousIDs, assigneeIDs []string) []string {
 	var ordered []string
 	for _, childID := range slices.Concat(previousIDs, assigneeIDs) {
 		if slices.Contains(assigneeIDs, childID) && !slices.Contains(ordered, childID) {
@@ -99,7 +99,7 @@ func keepOrder(previousIDs, assigneeIDs []string) []string {
 	return ordered
 }
 
-// checkDates refuses dates with which the task would never occur. A task that has ended can still be
+// checkDates refuses a last date before startDate or before today. A task that has ended can still be
 // edited, as long as its last date stays the same.
 func checkDates(task, previous *model.Task, today calendar.Date) error {
 	if task.DeadlineDate != nil && task.DeadlineDate.Before(task.StartDate) {
