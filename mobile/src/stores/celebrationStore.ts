@@ -1,8 +1,8 @@
-import AsyncStorage from '@react-native-async-storage/async-storage';
 import { create } from 'zustand';
-import { createJSONStorage, persist } from 'zustand/middleware';
+import { persist } from 'zustand/middleware';
 
 import type { Celebrations } from '../types';
+import { buildPersistOptions } from './persistence';
 
 interface CelebrationState {
   /** What each child has dismissed on this device. It hides a celebration that the server has not recorded yet. */
@@ -10,11 +10,7 @@ interface CelebrationState {
 }
 
 export const useCelebrationStore = create<CelebrationState>()(
-  persist(() => ({ seenByChildId: {} }), {
-    name: 'tidystar.celebrations',
-    storage: createJSONStorage(() => AsyncStorage),
-    skipHydration: true,
-  }),
+  persist((): CelebrationState => ({ seenByChildId: {} }), buildPersistOptions('tidystar.celebrations')),
 );
 
 export function recordSeenCelebration(childId: string, celebration: Celebrations): void {

@@ -1,6 +1,7 @@
-import AsyncStorage from '@react-native-async-storage/async-storage';
 import { create } from 'zustand';
-import { createJSONStorage, persist } from 'zustand/middleware';
+import { persist } from 'zustand/middleware';
+
+import { buildPersistOptions } from './persistence';
 
 // Far more than a family ticks in the days for which an instance can be submitted.
 const MAX_TICK_COUNT = 2000;
@@ -11,11 +12,7 @@ interface ChecklistState {
 }
 
 export const useChecklistStore = create<ChecklistState>()(
-  persist((): ChecklistState => ({ tickedKeys: [] }), {
-    name: 'tidystar.checklists',
-    storage: createJSONStorage(() => AsyncStorage),
-    skipHydration: true,
-  }),
+  persist((): ChecklistState => ({ tickedKeys: [] }), buildPersistOptions('tidystar.checklists')),
 );
 
 export function toggleTick(stepKey: string): void {

@@ -1,8 +1,8 @@
-import AsyncStorage from '@react-native-async-storage/async-storage';
 import { create } from 'zustand';
-import { createJSONStorage, persist } from 'zustand/middleware';
+import { persist } from 'zustand/middleware';
 
 import type { ThemePreference } from '../theme';
+import { buildPersistOptions } from './persistence';
 
 interface PreferencesState {
   theme: ThemePreference;
@@ -14,12 +14,12 @@ interface PreferencesState {
 
 export const usePreferencesStore = create<PreferencesState>()(
   persist(
-    (set) => ({
+    (set): PreferencesState => ({
       theme: 'system',
       isPersonalDevice: false,
       setTheme: (theme) => set({ theme }),
       setIsPersonalDevice: (isPersonalDevice) => set({ isPersonalDevice }),
     }),
-    { name: 'tidystar.preferences', storage: createJSONStorage(() => AsyncStorage), skipHydration: true },
+    buildPersistOptions('tidystar.preferences'),
   ),
 );

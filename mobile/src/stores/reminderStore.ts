@@ -1,6 +1,7 @@
-import AsyncStorage from '@react-native-async-storage/async-storage';
 import { create } from 'zustand';
-import { createJSONStorage, persist } from 'zustand/middleware';
+import { persist } from 'zustand/middleware';
+
+import { buildPersistOptions } from './persistence';
 
 interface ReminderState {
   /** Has an entry for each child whose profile has been opened on this device. */
@@ -12,11 +13,7 @@ interface ReminderState {
 const INITIAL_STATE: ReminderState = { isEnabledByChildId: {}, isPromptAnswered: false };
 
 export const useReminderStore = create<ReminderState>()(
-  persist(() => INITIAL_STATE, {
-    name: 'tidystar.reminders',
-    storage: createJSONStorage(() => AsyncStorage),
-    skipHydration: true,
-  }),
+  persist(() => INITIAL_STATE, buildPersistOptions('tidystar.reminders')),
 );
 
 export function setRemindersEnabled(childId: string, isEnabled: boolean): void {

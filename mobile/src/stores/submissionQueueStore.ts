@@ -1,10 +1,10 @@
-import AsyncStorage from '@react-native-async-storage/async-storage';
 import { randomUUID } from 'expo-crypto';
 import { create } from 'zustand';
-import { createJSONStorage, persist } from 'zustand/middleware';
+import { persist } from 'zustand/middleware';
 
 import type { ApiErrorCode } from '../services/apiError';
 import type { Instance, PhotoSource } from '../types';
+import { buildPersistOptions } from './persistence';
 
 /** A tap on Done. */
 export interface Completion {
@@ -54,13 +54,7 @@ interface SubmissionQueueState {
 const EMPTY_QUEUE: SubmissionQueueState = { submissions: [], withdrawals: [], refusals: [], photoRequest: null };
 
 export const useSubmissionQueueStore = create<SubmissionQueueState>()(
-  persist(() => EMPTY_QUEUE, {
-    name: 'tidystar.submissionQueue',
-    // A change of the stored shape needs a new version and a `migrate` function, or unsent work is discarded.
-    version: 1,
-    storage: createJSONStorage(() => AsyncStorage),
-    skipHydration: true,
-  }),
+  persist(() => EMPTY_QUEUE, buildPersistOptions('tidystar.submissionQueue', 1)),
 );
 
 /** Changes the state synchronously, and resolves when the change is stored. */
