@@ -1,4 +1,7 @@
-import { formatTimezone, searchTimezones } from './timezones';
+import { i18n } from '../i18n';
+import { describeTimezone, formatTimezone, searchTimezones } from './timezones';
+
+afterEach(() => i18n.changeLanguage('en-US'));
 
 it.each([
   ['new york', 'America/New_York'],
@@ -22,4 +25,25 @@ it('lists a preferred zone first, also by a former name', () => {
 
 it('formats a zone as its city', () => {
   expect(formatTimezone('America/Argentina/Buenos_Aires')).toBe('Buenos Aires');
+});
+
+it.each([
+  ['de-AT', 'Österreich', 'Europe/Vienna'],
+  ['es-MX', 'estados unidos', 'America/Chicago'],
+  ['es-ES', 'Spain', 'Europe/Madrid'],
+])('finds in %s the country %p', async (languageTag, query, expectedName) => {
+  await i18n.changeLanguage(languageTag);
+
+  expect(searchTimezones(query, []).map(({ name }) => name)).toContain(expectedName);
+});
+
+it.each([
+  ['en-US', 'Germany · Central European Time'],
+  ['de-DE', 'Deutschland'],
+  ['es-ES', 'Alemania'],
+])('describes Berlin in %s as %p', async (languageTag, expected) => {
+  await i18n.changeLanguage(languageTag);
+  const [berlin] = searchTimezones('', ['Europe/Berlin']);
+
+  expect(describeTimezone(berlin)).toBe(expected);
 });

@@ -1,4 +1,18 @@
 import { rawTimeZones, type RawTimeZone } from '@vvo/tzdb';
+import { getName, registerLocale } from 'i18n-iso-countries';
+import germanCountries from 'i18n-iso-countries/langs/de.json';
+import spanishCountries from 'i18n-iso-countries/langs/es.json';
+
+import { i18n } from '../i18n';
+
+// tzdb is in English, and Hermes has no Intl.DisplayNames.
+[germanCountries, spanishCountries].forEach(registerLocale);
+
+/** Returns undefined in English, for which tzdb has the name. */
+function translateCountry({ countryCode }: RawTimeZone): string | undefined {
+  const language = i18n.resolvedLanguage ?? 'en';
+  return language === 'en' ? undefined : getName(countryCode, language, { select: 'alias' });
+}
 
 function normalizeText(text: string): string {
   return text
@@ -11,13 +25,20 @@ function normalizeText(text: string): string {
 function buildSearchText(zone: RawTimeZone): string {
   const { alternativeName, countryName, abbreviation, dstAbbreviation, mainCities, group } = zone;
   return normalizeText(
-    [alternativeName, countryName, abbreviation, dstAbbreviation, ...mainCities, ...group].join(' '),
+    [alternativeName, countryName, translateCountry(zone), abbreviation, dstAbbreviation, ...mainCities, ...group].join(
+      ' ',
+    ),
   );
 }
 
 /** Returns "New York" for "America/New_York". */
 export function formatTimezone(timezone: string): string {
   return timezone.slice(timezone.lastIndexOf('/') + 1).replaceAll('_', ' ');
+}
+
+/** Returns "Germany · Central European Time" in English. Other languages get the country alone: "Deutschland". */
+export function describeTimezone(zone: RawTimeZone): string {
+  return translateCountry(zone) ?? `${zone.countryName} · ${zone.alternativeName}`;
 }
 
 /**

@@ -6,7 +6,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { useDevice } from '../../../device/DeviceContext';
-import { formatTimezone, searchTimezones } from '../../../utils/timezones';
+import { describeTimezone, formatTimezone, searchTimezones } from '../../../utils/timezones';
 import { EmptyState, Icon, Pressable, Text, TextField } from '../../ui';
 
 interface TimezoneOptionProps {
@@ -32,9 +32,7 @@ function TimezoneOption({ zone, isSelected, isDisabled, onPress }: TimezoneOptio
       >
         <View className="flex-1">
           <Text variant="label">{formatTimezone(zone.name)}</Text>
-          <Text variant="caption">
-            {zone.countryName} · {zone.alternativeName}
-          </Text>
+          <Text variant="caption">{describeTimezone(zone)}</Text>
         </View>
         {isSelected && <Icon name="checkmark-circle" color="accent" />}
       </Pressable>
