@@ -28,11 +28,19 @@ beforeEach(() => {
   apiStub.respond('GET /families/family-1/today', buildToday({ children: [buildChildToday({ instances })] }));
 });
 
+it('requests no permission before the child accepts the offer', async () => {
+  device.notifications.getPermission.mockResolvedValue('undetermined');
+
+  await renderApp({ device });
+  await screen.findByRole('button', { name: 'Turn on reminders' });
+
+  expect(device.notifications.requestPermission).not.toHaveBeenCalled();
+});
+
 it('schedules after the child accepts the offer', async () => {
   device.notifications.getPermission.mockResolvedValue('undetermined');
   await renderApp({ device });
   await waitForReminderIds([]);
-  expect(device.notifications.requestPermission).not.toHaveBeenCalled();
 
   await pressButton('Turn on reminders');
 
@@ -70,15 +78,4 @@ it("cancels a child's reminders when the switch is turned off", async () => {
   await userEvent.press(screen.getByRole('switch', { name: 'Reminders for Mia' }));
 
   await waitForReminderIds([]);
-});
-
-it('opens the task of the reminder that launched the app', async () => {
-  device.notifications.subscribeToTaps.mockImplementation((listener) => {
-    listener({ type: 'reminder', childId: 'mia', instanceId: 'instance-1' });
-    return () => {};
-  });
-
-  await renderApp({ device, profile: 'none' });
-
-  expect(await screen.findByRole('heading', { name: 'Brush teeth' })).toBeOnTheScreen();
 });

@@ -1,15 +1,10 @@
 import { useEffect, useRef } from 'react';
-import { z } from 'zod';
-import { create } from 'zustand';
 
 import { useDevice } from '../device/DeviceContext';
 import type { Reminder } from '../device/types';
-import { openChildProfile } from '../services/session';
 import { useReminderStore } from '../stores/reminderStore';
-import { useSessionStore } from '../stores/sessionStore';
 import { useSubmissionQueueStore } from '../stores/submissionQueueStore';
 import { planReminders } from '../utils/reminders';
-import { useActiveProfile } from './useActiveProfile';
 import { useCurrentMinute } from './useCurrentMinute';
 import { useNotificationPermission } from './useNotificationPermission';
 import { useIsChildDevice, useSchedule } from './useSchedule';
@@ -22,12 +17,14 @@ function usePlannedReminders(): Reminder[] | undefined {
   const { data: today } = useToday({ scope: 'session', enabled: isChildDevice });
   const { data: schedule } = useSchedule();
   const submissions = useSubmissionQueueStore((state) => state.submissions);
+  const withdrawals = useSubmissionQueueStore((state) => state.withdrawals);
   const isEnabledByChildId = useReminderStore((state) => state.isEnabledByChildId);
   const nowMs = useCurrentMinute();
 
   if (!isChildDevice) return [];
   if (!today || permission === null) return undefined;
-  return permission === 'granted' ? planReminders({ today, schedule, submissions, isEnabledByChildId, nowMs }) : [];
+  if (permission !== 'granted') return [];
+  return planReminders({ today, schedule, submissions, withdrawals, isEnabledByChildId, nowMs });
 }
 
 /** Keeps the device's scheduled notifications equal to the plan. Mounted once. */
@@ -44,37 +41,4 @@ export function useReminderScheduler(): void {
     const applyPlan = (): Promise<void> => notifications.replaceReminders(reminders);
     lastUpdateRef.current = lastUpdateRef.current.then(applyPlan, applyPlan);
   }, [notifications, serializedReminders]);
-}
-
-const reminderDataSchema = z.object({ type: z.literal('reminder'), childId: z.string(), instanceId: z.string() });
-
-// Holds a tap until the child's screens have mounted.
-const useTapStore = create<{ tap: Reminder['data'] | null }>(() => ({ tap: null }));
-
-/** Opens the profile that a tapped reminder names. Mounted once. */
-export function useReminderTapListener(): void {
-  const { notifications } = useDevice();
-
-  useEffect(
-    () =>
-      notifications.subscribeToTaps((data) => {
-        const tap = reminderDataSchema.safeParse(data).data;
-        if (!tap || !useSessionStore.getState().sessionToken) return;
-        useTapStore.setState({ tap });
-        openChildProfile(tap.childId);
-      }),
-    [notifications],
-  );
-}
-
-/** Calls `openTask` once for a tapped reminder of the open profile. */
-export function useTappedReminder(openTask: (instance: { id: string }) => void): void {
-  const childId = useActiveProfile().id;
-  const tap = useTapStore((state) => state.tap);
-
-  useEffect(() => {
-    if (tap?.childId !== childId) return;
-    useTapStore.setState({ tap: null });
-    openTask({ id: tap.instanceId });
-  }, [tap, childId, openTask]);
 }

@@ -4,7 +4,7 @@ import { View } from 'react-native';
 import { ChildServices } from '../components/features/child/ChildServices';
 import { PrivacyCover } from '../components/features/PrivacyCover';
 import { useLiveUpdates } from '../hooks/useLiveUpdates';
-import { useReminderTapListener } from '../hooks/useReminders';
+import { useReminderTapListener } from '../hooks/useReminderTaps';
 import { FamilyLoadingScreen } from '../screens/auth/FamilyLoadingScreen';
 import { LockScreen } from '../screens/auth/LockScreen';
 import { ProfilePickerScreen } from '../screens/auth/ProfilePickerScreen';

@@ -13,7 +13,8 @@ const schedule = {
 
 function buildDay(localTime, child = { instances: [tuesday] }, submissions = []) {
   const today = buildToday({ children: [buildChildToday(child)] });
-  return buildChildDay({ today, schedule, submissions, childId: 'mia', nowMs: Date.parse(`${localTime}:00-05:00`) });
+  const nowMs = Date.parse(`${localTime}:00-05:00`);
+  return buildChildDay({ today, schedule, submissions, withdrawals: [], childId: 'mia', nowMs });
 }
 
 const summarizeEntries = (entries) => entries.map(({ instance, status }) => `${instance.id} ${status}`);

@@ -56,7 +56,7 @@ export function mergeInstances(today: Today, child: ChildToday, schedule: Schedu
 }
 
 /** A withdrawal shows at once, unless a parent has reviewed the submission first. */
-function applyWithdrawal(instance: Instance, withdrawals: QueuedWithdrawal[]): Instance {
+export function applyWithdrawal(instance: Instance, withdrawals: QueuedWithdrawal[]): Instance {
   if (instance.state !== 'pending') return instance;
   return withdrawals.find((withdrawal) => withdrawal.instance.id === instance.id)?.instance ?? instance;
 }
@@ -65,7 +65,7 @@ interface ChildDaySources {
   today: Today;
   schedule: Schedule | undefined;
   submissions: QueuedSubmission[];
-  withdrawals?: QueuedWithdrawal[];
+  withdrawals: QueuedWithdrawal[];
   childId: string;
   nowMs: number;
 }
@@ -75,7 +75,7 @@ export function buildChildDay({
   today,
   schedule,
   submissions,
-  withdrawals = [],
+  withdrawals,
   childId,
   nowMs,
 }: ChildDaySources): ChildDay | undefined {

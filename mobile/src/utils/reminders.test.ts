@@ -8,6 +8,7 @@ function planForInstances(instances, overrides = {}) {
     today: buildToday({ children: [buildChildToday({ instances })] }),
     schedule: undefined,
     submissions: [],
+    withdrawals: [],
     isEnabledByChildId: { mia: true },
     nowMs: Date.parse('2027-01-12T14:00:00Z'),
     ...overrides,
@@ -30,11 +31,23 @@ it.each([
   ['a task without a reminder', buildInstance(), {}],
   ['a pending instance', { ...instance, state: 'pending' }, {}],
   ['a queued instance', instance, { submissions: [{ instance }] }],
+  [
+    'a withdrawn instance that is queued again',
+    { ...instance, state: 'pending' },
+    { withdrawals: [{ instance }], submissions: [{ instance }] },
+  ],
+  ['a withdrawn instance that was approved first', { ...instance, state: 'approved' }, { withdrawals: [{ instance }] }],
   ['a time that has passed', instance, { nowMs: Date.parse('2027-01-12T23:45:00Z') }],
   ['a child who is switched off', instance, { isEnabledByChildId: { mia: false } }],
   ['a child who never used this device', instance, { isEnabledByChildId: { leo: true } }],
 ])('plans nothing for %s', (_name, candidate, overrides) => {
   expect(planForInstances([candidate], overrides)).toEqual([]);
+});
+
+it('plans a pending instance whose withdrawal is queued', () => {
+  const actual = planForInstances([{ ...instance, state: 'pending' }], { withdrawals: [{ instance }] });
+
+  expect(actual.map(({ id }) => id)).toEqual(['instance-1']);
 });
 
 it('keeps the soonest 60', () => {

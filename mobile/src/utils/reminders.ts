@@ -1,9 +1,9 @@
 import type { Reminder } from '../device/types';
 import { i18n } from '../i18n';
 import type { Schedule } from '../services/schedule';
-import { isInstanceQueued, type QueuedSubmission } from '../stores/submissionQueueStore';
+import { isInstanceQueued, type QueuedSubmission, type QueuedWithdrawal } from '../stores/submissionQueueStore';
 import type { ChildToday, Instance, Today } from '../types';
-import { mergeInstances } from './childDay';
+import { applyWithdrawal, mergeInstances } from './childDay';
 import { formatTime } from './format';
 
 // iOS keeps at most 64 scheduled notifications.
@@ -13,6 +13,7 @@ interface ReminderSources {
   today: Today;
   schedule: Schedule | undefined;
   submissions: QueuedSubmission[];
+  withdrawals: QueuedWithdrawal[];
   isEnabledByChildId: Record<string, boolean>;
   nowMs: number;
 }
@@ -32,6 +33,7 @@ export function planReminders({
   today,
   schedule,
   submissions,
+  withdrawals,
   isEnabledByChildId,
   nowMs,
 }: ReminderSources): Reminder[] {
@@ -39,6 +41,7 @@ export function planReminders({
     .filter(({ id }) => isEnabledByChildId[id])
     .flatMap((child) =>
       mergeInstances(today, child, schedule)
+        .map((instance) => applyWithdrawal(instance, withdrawals))
         .filter(({ id, state }) => state === 'open' && !isInstanceQueued(submissions, id))
         .flatMap((instance) => (instance.reminderAt ? buildReminder(child, instance, instance.reminderAt) : [])),
     )

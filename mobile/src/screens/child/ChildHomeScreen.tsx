@@ -13,7 +13,7 @@ import { Screen, ScreenHeader } from '../../components/layout';
 import { Pill, SkeletonList } from '../../components/ui';
 import { useActiveProfile } from '../../hooks/useActiveProfile';
 import { useChildDay } from '../../hooks/useChildDay';
-import { useTappedReminder } from '../../hooks/useReminders';
+import { useTappedReminder } from '../../hooks/useReminderTaps';
 import type { ChildTabProps } from '../../navigation/types';
 import { markPromptAnswered, useReminderStore } from '../../stores/reminderStore';
 import type { Instance } from '../../types';
