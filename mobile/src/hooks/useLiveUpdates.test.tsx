@@ -1,10 +1,10 @@
 import { focusManager } from '@tanstack/react-query';
-import { act, screen, waitFor } from '@testing-library/react-native';
+import { act, waitFor } from '@testing-library/react-native';
 
 import { unlockParentAccess } from '../services/session';
 import { useSessionStore } from '../stores/sessionStore';
 import { apiStub, buildMe, FakeWebSocket, PARENT_TOKEN, renderHookWithProviders, setOnline } from '../testing';
-import { useLiveUpdates, useParentBanners } from './useLiveUpdates';
+import { useLiveUpdates } from './useLiveUpdates';
 
 function listOpenStates() {
   return FakeWebSocket.instances.map((socket) => socket.close.mock.calls.length === 0);
@@ -72,12 +72,4 @@ it('keeps the session when GET /me contradicts session_ended', async () => {
   await receiveEvent('session_ended');
 
   await waitFor(() => expect(useSessionStore.getState().sessionToken).toBe('renewed'));
-});
-
-it('shows a parent a banner for a new review', async () => {
-  await renderHookWithProviders(() => [useLiveUpdates(), useParentBanners()], { profile: 'parent' });
-
-  await receiveEvent('review_pending');
-
-  expect(await screen.findByText('A finished task is ready for review')).toBeOnTheScreen();
 });

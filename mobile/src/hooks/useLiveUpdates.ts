@@ -1,12 +1,8 @@
 import { focusManager } from '@tanstack/react-query';
 import { useEffect, useSyncExternalStore } from 'react';
-import { useTranslation } from 'react-i18next';
 
-import { useToast } from '../components/ui';
-import { live } from '../i18n/en/live';
-import { startLiveUpdates, subscribeToLiveEvents } from '../services/liveUpdates';
+import { startLiveUpdates } from '../services/liveUpdates';
 import { useSessionStore } from '../stores/sessionStore';
-import type { LiveEventType } from '../types';
 import { useIsOnline } from './useIsOnline';
 import { useMe } from './useMe';
 
@@ -21,22 +17,4 @@ export function useLiveUpdates(): void {
 
   // The server fixes a socket's family and rights when it authenticates, so a change of either needs a new one.
   useEffect(() => (shouldConnect ? startLiveUpdates() : undefined), [shouldConnect, familyId, parentToken]);
-}
-
-function isParentEvent(type: LiveEventType): type is keyof typeof live {
-  return type in live;
-}
-
-/** Shows a banner for each event that reaches parents only. */
-export function useParentBanners(): void {
-  const { t } = useTranslation();
-  const showToast = useToast();
-
-  useEffect(
-    () =>
-      subscribeToLiveEvents((type) => {
-        if (isParentEvent(type)) showToast(t(`live.${type}`), 'info');
-      }),
-    [showToast, t],
-  );
 }

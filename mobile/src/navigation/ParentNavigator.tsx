@@ -4,7 +4,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { createTabIcon, TabBar } from '../components/layout';
-import { useParentBanners } from '../hooks/useLiveUpdates';
+import { useParentBanners } from '../hooks/useParentBanners';
 import { usePushRegistration } from '../hooks/usePushRegistration';
 import { usePendingCount } from '../hooks/useReviews';
 import { FamilyCreatedScreen } from '../screens/auth/FamilyCreatedScreen';
