@@ -30,6 +30,7 @@ export function createBrowserDevice(apiUrl: string): DeviceServices {
     notifications: browserNotifications,
     openSettings: () => console.info('A phone opens the system settings here.'),
     crashReporter: { reportError: console.error },
+    setRecentsPreviewHidden: () => {},
     getDeviceName: () => 'Browser preview',
     getTimezone: () => Intl.DateTimeFormat().resolvedOptions().timeZone,
   };

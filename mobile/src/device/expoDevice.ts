@@ -2,7 +2,8 @@ import * as Clipboard from 'expo-clipboard';
 import Constants from 'expo-constants';
 import * as Haptics from 'expo-haptics';
 import { getCalendars } from 'expo-localization';
-import { Linking, Share } from 'react-native';
+import { allowScreenCaptureAsync, preventScreenCaptureAsync } from 'expo-screen-capture';
+import { Linking, Platform, Share } from 'react-native';
 
 import { LIMITS } from '../utils/limits';
 import { createExpoFileSharing } from './expoFileSharing';
@@ -19,6 +20,11 @@ import type { DeviceServices } from './types';
 function getDeviceName(): string | undefined {
   const codePoints = Array.from(Constants.deviceName?.trim() ?? '');
   return codePoints.slice(0, LIMITS.name.max).join('') || undefined;
+}
+
+/** Android takes the preview before JavaScript can draw a cover, so only the window's FLAG_SECURE hides it. */
+function setRecentsPreviewHidden(isHidden: boolean): void {
+  if (Platform.OS === 'android') void (isHidden ? preventScreenCaptureAsync() : allowScreenCaptureAsync());
 }
 
 export function createExpoDevice(apiUrl: string, sentryDsn: string | undefined): DeviceServices {
@@ -42,6 +48,7 @@ export function createExpoDevice(apiUrl: string, sentryDsn: string | undefined):
     photoFiles: expoPhotoFiles,
     notifications: createExpoNotifications(),
     openSettings: () => void Linking.openSettings(),
+    setRecentsPreviewHidden,
     getDeviceName,
     getTimezone: () => getCalendars()[0].timeZone ?? 'UTC',
   };

@@ -12,6 +12,10 @@ function openPhotoDirectory(): Directory {
   return directory;
 }
 
+function deleteIfExists(file: File): void {
+  if (file.exists) file.delete();
+}
+
 /** Re-encoding also converts HEIC and removes the GPS tags. */
 async function shrinkPhoto(uri: string): Promise<File> {
   const context = ImageManipulator.manipulate(uri);
@@ -22,11 +26,17 @@ async function shrinkPhoto(uri: string): Promise<File> {
   return new File(saved.uri);
 }
 
+/** The picker's copy has the full size and the GPS tags. A file outside the app's cache is not the app's to delete. */
+function deletePickedCopy(uri: string): void {
+  if (uri.startsWith(Paths.cache.uri)) deleteIfExists(new File(uri));
+}
+
 export const expoPhotoFiles: PhotoFiles = {
   async savePhoto(uri) {
     const fileName = `${randomUUID()}.jpg`;
     const file = await shrinkPhoto(uri);
     await file.move(new File(openPhotoDirectory(), fileName));
+    deletePickedCopy(uri);
     return fileName;
   },
   async readPhoto(fileName) {
@@ -34,10 +44,7 @@ export const expoPhotoFiles: PhotoFiles = {
     // React Native's FormData streams a file that is described by these three fields.
     return file.exists ? ({ uri: file.uri, name: fileName, type: 'image/jpeg' } as unknown as Blob) : null;
   },
-  async deletePhoto(fileName) {
-    const file = new File(openPhotoDirectory(), fileName);
-    if (file.exists) file.delete();
-  },
+  deletePhoto: async (fileName) => deleteIfExists(new File(openPhotoDirectory(), fileName)),
   listPhotos: async () =>
     openPhotoDirectory()
       .list()

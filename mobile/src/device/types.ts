@@ -18,7 +18,7 @@ export interface Connectivity {
   refresh(): void;
 }
 
-export interface Haptics {
+interface Haptics {
   playTap(): void;
   playSuccess(): void;
   playError(): void;
@@ -115,6 +115,8 @@ export interface DeviceServices {
   crashReporter: CrashReporter;
   /** Opens the app's page in the system settings. */
   openSettings(): void;
+  /** Blanks the app's preview in Android's list of recent apps, which also blocks screenshots. No effect on iOS. */
+  setRecentsPreviewHidden(isHidden: boolean): void;
   getDeviceName(): string | undefined;
   /** Returns an IANA time zone name. */
   getTimezone(): string;

@@ -14,11 +14,12 @@ import { startBackgroundLock } from './backgroundLock';
 import { httpClient } from './client';
 import { queryClient } from './queryClient';
 import { persistOptions } from './queryPersistence';
+import { startRecentsPreviewGuard } from './recentsPreview';
 import { startRevocationSender, useRevocationStore } from './sessionRevocation';
 
 type Unsubscribe = () => void;
 
-/** Loads the session token, the preferences, the offline queue and the offline cache. */
+/** Loads the tokens, every persisted store and the offline cache. */
 export async function restoreStoredState(secureStorage: SecureStorage): Promise<void> {
   // Unreadable storage counts as empty: the user signs in again, and the cache is refetched.
   await Promise.allSettled([
@@ -72,6 +73,7 @@ export function connectDevice(apiUrl: string, device: DeviceServices): Unsubscri
     startRevocationSender(device.secureStorage),
     persistQueryClientSubscribe(persistOptions),
     trackConnectivity(device.connectivity),
+    startRecentsPreviewGuard(device),
     // Registered before trackFocus, so that no refetch uses a parent token that has timed out.
     startBackgroundLock(),
     trackFocus(device.connectivity),

@@ -46,6 +46,7 @@ export function createFakeDevice(): jest.MockedObjectDeep<DeviceServices> {
     },
     crashReporter: { reportError: jest.fn() },
     openSettings: jest.fn(),
+    setRecentsPreviewHidden: jest.fn(),
     getDeviceName: jest.fn(() => 'Test phone'),
     getTimezone: jest.fn(() => 'America/New_York'),
   });
