@@ -1,3 +1,4 @@
+import { i18n } from '../i18n';
 import { useSessionStore } from '../stores/sessionStore';
 import type { LogInRequest, Me, ParentToken, PasswordCheckRequest, SignUpRequest, Tokens } from '../types';
 import { sendRequest, type RequestOptions } from './client';
@@ -42,8 +43,10 @@ export async function replaceSessionIfRevoked(tokens: Tokens): Promise<void> {
   else revokeSession(tokens.sessionToken);
 }
 
+/** The server writes e-mails and pushes in this request's language, which Android would not send by itself. */
 export async function fetchMe(options: RequestOptions): Promise<SessionInfo> {
-  const { sessionToken, ...sessionInfo } = await sendRequest<Me>('GET', '/me', options);
+  const headers = { 'Accept-Language': i18n.language };
+  const { sessionToken, ...sessionInfo } = await sendRequest<Me>('GET', '/me', { ...options, headers });
   renewSession(sessionToken);
   return sessionInfo;
 }

@@ -12,6 +12,7 @@ export interface RecordedRequest {
   params: Record<string, unknown>;
   token: string | undefined;
   idempotencyKey: string | undefined;
+  language: string | undefined;
 }
 
 type Handler = (request: RecordedRequest, config: InternalAxiosRequestConfig) => unknown;
@@ -31,6 +32,7 @@ export async function handleStubRequest(config: InternalAxiosRequestConfig): Pro
     params: config.params ?? {},
     token: config.headers.get('Authorization')?.toString().replace('Bearer ', ''),
     idempotencyKey: config.headers.get('Idempotency-Key')?.toString(),
+    language: config.headers.get('Accept-Language')?.toString(),
   };
   requests.push(request);
   const handler = handlers.get(request.route);
