@@ -51,12 +51,19 @@ describe('refusals', () => {
     await expect(sendRequest('GET', '/tasks', options)).rejects.toMatchObject({ code });
   }
 
-  it('clears the session and the cache on session_expired', async () => {
+  it('ends the session on session_expired', async () => {
     arrangeSession({ profile: 'parent' });
 
     await sendRefusedRequest(401, 'session_expired');
 
     expect(useSessionStore.getState()).toEqual({ sessionToken: null, parentToken: null, hasExpired: true });
+  });
+
+  it('clears the cache on session_expired', async () => {
+    arrangeSession({ profile: 'parent' });
+
+    await sendRefusedRequest(401, 'session_expired');
+
     expect(queryClient.getQueryCache().getAll()).toEqual([]);
   });
 

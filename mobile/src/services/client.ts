@@ -58,15 +58,20 @@ export async function sendRequest<Body = void>(method: Method, url: string, conf
   }
 }
 
-/** Reads every page of a list whose length is bounded, such as the active tasks. */
-export async function fetchAllPages<Item>(url: string, config: RequestConfig = {}): Promise<Item[]> {
+/** Joins consecutive pages until the list ends or `minItemCount` items are read. */
+export async function fetchPages<Item>(url: string, config: RequestConfig, minItemCount: number): Promise<Page<Item>> {
   const items: Item[] = [];
-  let cursor: string | undefined;
+  let nextCursor: string | null = null;
   do {
-    const params = { ...config.params, cursor, limit: MAX_PAGE_SIZE };
+    const params: object = { ...config.params, cursor: nextCursor ?? undefined, limit: MAX_PAGE_SIZE };
     const page: Page<Item> = await sendRequest('GET', url, { ...config, params });
     items.push(...page.items);
-    cursor = page.nextCursor ?? undefined;
-  } while (cursor);
-  return items;
+    nextCursor = page.nextCursor;
+  } while (nextCursor && items.length < minItemCount);
+  return { items, nextCursor };
+}
+
+/** Reads every page of a list whose length is bounded, such as the active tasks. */
+export async function fetchAllPages<Item>(url: string, config: RequestConfig = {}): Promise<Item[]> {
+  return (await fetchPages<Item>(url, config, Infinity)).items;
 }

@@ -39,7 +39,7 @@ function dispatchLiveEvent(type: LiveEventType): void {
 }
 
 /** The random factor keeps phones from reconnecting together after a server restart. */
-function computeRetryDelayMs(failureCount: number): number {
+function calculateRetryDelayMs(failureCount: number): number {
   return Math.min(FIRST_RETRY_DELAY_MS * 2 ** failureCount, MAX_RETRY_DELAY_MS) * (0.5 + Math.random() / 2);
 }
 
@@ -59,7 +59,7 @@ export function startLiveUpdates(): () => void {
       dispatchLiveEvent(type);
     };
     socket.onclose = () => {
-      retryTimeoutId = setTimeout(openSocket, computeRetryDelayMs(failureCount));
+      retryTimeoutId = setTimeout(openSocket, calculateRetryDelayMs(failureCount));
       failureCount += 1;
     };
   }

@@ -16,11 +16,16 @@ it('requests no instances before today', async () => {
   expect(apiStub.getRequests('GET /instances')).toMatchObject([{ params: { from: '2027-01-12' } }]);
 });
 
-it('stops at 500 instances and omits the day that is incomplete', async () => {
-  apiStub.respond('GET /instances', buildPage(Array(100).fill(buildInstance({ date: '2027-01-13' })), 'next'));
+describe('with more instances than the cache holds', () => {
+  const fullPage = buildPage(Array(100).fill(buildInstance({ date: '2027-01-13' })), 'next');
 
-  const actual = await fetchSchedule('family-1', {});
+  beforeEach(() => apiStub.respond('GET /instances', fullPage));
 
-  expect(actual.instances).toHaveLength(500);
-  expect(actual.days).toEqual([DAYS[0]]);
+  it('stops at 500 instances', async () => {
+    expect((await fetchSchedule('family-1', {})).instances).toHaveLength(500);
+  });
+
+  it('omits the day that is incomplete', async () => {
+    expect((await fetchSchedule('family-1', {})).days).toEqual([DAYS[0]]);
+  });
 });

@@ -38,7 +38,7 @@ function isFinalRefusal(error: unknown): error is ApiError {
   );
 }
 
-function calculateRetryDelay(failureCount: number, error: unknown): number {
+function calculateRetryDelayMs(failureCount: number, error: unknown): number {
   const backoffMs = Math.min(FIRST_RETRY_DELAY_MS * 2 ** (failureCount - 1), MAX_RETRY_DELAY_MS);
   const retryAfterMs = error instanceof ApiError ? (error.retryAfterSeconds ?? 0) * 1000 : 0;
   return Math.max(backoffMs, retryAfterMs);
@@ -95,7 +95,7 @@ export function startSubmissionSender({ familyId, photoFiles, onDelivered }: Sen
         retryTimersByKey.delete(idempotencyKey);
         void sendQueue();
       },
-      calculateRetryDelay(failureCount, error),
+      calculateRetryDelayMs(failureCount, error),
     );
     retryTimersByKey.set(idempotencyKey, timer);
   }

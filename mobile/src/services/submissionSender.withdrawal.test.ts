@@ -78,11 +78,19 @@ it('names the pending submission that it withdraws', async () => {
   expect(apiStub.getRequests(WITHDRAW)).toMatchObject([{ body: { expectedSubmittedAt: SUBMITTED_AT } }]);
 });
 
-it('holds a new submission until the withdrawal before it is delivered', async () => {
+it('sends no new submission while the withdrawal before it fails', async () => {
+  apiStub.fail(WITHDRAW, 'network');
+  await withdraw(pending);
+
+  await submit();
+
+  expect(countRequests(SUBMIT)).toBe(0);
+});
+
+it('sends a new submission once the withdrawal before it is delivered', async () => {
   apiStub.fail(WITHDRAW, 'network');
   await withdraw(pending);
   await submit();
-  expect(countRequests(SUBMIT)).toBe(0);
 
   apiStub.respond(WITHDRAW, undefined);
   await jest.advanceTimersByTimeAsync(2000);
