@@ -1,5 +1,10 @@
-import { addDays, differenceInCalendarDays, differenceInMinutes, format, parse, parseISO, setDay } from 'date-fns';
+import { addDays } from 'date-fns/addDays';
 import { minutesInDay, minutesInHour } from 'date-fns/constants';
+import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
+import { differenceInMinutes } from 'date-fns/differenceInMinutes';
+import { lightFormat } from 'date-fns/lightFormat';
+import { parseISO } from 'date-fns/parseISO';
+import { setDay } from 'date-fns/setDay';
 import { getCalendars } from 'expo-localization';
 
 import { i18n } from '../i18n';
@@ -7,7 +12,7 @@ import { i18n } from '../i18n';
 // A `date` ("YYYY-MM-DD") or `time` ("HH:mm") is already in the family's time zone and is never converted.
 
 // No time zone changes its offset on this date, so every wall-clock time exists on it.
-const TIME_REFERENCE_DATE = new Date(2001, 0, 10);
+const TIME_REFERENCE_DATE = '2001-01-10';
 // Spanish "y" becomes "e" before the vowel i: "Ana e Inés".
 const INITIAL_I_PATTERN = /^h?[ií](?![aeou])/i;
 
@@ -38,7 +43,7 @@ export function parseLocalDate(date: string): Date {
 }
 
 export function serializeLocalDate(value: Date): string {
-  return format(value, 'yyyy-MM-dd');
+  return lightFormat(value, 'yyyy-MM-dd');
 }
 
 /** Returns the date `dayCount` days after `date`. `dayCount` may be negative. */
@@ -48,11 +53,11 @@ export function shiftDate(date: string, dayCount: number): string {
 
 /** Converts "HH:mm" to a Date with that wall-clock time, for the native picker. */
 export function parseLocalTime(time: string): Date {
-  return parse(time, 'HH:mm', TIME_REFERENCE_DATE);
+  return parseISO(`${TIME_REFERENCE_DATE}T${time}`);
 }
 
 export function serializeLocalTime(value: Date): string {
-  return format(value, 'HH:mm');
+  return lightFormat(value, 'HH:mm');
 }
 
 /** Returns "5:30 PM" or "17:30", following the device's clock setting, or the locale if there is none. */
@@ -60,7 +65,7 @@ export function formatTime(time: string): string {
   const { uses24hourClock } = getCalendars()[0];
   const options: Intl.DateTimeFormatOptions = { hour: 'numeric', minute: '2-digit' };
   if (uses24hourClock !== null) options.hourCycle = uses24hourClock ? 'h23' : 'h12';
-  return formatWallClock(serializeLocalDate(TIME_REFERENCE_DATE), time, options);
+  return formatWallClock(TIME_REFERENCE_DATE, time, options);
 }
 
 /** In en-US, returns "Tuesday, January 12" (long), "Tue, Jan 12" (medium), "Jan 12" (short) or "Jan 12, 2027". */
@@ -74,7 +79,7 @@ export function formatWeekday(date: string, width: WeekdayWidth = 'long'): strin
 
 /** `weekdayIndex` is 1 for Monday to 6 for Saturday; Sunday is 0 or 7. */
 export function formatWeekdayIndex(weekdayIndex: number, width: WeekdayWidth = 'long'): string {
-  return formatWeekday(serializeLocalDate(setDay(TIME_REFERENCE_DATE, weekdayIndex)), width);
+  return formatWeekday(serializeLocalDate(setDay(parseLocalDate(TIME_REFERENCE_DATE), weekdayIndex)), width);
 }
 
 /** Returns "Today", "Yesterday", "Tomorrow" or the medium date. `today` is the family's current date. */

@@ -1,4 +1,7 @@
-import { differenceInCalendarISOWeeks, getDate, getDaysInMonth, getISODay } from 'date-fns';
+import { differenceInCalendarISOWeeks } from 'date-fns/differenceInCalendarISOWeeks';
+import { getDate } from 'date-fns/getDate';
+import { getDaysInMonth } from 'date-fns/getDaysInMonth';
+import { getISODay } from 'date-fns/getISODay';
 
 import type { Task } from '../types';
 import { parseLocalDate, shiftDate } from './format';

@@ -1,4 +1,4 @@
-import { isBefore } from 'date-fns';
+import { isBefore } from 'date-fns/isBefore';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 

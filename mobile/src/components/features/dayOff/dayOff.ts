@@ -1,5 +1,5 @@
-import { differenceInCalendarDays } from 'date-fns';
 import { daysInWeek } from 'date-fns/constants';
+import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
 
 import { i18n } from '../../../i18n';
 import type { ArtKey } from '../../../theme';

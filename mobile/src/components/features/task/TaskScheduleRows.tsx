@@ -1,4 +1,5 @@
-import { getDate, getISODay } from 'date-fns';
+import { getDate } from 'date-fns/getDate';
+import { getISODay } from 'date-fns/getISODay';
 import type { ReactElement } from 'react';
 import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';

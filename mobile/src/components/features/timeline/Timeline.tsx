@@ -1,7 +1,7 @@
 import { cn } from '@gluestack-ui/utils/nativewind-utils';
 import { FlashList } from '@shopify/flash-list';
 import type { UseInfiniteQueryResult } from '@tanstack/react-query';
-import { isSameYear } from 'date-fns';
+import { isSameYear } from 'date-fns/isSameYear';
 import { useMemo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, View } from 'react-native';
