@@ -51,7 +51,7 @@ func MustParseDate(text string) Date {
 
 // String returns the date as YYYY-MM-DD.
 func (d Date) String() string {
-	return fmt.Sprintf("%04d-%02d-%02d", d.year, d.month, d.day)
+	return d.toUTCMidnight().Format(time.DateOnly)
 }
 
 // IsZero reports whether d is the zero value.
@@ -100,7 +100,7 @@ func (d Date) After(other Date) bool {
 
 // MarshalText implements encoding.TextMarshaler, which encoding/json uses too.
 func (d Date) MarshalText() ([]byte, error) {
-	return []byte(d.String()), nil
+	return d.toUTCMidnight().AppendFormat(nil, time.DateOnly), nil
 }
 
 // UnmarshalText implements encoding.TextUnmarshaler, which encoding/json uses too.

@@ -2,9 +2,11 @@ package database_test
 
 import (
 	"testing"
+	"time"
 
 	"github.com/stretchr/testify/assert"
 	"github.com/stretchr/testify/require"
+	"gorm.io/gorm"
 
 	"tidystar/backend/internal/apitest"
 	"tidystar/backend/internal/database"
@@ -37,4 +39,29 @@ func TestFindRowsIgnoresAColumnWithoutAField(t *testing.T) {
 
 	require.NoError(t, err)
 	assert.Equal(t, []sampleRow{{Role: model.RoleChild}}, actual)
+}
+
+func TestFindRowsScansNullAsTheZeroValue(t *testing.T) {
+	t.Parallel()
+	type plainRow struct {
+		Stars     int
+		Active    bool
+		CreatedAt time.Time
+	}
+	query := apitest.NewServer(t).DB.Raw(`
+		SELECT * FROM (VALUES (5, true, timestamptz '2027-03-01Z'), (NULL, NULL, NULL)) AS sample (stars, active, created_at)`)
+	expected := []plainRow{{5, true, time.Date(2027, time.March, 1, 0, 0, 0, 0, time.UTC)}, {}}
+
+	actual, err := database.FindRows[plainRow](query, 0)
+
+	require.NoError(t, err)
+	assert.Equal(t, expected, actual)
+}
+
+func TestTakeRowReportsAMissingRow(t *testing.T) {
+	t.Parallel()
+
+	_, err := database.TakeRow[sampleRow](apitest.NewServer(t).DB.Raw("SELECT 'child' AS role WHERE false"))
+
+	assert.ErrorIs(t, err, gorm.ErrRecordNotFound)
 }

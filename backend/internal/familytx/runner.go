@@ -4,7 +4,6 @@ import (
 	"context"
 
 	"github.com/jonboulle/clockwork"
-	"golang.org/x/sync/semaphore"
 	"gorm.io/gorm"
 
 	"tidystar/backend/internal/push"
@@ -14,18 +13,16 @@ import (
 
 // Runner runs write transactions.
 type Runner struct {
-	db        *gorm.DB
-	clock     clockwork.Clock
-	publisher realtime.Publisher
-	notifier  *push.Notifier
-	// closeSlots bounds how many requests close a day at once.
-	closeSlots *semaphore.Weighted
+	db         *gorm.DB
+	clock      clockwork.Clock
+	publisher  realtime.Publisher
+	notifier   *push.Notifier
+	closeQueue *closeQueue
 }
 
 // NewRunner returns a Runner.
 func NewRunner(db *gorm.DB, clock clockwork.Clock, publisher realtime.Publisher, notifier *push.Notifier) *Runner {
-	closeSlots := semaphore.NewWeighted(requestCloseConcurrency)
-	return &Runner{db: db, clock: clock, publisher: publisher, notifier: notifier, closeSlots: closeSlots}
+	return &Runner{db: db, clock: clock, publisher: publisher, notifier: notifier, closeQueue: newCloseQueue()}
 }
 
 // Write runs change on the caller's family. If the request has an Idempotency-Key, the result is recorded
@@ -66,16 +63,23 @@ type scope struct {
 }
 
 func (r *Runner) runInScope(ctx context.Context, scope scope, change func(*Tx) error) error {
-	tx := &Tx{runner: r}
-	lock := tx.LockFamily
-	if scope.isAccount {
-		lock = tx.LockAccount
-	}
-	err := r.db.WithContext(ctx).Transaction(func(db *gorm.DB) error {
-		tx.DB = db
+	return r.runTransaction(ctx, func(tx *Tx) error {
+		lock := tx.LockFamily
+		if scope.isAccount {
+			lock = tx.LockAccount
+		}
 		if err := lock(scope.id); err != nil {
 			return err
 		}
+		return change(tx)
+	})
+}
+
+// runTransaction commits change, and then publishes its events and runs its effects.
+func (r *Runner) runTransaction(ctx context.Context, change func(*Tx) error) error {
+	tx := &Tx{runner: r}
+	err := r.db.WithContext(ctx).Transaction(func(db *gorm.DB) error {
+		tx.DB = db
 		return change(tx)
 	})
 	if err != nil {

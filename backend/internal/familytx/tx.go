@@ -12,12 +12,12 @@ import (
 	"gorm.io/gorm"
 
 	"tidystar/backend/internal/calendar"
+	"tidystar/backend/internal/database"
 	"tidystar/backend/internal/model"
 	"tidystar/backend/internal/openapi"
 	"tidystar/backend/internal/progress"
 	"tidystar/backend/internal/push"
 	"tidystar/backend/internal/realtime"
-	"tidystar/backend/internal/schedule"
 )
 
 // Tx is an open write transaction.
@@ -36,9 +36,9 @@ type Tx struct {
 
 // LockFamily locks a family and closes its elapsed days. Only a change in WriteAccount needs to call it.
 func (tx *Tx) LockFamily(familyID string) error {
-	var family model.Family
 	// NO KEY lets inserts that only reference the family proceed.
-	if err := tx.DB.Raw("SELECT * FROM families WHERE id = ? FOR NO KEY UPDATE", familyID).Take(&family).Error; err != nil {
+	family, err := database.TakeRow[model.Family](tx.DB.Raw("SELECT * FROM families WHERE id = ? FOR NO KEY UPDATE", familyID))
+	if err != nil {
 		return fmt.Errorf("lock family: %w", err)
 	}
 	tx.Family = &family
@@ -47,24 +47,19 @@ func (tx *Tx) LockFamily(familyID string) error {
 	if !family.HasDayEnded(tx.Now) {
 		return nil
 	}
-	tx.Publish(openapi.LiveEventTypeInstances)
-	previousOpenDate := family.OpenDate
-	if err := schedule.CloseElapsedDays(tx.DB, tx.Family, tx.Now); err != nil {
-		return err
-	}
-	dates, err := progress.ListClosedDates(tx.DB, tx.Family, previousOpenDate)
-	if err != nil {
-		return err
-	}
-	return tx.RefreshProgress(dates...)
+	return tx.closeElapsedDays(model.Families{tx.Family})
 }
 
 // RefreshProgress updates streaks and their medals. A change calls it last, with the dates of the instances
 // that it has created, deleted or decided. Dates after today are ignored.
 func (tx *Tx) RefreshProgress(dates ...calendar.Date) error {
-	hasStreakChanged, err := progress.RefreshDays(tx.DB, tx.Family, tx.Now, dates...)
-	if hasStreakChanged {
-		tx.Publish(openapi.LiveEventTypeStars)
+	return tx.refreshFamilies(model.Families{tx.Family}, dates)
+}
+
+func (tx *Tx) refreshFamilies(families model.Families, dates []calendar.Date) error {
+	changedChildren, err := progress.RefreshDays(tx.DB, families, tx.Now, dates...)
+	for _, child := range changedChildren {
+		tx.PublishEvent(realtime.Event{FamilyID: child.FamilyID, Type: string(openapi.LiveEventTypeStars)})
 	}
 	return err
 }

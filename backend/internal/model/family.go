@@ -47,6 +47,18 @@ func (f *Family) HasDayEnded(now time.Time) bool {
 	return !now.Before(f.DayEndsAt)
 }
 
+// Families is a list of families that one transaction has locked.
+type Families []*Family
+
+// ListIDs returns the ID of each family.
+func (f Families) ListIDs() []string {
+	ids := make([]string, len(f))
+	for index, family := range f {
+		ids[index] = family.ID
+	}
+	return ids
+}
+
 // Role is a member's role in the family.
 type Role string
 

@@ -56,7 +56,7 @@ func (h *history) getDate(daysAgo int) calendar.Date {
 }
 
 func (h *history) refresh(db *gorm.DB, dates ...calendar.Date) {
-	_, err := progress.RefreshDays(db, &h.family, h.server.Clock.Now(), dates...)
+	_, err := progress.RefreshDays(db, model.Families{&h.family}, h.server.Clock.Now(), dates...)
 	require.NoError(h.t, err)
 }
 
@@ -139,7 +139,7 @@ func TestListingClosedDatesReadsFewRows(t *testing.T) {
 	history := createHistory(t)
 
 	rowCount := history.countRowsRead(func(db *gorm.DB) {
-		dates, err := progress.ListClosedDates(db, &history.family, history.getDate(1))
+		dates, err := progress.ListClosedDates(db, model.Families{&history.family}, history.getDate(1))
 		require.NoError(t, err)
 		assert.Equal(t, []calendar.Date{history.getDate(1)}, dates)
 	})

@@ -19,9 +19,9 @@ const updateStreaksStatement = `
 		SELECT id AS child_id, true AS is_current, coalesce((
 			SELECT date FROM child_days WHERE child_id = members.id AND status = 'broken' ORDER BY date DESC LIMIT 1
 		), '-infinity') AS date
-		FROM members WHERE id IN @child_ids
+		FROM members WHERE id = ANY(@child_ids)
 		UNION ALL
-		SELECT id, false, date FROM members, unnest((SELECT CAST(@dates AS date[]))) AS changed (date) WHERE id IN @child_ids
+		SELECT id, false, date FROM members, unnest(@dates) AS changed (date) WHERE id = ANY(@child_ids)
 	), runs AS (
 		SELECT child_id, is_current, coalesce((
 			SELECT ordinal - 1 FROM child_days
@@ -50,22 +50,24 @@ type updatedChild struct {
 	PreviousLongestStreak int
 }
 
-// updateStreaks reports whether a streak of any of the children has changed.
-func updateStreaks(db *gorm.DB, now time.Time, childIDs []string, changedDates []calendar.Date) (bool, error) {
-	var children []updatedChild
+// updateStreaks returns those of the children whose streak has changed.
+func updateStreaks(db *gorm.DB, now time.Time, childIDs []string, changedDates []calendar.Date) ([]model.Member, error) {
+	var updated []updatedChild
 	err := db.Raw(updateStreaksStatement, map[string]any{
-		"child_ids": childIDs,
-		"dates":     database.ToArray(changedDates),
-	}).Find(&children).Error
+		"child_ids": database.ToArray("text", childIDs),
+		"dates":     database.ToArray("date", changedDates),
+	}).Find(&updated).Error
 	if err != nil {
-		return false, fmt.Errorf("update streaks: %w", err)
+		return nil, fmt.Errorf("update streaks: %w", err)
 	}
-	for _, child := range children {
+	children := make([]model.Member, len(updated))
+	for index, child := range updated {
 		previous := child.Member
 		previous.LongestStreak = child.PreviousLongestStreak
 		if err := awardMedals(db, now, &previous, &child.Member); err != nil {
-			return false, err
+			return nil, err
 		}
+		children[index] = child.Member
 	}
-	return len(children) > 0, nil
+	return children, nil
 }

@@ -46,8 +46,8 @@ func ApplyDayOff(db *gorm.DB, family *model.Family, changed *model.DayOff, first
 		}
 	}
 	for reason, ids := range idsByReason {
-		const statement = "UPDATE instances SET day_off_reason = @reason WHERE id = ANY(CAST(@ids AS text[]))"
-		if err := db.Exec(statement, map[string]any{"reason": reason, "ids": database.ToArray(ids)}).Error; err != nil {
+		const statement = "UPDATE instances SET day_off_reason = @reason WHERE id = ANY(@ids)"
+		if err := db.Exec(statement, map[string]any{"reason": reason, "ids": database.ToArray("text", ids)}).Error; err != nil {
 			return nil, fmt.Errorf("set day_off_reason to %q: %w", reason, err)
 		}
 	}

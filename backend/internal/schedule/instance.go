@@ -3,19 +3,22 @@
 package schedule
 
 import (
+	"fmt"
+	"slices"
 	"time"
 
 	"gorm.io/gorm"
 	"gorm.io/gorm/clause"
 
 	"tidystar/backend/internal/calendar"
+	"tidystar/backend/internal/database"
 	"tidystar/backend/internal/model"
 )
 
 // HorizonDayCount is how many days after today the instances of a repeating task exist.
 const HorizonDayCount = 14
 
-// insertBatchSize keeps a statement below PostgreSQL's limit of 65,535 parameters.
+// insertBatchSize bounds a statement's memory, and keeps it below PostgreSQL's limit of 65,535 parameters.
 const insertBatchSize = 1000
 
 // scheduledColumns are the columns that an edit of the task, the time zone or the days off can change.
@@ -113,7 +116,12 @@ func buildInstances(
 
 // insertInstances skips an instance whose task, child and date already have one.
 func insertInstances(db *gorm.DB, instances []model.Instance) error {
-	return db.Clauses(clause.OnConflict{DoNothing: true}).CreateInBatches(instances, insertBatchSize).Error
+	for batch := range slices.Chunk(instances, insertBatchSize) {
+		if err := database.InsertMissingRows(db, batch); err != nil {
+			return fmt.Errorf("insert instances: %w", err)
+		}
+	}
+	return nil
 }
 
 // upsertInstances inserts the instances with a new ID, and updates scheduledColumns of the others.

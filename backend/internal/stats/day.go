@@ -12,24 +12,26 @@ import (
 	"tidystar/backend/internal/progress"
 )
 
-const instanceDaysQuery = `
-	SELECT date, count(*) AS total_count,
-		count(*) FILTER (WHERE state = 'approved') AS approved_count,
-		count(*) FILTER (WHERE ` + progress.IsFailedCondition + `) AS failed_count,
-		jsonb_agg(jsonb_build_object('id', task_id, 'title', title) ORDER BY task_id)
-			FILTER (WHERE state = 'missed') AS missed_tasks
-	FROM instances WHERE child_id = @child_id AND date BETWEEN @first_date AND @today AND ` + progress.IsCountedCondition + `
-	GROUP BY date`
-
-// starDaysQuery takes the instants at which the days start, so it does not depend on PostgreSQL's time zone data.
+// daysQuery counts instances from @first_date, and stars from the first of @day_starts, which is the day
+// @first_star_index. It takes those instants so that it does not depend on PostgreSQL's time zone data.
 // No transaction is as late as @last_end, but without that bound PostgreSQL plans the query again for most requests.
-const starDaysQuery = `
-	SELECT width_bucket(created_at, CAST(@day_starts AS timestamptz[])) - 1 AS day_index,
-		coalesce(sum(amount) FILTER (WHERE kind IN ('task', 'bonus', 'reversal')), 0) AS earned,
-		coalesce(-sum(amount) FILTER (WHERE kind IN ('purchase', 'refund')), 0) AS spent,
-		coalesce(-sum(amount) FILTER (WHERE kind = 'penalty'), 0) AS penalized
-	FROM star_transactions WHERE child_id = @child_id AND created_at >= @first_start AND created_at < @last_end
-	GROUP BY day_index`
+const daysQuery = `
+	SELECT * FROM (
+		SELECT date - CAST(@first_date AS date) AS day_index, count(*) AS total_count,
+			count(*) FILTER (WHERE state = 'approved') AS approved_count,
+			count(*) FILTER (WHERE ` + progress.IsFailedCondition + `) AS failed_count,
+			json_agg(json_build_object('id', task_id, 'title', title) ORDER BY task_id)
+				FILTER (WHERE state = 'missed') AS missed_tasks
+		FROM instances WHERE child_id = @child_id AND date BETWEEN @first_date AND @today AND ` + progress.IsCountedCondition + `
+		GROUP BY date
+	) AS instance_days FULL JOIN (
+		SELECT width_bucket(created_at, @day_starts) - 1 + @first_star_index AS day_index,
+			sum(amount) FILTER (WHERE kind IN ('task', 'bonus', 'reversal')) AS stars_earned,
+			-sum(amount) FILTER (WHERE kind IN ('purchase', 'refund')) AS stars_spent,
+			-sum(amount) FILTER (WHERE kind = 'penalty') AS stars_penalized
+		FROM star_transactions WHERE child_id = @child_id AND created_at >= @first_start AND created_at < @last_end
+		GROUP BY day_index
+	) AS star_days USING (day_index)`
 
 // Outcomes counts decided instances. FailedCount is those missed or finally rejected.
 type Outcomes struct {
@@ -42,18 +44,15 @@ type missedTask struct {
 	Title string `json:"title"`
 }
 
-type instanceDay struct {
+type dayTotals struct {
 	Outcomes
-	Date        calendar.Date
-	TotalCount  int
-	MissedTasks model.JSONList[missedTask]
-}
-
-type starDay struct {
-	DayIndex  int
-	Earned    int
-	Spent     int
-	Penalized int
+	DayIndex       int
+	Date           calendar.Date
+	TotalCount     int
+	MissedTasks    model.JSONList[missedTask]
+	StarsEarned    int
+	StarsSpent     int
+	StarsPenalized int
 }
 
 func (o Outcomes) countDecided() int {
@@ -68,7 +67,7 @@ func (o Outcomes) computeRate() *int {
 	return new(int(math.Round(100 * float64(o.ApprovedCount) / float64(o.countDecided()))))
 }
 
-func sumOutcomes(days []instanceDay) Outcomes {
+func sumOutcomes(days []dayTotals) Outcomes {
 	var sum Outcomes
 	for _, day := range days {
 		sum.ApprovedCount += day.ApprovedCount
@@ -77,44 +76,30 @@ func sumOutcomes(days []instanceDay) Outcomes {
 	return sum
 }
 
-// listInstanceDays returns one element for each of the dayCount days that end today, oldest first.
-func listInstanceDays(db *gorm.DB, family *model.Family, childID string, dayCount int) ([]instanceDay, error) {
-	firstDate := family.OpenDate.AddDays(1 - dayCount)
-	var rows []instanceDay
-	err := db.Raw(instanceDaysQuery, map[string]any{
-		"child_id":   childID,
-		"first_date": firstDate,
-		"today":      family.OpenDate,
-	}).Find(&rows).Error
-
-	days := make([]instanceDay, dayCount)
-	for index := range days {
-		days[index].Date = firstDate.AddDays(index)
-	}
-	for _, row := range rows {
-		days[firstDate.DaysUntil(row.Date)] = row
-	}
-	return days, err
-}
-
-// listStarDays is listInstanceDays for star transactions.
-func listStarDays(db *gorm.DB, family *model.Family, childID string, dayCount int) ([]starDay, error) {
-	firstDate, location := family.OpenDate.AddDays(1-dayCount), family.Location()
+// listDays returns the dayCount days that end today and the dayCount days before them, oldest first. Only the
+// first result has stars.
+func listDays(db *gorm.DB, family *model.Family, childID string, dayCount int) (days, previousDays []dayTotals, err error) {
+	firstDate, location := family.OpenDate.AddDays(1-2*dayCount), family.Location()
 	dayStarts := make([]time.Time, dayCount)
 	for index := range dayStarts {
-		dayStarts[index] = calendar.ComputeDayStart(firstDate.AddDays(index), location)
+		dayStarts[index] = calendar.ComputeDayStart(firstDate.AddDays(dayCount+index), location)
 	}
-	var rows []starDay
-	err := db.Raw(starDaysQuery, map[string]any{
-		"child_id":    childID,
-		"day_starts":  database.ToArray(dayStarts),
-		"first_start": dayStarts[0],
-		"last_end":    family.DayEndsAt,
-	}).Find(&rows).Error
+	rows, err := database.FindRows[dayTotals](db.Raw(daysQuery, map[string]any{
+		"child_id":         childID,
+		"first_date":       firstDate,
+		"today":            family.OpenDate,
+		"day_starts":       database.ToArray("timestamptz", dayStarts),
+		"first_star_index": dayCount,
+		"first_start":      dayStarts[0],
+		"last_end":         family.DayEndsAt,
+	}), 2*dayCount)
 
-	days := make([]starDay, dayCount)
+	bothWindows := make([]dayTotals, 2*dayCount)
 	for _, row := range rows {
-		days[row.DayIndex] = row
+		bothWindows[row.DayIndex] = row
 	}
-	return days, err
+	for index := range bothWindows {
+		bothWindows[index].Date = firstDate.AddDays(index)
+	}
+	return bothWindows[dayCount:], bothWindows[:dayCount], err
 }

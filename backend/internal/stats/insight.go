@@ -16,7 +16,7 @@ const (
 )
 
 // listInsights returns one to three insights about days, which end today and follow previousDays.
-func listInsights(previousDays, days []instanceDay) []openapi.Insight {
+func listInsights(previousDays, days []dayTotals) []openapi.Insight {
 	notEnoughData := []openapi.Insight{{Kind: openapi.InsightKindNotEnoughData}}
 	outcomes := sumOutcomes(days)
 	if outcomes.countDecided() < minDecidedCount {
@@ -57,7 +57,7 @@ func findRateChange(previous, current Outcomes) *openapi.Insight {
 }
 
 // findMostMissedTask names the task by its title at the latest miss. Of tied tasks, the one missed last wins.
-func findMostMissedTask(days []instanceDay) *openapi.Insight {
+func findMostMissedTask(days []dayTotals) *openapi.Insight {
 	var insight *openapi.Insight
 	highestCount := minMissedCount
 	countByTaskID := map[string]int{}
@@ -74,8 +74,8 @@ func findMostMissedTask(days []instanceDay) *openapi.Insight {
 }
 
 // findBestWeekday picks the highest completion rate, then the most approvals, then the earliest weekday.
-func findBestWeekday(days []instanceDay) *openapi.Insight {
-	daysByWeekday := map[int][]instanceDay{}
+func findBestWeekday(days []dayTotals) *openapi.Insight {
+	daysByWeekday := map[int][]dayTotals{}
 	for _, day := range days {
 		daysByWeekday[day.Date.ISOWeekday()] = append(daysByWeekday[day.Date.ISOWeekday()], day)
 	}

@@ -10,10 +10,10 @@ import (
 )
 
 // buildDays returns consecutive days that start on a Monday.
-func buildDays(outcomes ...Outcomes) []instanceDay {
-	days := make([]instanceDay, len(outcomes))
+func buildDays(outcomes ...Outcomes) []dayTotals {
+	days := make([]dayTotals, len(outcomes))
 	for index := range days {
-		days[index] = instanceDay{Date: calendar.MustParseDate("2027-03-01").AddDays(index), Outcomes: outcomes[index]}
+		days[index] = dayTotals{Date: calendar.MustParseDate("2027-03-01").AddDays(index), Outcomes: outcomes[index]}
 	}
 	return days
 }
@@ -38,7 +38,7 @@ func TestRateChangeNeedsAPreviousWindow(t *testing.T) {
 }
 
 func TestMostMissedTaskIsCountedAcrossARename(t *testing.T) {
-	days := []instanceDay{
+	days := []dayTotals{
 		{MissedTasks: []missedTask{{"a", "Tidy up"}, {"b", "Read"}}},
 		{MissedTasks: []missedTask{{"a", "Tidy up"}}},
 		{MissedTasks: []missedTask{{"a", "Tidy your toys"}, {"b", "Read"}}},
@@ -48,7 +48,7 @@ func TestMostMissedTaskIsCountedAcrossARename(t *testing.T) {
 }
 
 func TestSingleMissIsNoInsight(t *testing.T) {
-	assert.Nil(t, findMostMissedTask([]instanceDay{{MissedTasks: []missedTask{{"a", "Read"}}}}))
+	assert.Nil(t, findMostMissedTask([]dayTotals{{MissedTasks: []missedTask{{"a", "Read"}}}}))
 }
 
 func TestBestWeekdayHasTheHighestRateThenTheMostApprovals(t *testing.T) {

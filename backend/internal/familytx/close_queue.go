@@ -1,0 +1,82 @@
+package familytx
+
+import (
+	"context"
+	"slices"
+	"sync"
+	"time"
+
+	"tidystar/backend/internal/model"
+)
+
+const (
+	requestCloseConcurrency = 2
+	closeTimeout            = 30 * time.Second
+)
+
+// closeQueue batches the closes that requests ask for. A batch starts as soon as a slot is free, and collects
+// families until then. So a single request waits for no other, and at midnight the batches grow with the load.
+type closeQueue struct {
+	slots chan struct{}
+
+	mutex sync.Mutex
+	// openBatch still accepts families. It is nil while no batch waits for a slot.
+	openBatch *queuedBatch
+}
+
+type queuedBatch struct {
+	familyIDs []string
+	// closedFamilies is set before done is closed.
+	closedFamilies model.Families
+	done           chan struct{}
+}
+
+type closeBatchFunc func(ctx context.Context, familyIDs []string) (model.Families, error)
+
+func newCloseQueue() *closeQueue {
+	return &closeQueue{slots: make(chan struct{}, requestCloseConcurrency)}
+}
+
+// closeInBatch returns the family after its batch has run, or nil if the batch has skipped it or has failed.
+func (q *closeQueue) closeInBatch(ctx context.Context, familyID string, closeBatch closeBatchFunc) (*model.Family, error) {
+	batch := q.joinBatch(ctx, familyID, closeBatch)
+	select {
+	case <-ctx.Done():
+		return nil, ctx.Err()
+	case <-batch.done:
+	}
+	index := slices.IndexFunc(batch.closedFamilies, func(family *model.Family) bool { return family.ID == familyID })
+	if index == -1 {
+		return nil, nil
+	}
+	return batch.closedFamilies[index], nil
+}
+
+func (q *closeQueue) joinBatch(ctx context.Context, familyID string, closeBatch closeBatchFunc) *queuedBatch {
+	q.mutex.Lock()
+	defer q.mutex.Unlock()
+	if q.openBatch == nil || len(q.openBatch.familyIDs) == maxCloseBatchSize {
+		q.openBatch = &queuedBatch{done: make(chan struct{})}
+		// The batch outlives the request that has opened it, because other requests join it.
+		go q.runBatch(context.WithoutCancel(ctx), q.openBatch, closeBatch)
+	}
+	q.openBatch.familyIDs = append(q.openBatch.familyIDs, familyID)
+	return q.openBatch
+}
+
+func (q *closeQueue) runBatch(ctx context.Context, batch *queuedBatch, closeBatch closeBatchFunc) {
+	defer close(batch.done)
+	q.slots <- struct{}{}
+	defer func() { <-q.slots }()
+
+	q.mutex.Lock()
+	if q.openBatch == batch {
+		q.openBatch = nil
+	}
+	q.mutex.Unlock()
+
+	ctx, cancel := context.WithTimeout(ctx, closeTimeout)
+	defer cancel()
+	// After a failure each request closes its family alone, and reports its own error.
+	batch.closedFamilies, _ = closeBatch(ctx, batch.familyIDs)
+}
