@@ -7,6 +7,7 @@ import (
 	"gorm.io/gorm"
 
 	"tidystar/backend/internal/apierror"
+	"tidystar/backend/internal/database"
 	"tidystar/backend/internal/model"
 	"tidystar/backend/internal/openapi"
 )
@@ -83,9 +84,7 @@ func (c *Caller) FindChild(db *gorm.DB, childID string) (model.Member, error) {
 
 // FindMember loads a member of the caller's family that has role, ignoring the device's limit.
 func (c *Caller) FindMember(db *gorm.DB, memberID string, role model.Role) (model.Member, error) {
-	var member model.Member
-	err := db.Take(&member, "id = ? AND family_id = ? AND role = ?", memberID, c.Family.ID, role).Error
-	return member, err
+	return database.TakeRow[model.Member](db.Where("id = ? AND family_id = ? AND role = ?", memberID, c.Family.ID, role))
 }
 
 // CanReadPhoto reports whether the caller may read a photo of its family that uploaderSessionID uploaded.

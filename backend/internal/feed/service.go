@@ -2,7 +2,6 @@ package feed
 
 import (
 	"context"
-	"time"
 
 	"gorm.io/gorm"
 
@@ -18,7 +17,7 @@ import (
 const namesByID = `(SELECT jsonb_object_agg(id, display_name) FROM members WHERE family_id = ?)`
 
 // Names are read from the members, so that a rename or a deletion also applies to past events.
-const eventColumns = `id, family_id, child_id, type, title, icon, amount, achievement_id, reason, created_at,
+const eventColumns = `id, child_id, type, title, icon, amount, achievement_id, reason, created_at,
 	` + namesByID + ` ->> child_id AS child_name,
 	CASE WHEN parent_id IS NOT NULL THEN ` + namesByID + ` ->> parent_id END AS parent_name,
 	CASE WHEN type = 'purchase' THEN (SELECT state FROM purchases WHERE id = feed_events.ref_id) END AS purchase_state`
@@ -57,15 +56,15 @@ func (s *Service) ListFeedEvents(ctx context.Context, params openapi.ListFeedEve
 	page := pagination.Request{Cursor: params.Cursor, Limit: params.Limit}
 	rows, nextCursor, err := pagination.FindPage(query, pagination.NewestFirst("feed_events"), page,
 		func(row *eventRow) pagination.Key { return pagination.Key{Time: row.CreatedAt, ID: row.ID} })
-	location := caller.Family.Location()
-	items := dto.ConvertAll(rows, func(row *eventRow) openapi.FeedEvent { return toFeedEvent(row, location) })
+	items := dto.ConvertAll(rows, func(row *eventRow) openapi.FeedEvent { return toFeedEvent(row, &caller.Family) })
 	return openapi.FeedEventList{Items: items, NextCursor: nextCursor}, err
 }
 
-func toFeedEvent(row *eventRow, location *time.Location) openapi.FeedEvent {
+func toFeedEvent(row *eventRow, family *model.Family) openapi.FeedEvent {
+	location := family.Location()
 	return openapi.FeedEvent{
 		ID:            row.ID,
-		FamilyID:      row.FamilyID,
+		FamilyID:      family.ID,
 		ChildID:       row.ChildID,
 		Type:          openapi.FeedEventType(row.Type),
 		Text:          formatText(row),

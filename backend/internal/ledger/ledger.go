@@ -2,12 +2,14 @@
 package ledger
 
 import (
+	"errors"
 	"fmt"
 	"time"
 
 	"gorm.io/gorm"
 
 	"tidystar/backend/internal/apierror"
+	"tidystar/backend/internal/database"
 	"tidystar/backend/internal/model"
 	"tidystar/backend/internal/openapi"
 )
@@ -79,8 +81,7 @@ func PostEntry(db *gorm.DB, now time.Time, entry Entry) (model.Member, error) {
 	xp, approvedCount := entry.GetGains()
 	feedType, hasFeedEvent := feedTypeByKind[entry.Kind]
 
-	var child model.Member
-	result := db.Raw(postStatement, map[string]any{
+	child, err := database.TakeRow[model.Member](db.Raw(postStatement, map[string]any{
 		"id":             model.NewID(),
 		"child_id":       entry.ChildID,
 		"kind":           entry.Kind,
@@ -96,12 +97,12 @@ func PostEntry(db *gorm.DB, now time.Time, entry Entry) (model.Member, error) {
 		"feed_type":      feedType,
 		"has_feed_event": hasFeedEvent,
 		"now":            now,
-	}).Find(&child)
-	if result.Error != nil {
-		return model.Member{}, fmt.Errorf("post a %s transaction: %w", entry.Kind, result.Error)
-	}
-	if result.RowsAffected == 0 {
+	}))
+	if errors.Is(err, gorm.ErrRecordNotFound) {
 		return model.Member{}, apierror.New(openapi.ErrorCodeInsufficientBalance, "starBalance is below %d", -entry.Amount)
+	}
+	if err != nil {
+		return model.Member{}, fmt.Errorf("post a %s transaction: %w", entry.Kind, err)
 	}
 	return child, nil
 }

@@ -5,6 +5,7 @@ import (
 	"gorm.io/gorm"
 
 	"tidystar/backend/internal/access"
+	"tidystar/backend/internal/database"
 	"tidystar/backend/internal/familytx"
 	"tidystar/backend/internal/model"
 	"tidystar/backend/internal/photo"
@@ -21,8 +22,7 @@ type Service struct {
 
 // findInstance loads an instance that caller may see.
 func findInstance(db *gorm.DB, caller *access.Caller, instanceID string) (*model.InstanceWithPhoto, error) {
-	var instance model.InstanceWithPhoto
 	query := model.SelectInstancesWithPhoto(db).Where("instances.id = ? AND family_id = ?", instanceID, caller.Family.ID)
-	err := caller.FilterVisibleChildren(query, "child_id").Take(&instance).Error
+	instance, err := database.TakeRow[model.InstanceWithPhoto](caller.FilterVisibleChildren(query, "child_id"))
 	return &instance, err
 }

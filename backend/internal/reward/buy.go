@@ -5,6 +5,7 @@ import (
 
 	"tidystar/backend/internal/access"
 	"tidystar/backend/internal/apierror"
+	"tidystar/backend/internal/database"
 	"tidystar/backend/internal/familytx"
 	"tidystar/backend/internal/ledger"
 	"tidystar/backend/internal/model"
@@ -69,13 +70,10 @@ func (s *Service) CreatePurchase(ctx context.Context, input openapi.PurchaseInpu
 }
 
 func findOffer(tx *familytx.Tx, caller *access.Caller, input openapi.PurchaseInput) (offer, error) {
-	var found offer
-	query := selectActiveRewards(tx.DB, tx.Family.ID).
-		Select("rewards.*, members.purchase_pin_required").
+	query := database.SelectColumns(selectActiveRewards(tx.DB.Table("rewards"), tx.Family.ID), "rewards.*, members.purchase_pin_required").
 		Joins("JOIN members ON members.family_id = rewards.family_id AND members.role = 'child'").
 		Where("rewards.id = ? AND members.id = ?", input.RewardID, input.ChildID)
-	err := caller.FilterVisibleChildren(query, "members.id").Take(&found).Error
-	return found, err
+	return database.TakeRow[offer](caller.FilterVisibleChildren(query, "members.id"))
 }
 
 func checkOffer(caller *access.Caller, offer *offer, input openapi.PurchaseInput) error {

@@ -11,6 +11,7 @@ import (
 
 	"tidystar/backend/internal/access"
 	"tidystar/backend/internal/apierror"
+	"tidystar/backend/internal/database"
 	"tidystar/backend/internal/familytx"
 	"tidystar/backend/internal/model"
 	"tidystar/backend/internal/openapi"
@@ -18,13 +19,18 @@ import (
 	"tidystar/backend/internal/token"
 )
 
-const callerQuery = `
-	SELECT sessions.*,
-		families.id AS families_id, families.name AS families_name, families.timezone AS families_timezone,
-		families.invite_code AS families_invite_code,
-		families.invite_code_expires_at AS families_invite_code_expires_at,
-		families.open_date AS families_open_date, families.day_ends_at AS families_day_ends_at,
-		families.has_days_off AS families_has_days_off, families.created_at AS families_created_at,
+const callerColumns = `sessions.*,
+	families.id AS families_id, families.name AS families_name, families.timezone AS families_timezone,
+	families.invite_code AS families_invite_code,
+	families.invite_code_expires_at AS families_invite_code_expires_at,
+	families.open_date AS families_open_date, families.day_ends_at AS families_day_ends_at,
+	families.has_days_off AS families_has_days_off, families.created_at AS families_created_at`
+
+const deviceQuery = `
+	SELECT ` + callerColumns + ` FROM sessions LEFT JOIN families ON families.id = sessions.family_id WHERE sessions.id = ?`
+
+const parentQuery = `
+	SELECT ` + callerColumns + `,
 		members.id AS parent_member_id, members.display_name AS parent_display_name, members.is_owner AS parent_is_owner
 	FROM sessions
 	LEFT JOIN families ON families.id = sessions.family_id
@@ -60,8 +66,11 @@ func (s *Service) Authenticate(ctx context.Context, signedToken string) (*access
 		return nil, apierror.New(openapi.ErrorCodeSessionExpired, "the bearer token is missing, invalid or expired")
 	}
 
-	var row callerRow
-	err = s.db.WithContext(ctx).Raw(callerQuery, claims.AccountID, claims.SessionID).Take(&row).Error
+	query, parameters := deviceQuery, []any{claims.SessionID}
+	if isParentToken {
+		query, parameters = parentQuery, []any{claims.AccountID, claims.SessionID}
+	}
+	row, err := database.TakeRow[callerRow](s.db.WithContext(ctx).Raw(query, parameters...))
 	if errors.Is(err, gorm.ErrRecordNotFound) {
 		return nil, apierror.New(openapi.ErrorCodeSessionExpired, "the session has ended")
 	}

@@ -22,7 +22,7 @@ const (
 	typicalInstanceCount = 16
 )
 
-const childColumns = `members.*,
+const childColumns = `id, display_name, avatar, star_balance, xp, current_streak, longest_streak, celebrated_level,
 	(SELECT count(*) FROM instances
 		WHERE family_id = members.family_id AND state = 'pending' AND child_id = members.id) AS pending_count,
 	EXISTS (SELECT FROM tasks
