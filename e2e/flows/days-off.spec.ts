@@ -1,7 +1,7 @@
 import { openChildDay, runInstanceAction } from '../support/childDaySteps';
 import { getTaskRow, openChildHome, submitWithPhoto, waitForOfflineCache } from '../support/childSteps';
 import { openParentPhone } from '../support/parentPhone';
-import { fillField, pressButton } from '../support/steps';
+import { pickDateOrTime, pressButton } from '../support/steps';
 import { expect, test } from '../support/test';
 
 const TITLE = 'Brush teeth';
@@ -34,9 +34,7 @@ test('a day off for yesterday repairs the streak', async ({ family, clock, openP
 
   await pressButton(page, 'Days off');
   await pressButton(page, 'Add days off');
-  await pressButton(page, /^First day/);
-  await fillField(page, 'First day', '2027-01-13');
-  await pressButton(page, 'Done');
+  await pickDateOrTime(page, 'First day', '2027-01-13');
   await pressButton(page, 'Save days off');
 
   await expect(page.getByText('Wed, Jan 13', { exact: true })).toBeVisible();

@@ -1,8 +1,9 @@
 import { openParentPhone } from '../support/parentPhone';
-import { openChildTab, selectOption } from '../support/rewards';
+import { buyReward, openChildTab, selectOption } from '../support/rewards';
 import { expect, test } from '../support/test';
 
-const MORE_THAN_TWO_PAGES = 120;
+/** More than two pages. */
+const EVENT_COUNT = 120;
 
 test('the feed filters by child', async ({ family, openPhone }) => {
   const leo = await family.addChild('Leo', 'panda');
@@ -17,10 +18,20 @@ test('the feed filters by child', async ({ family, openPhone }) => {
   await expect(page.getByText('Mia got a bonus')).toBeHidden();
 });
 
+test('the feed lists a completion, a medal and a purchase, newest first', async ({ family, openPhone }) => {
+  await family.addTask({ title: 'Brush teeth' });
+  await family.completeTask('Brush teeth');
+  await buyReward(family, await family.addReward({ title: 'Sticker', cost: 3 }));
+
+  const { page } = await openParentPhone(openPhone, 'Feed');
+
+  await expect(page.getByText(/^Mia (bought|earned|finished) /)).toHaveText([/Sticker/, /a medal/, /Brush teeth/]);
+});
+
 test('scrolling loads the feed down to its oldest event', async ({ family, openPhone }) => {
   const body = { childId: family.childId, kind: 'bonus', amount: 1, reason: 'The oldest event' } as const;
   await family.api.POST('/adjustments', { body });
-  for (let index = 0; index < MORE_THAN_TWO_PAGES; index += 1) await family.grantStars(1);
+  for (let index = 0; index < EVENT_COUNT; index += 1) await family.grantStars(1);
   const { page } = await openParentPhone(openPhone, 'Feed');
   await page.getByText('Mia got a bonus').first().hover();
 

@@ -1,17 +1,12 @@
-import type { Page } from '@playwright/test';
-
 import { de } from '../../mobile/src/i18n/de';
 import { es } from '../../mobile/src/i18n/es';
 import { getTaskRow, openChildHome } from '../support/childSteps';
 import { openParentProfileWithTexts, signInWithTexts } from '../support/localizedSteps';
+import { listReminders } from '../support/reminders';
 import { openChildProfile, openTab, pressButton } from '../support/steps';
 import { expect, test } from '../support/test';
 
-function getFirstReminder(page: Page): Promise<unknown> {
-  return page.evaluate(() => JSON.parse(localStorage.getItem('tidystar.scheduledReminders') ?? '[]')[0]);
-}
-
-test('a German phone goes from a reminder to an approval in German', async ({ family, openPhone }) => {
+test('a German phone shows the day and its reminder in German', async ({ family, openPhone }) => {
   await family.addTask({ title: 'Bett machen', stars: 5, dueTime: '17:30', reminderMinutes: 15 });
   const { page } = await openPhone({ locale: 'de-DE' });
   await signInWithTexts(page, de);
@@ -21,8 +16,15 @@ test('a German phone goes from a reminder to an approval in German', async ({ fa
   await expect(getTaskRow(page, 'Bett machen')).toContainText('17:30');
   await pressButton(page, 'Einschalten');
   await expect
-    .poll(() => getFirstReminder(page))
+    .poll(async () => (await listReminders(page))[0])
     .toMatchObject({ title: 'Mia, Zeit für eine Aufgabe', body: '„Bett machen“ ist um 17:30 dran.' });
+});
+
+test('a German phone goes from a task to its approval in German', async ({ family, openPhone }) => {
+  await family.addTask({ title: 'Bett machen', stars: 5 });
+  const { page } = await openPhone({ locale: 'de-DE' });
+  await signInWithTexts(page, de);
+  await openChildProfile(page);
 
   await getTaskRow(page, 'Bett machen').click();
   await pressButton(page, 'Fertig');

@@ -13,6 +13,7 @@ test('a task with automatic approval pays as soon as it is done', async ({ famil
   await pressButton(parent.page, 'More options');
   await parent.page.getByRole('switch', { name: 'Approve automatically' }).click();
   await pressButton(parent.page, 'Save task');
+  await expect(parent.page.getByText('Task saved')).toBeVisible();
   const child = await openPhone();
   await openChildHome(child);
 

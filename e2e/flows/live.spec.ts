@@ -1,53 +1,51 @@
 import type { Page } from '@playwright/test';
 
-import {
-  joinByCode,
-  openChildProfile,
-  openParentProfile,
-  pressButton,
-  setAppVisibility,
-  signIn,
-} from '../support/steps';
+import { getTaskRow } from '../support/childSteps';
+import { joinByCode, openChildProfile, openParentProfile, openTab, setAppVisibility, signIn } from '../support/steps';
 import { expect, test } from '../support/test';
 
 /** Resolves when a new socket of `page` has been authenticated. Sockets that close before that are skipped. */
-async function waitForLiveConnection(page: Page) {
+async function waitForLiveConnection(page: Page): Promise<void> {
   await new Promise((resolve) => page.on('websocket', (socket) => socket.on('framereceived', resolve)));
 }
 
-async function openChildHome(page: Page, inviteCode: string) {
+async function openConnectedChildHome(page: Page, inviteCode: string): Promise<void> {
   await Promise.all([waitForLiveConnection(page), joinByCode(page, inviteCode, ['Mia'])]);
   await openChildProfile(page);
 }
 
-async function openParentHome(page: Page) {
+async function openConnectedParentHome(page: Page): Promise<void> {
   await signIn(page);
   await Promise.all([waitForLiveConnection(page), openParentProfile(page)]);
 }
 
-test("a submission and its approval cross between the child's and the parent's phone", async ({
-  family,
-  openPhone,
-}) => {
+test("a submission is announced on the parent's open phone", async ({ family, openPhone }) => {
   await family.addTask({ title: 'Make your bed' });
-  const [{ page: child }, { page: parent }] = await Promise.all([openPhone(), openPhone()]);
-  await openChildHome(child, family.inviteCode);
-  await openParentHome(parent);
+  const { page } = await openPhone();
+  await openConnectedParentHome(page);
+  await openTab(page, 'Tasks');
 
-  await pressButton(child, /Make your bed/);
-  await pressButton(child, 'Done');
+  await family.submitTask('Make your bed');
 
-  await expect(parent.getByText('A finished task is ready for review')).toBeVisible();
-  await expect(parent.getByRole('tab', { name: 'Review' })).toContainText('1');
+  await expect(page.getByText('A finished task is ready for review')).toBeVisible();
+  await expect(page.getByRole('tab', { name: 'Review' })).toContainText('1');
+});
 
-  await pressButton(parent, 'Approve Make your bed for Mia');
+test("an approval appears on the child's open task", async ({ family, openPhone }) => {
+  await family.addTask({ title: 'Make your bed' });
+  await family.submitTask('Make your bed');
+  const { page } = await openPhone();
+  await openConnectedChildHome(page, family.inviteCode);
+  await getTaskRow(page, 'Make your bed').click();
 
-  await expect(child.getByText('You earned 5 stars!')).toBeVisible();
+  await family.reviewTask('Make your bed', { decision: 'approve' });
+
+  await expect(page.getByText('You earned 5 stars!')).toBeVisible();
 });
 
 test('a change made during an outage arrives after reconnecting', async ({ family, openPhone }) => {
   const phone = await openPhone();
-  await openChildHome(phone.page, family.inviteCode);
+  await openConnectedChildHome(phone.page, family.inviteCode);
   await phone.goOffline();
   await family.addTask({ title: 'Feed the cat' });
 
@@ -58,7 +56,7 @@ test('a change made during an outage arrives after reconnecting', async ({ famil
 
 test('live updates resume after a dropped connection', async ({ family, openPhone }) => {
   const phone = await openPhone();
-  await openChildHome(phone.page, family.inviteCode);
+  await openConnectedChildHome(phone.page, family.inviteCode);
   const reconnection = waitForLiveConnection(phone.page);
   await phone.goOffline();
   await phone.goOnline();
@@ -71,7 +69,7 @@ test('live updates resume after a dropped connection', async ({ family, openPhon
 
 test('a change made while in the background shows on return', async ({ family, openPhone }) => {
   const { page } = await openPhone();
-  await openChildHome(page, family.inviteCode);
+  await openConnectedChildHome(page, family.inviteCode);
   await setAppVisibility(page, 'hidden');
   await family.addTask({ title: 'Feed the cat' });
 

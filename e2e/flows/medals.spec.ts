@@ -1,3 +1,4 @@
+import { dismissCelebration, restartApp, waitForOfflineCache } from '../support/childSteps';
 import { openChildTab } from '../support/rewards';
 import { openChildProfile, openTab, pressButton, signIn } from '../support/steps';
 import { expect, test } from '../support/test';
@@ -18,8 +19,7 @@ test('acceptance 10: three approved days in a row unlock the 3-day streak medal'
   await signIn(page);
   await openChildProfile(page);
 
-  await expect(page.getByRole('heading', { name: '3-day streak!' })).toBeVisible();
-  await pressButton(page, 'Hooray!');
+  await dismissCelebration(page, '3-day streak!');
   await openTab(page, 'Medals');
 
   await expect(page.getByRole('button', { name: /^3-day streak/ })).toContainText('Earned');
@@ -50,12 +50,12 @@ test('a medal dismissed offline stays dismissed after a restart and is reported 
   const { page, goOffline, goOnline } = await openPhone();
   await signIn(page);
   await openChildProfile(page);
-  await page.waitForFunction(() => JSON.stringify({ ...localStorage }).includes('Brush teeth'));
+  await waitForOfflineCache(page, 'Brush teeth');
 
   await goOffline();
   await pressButton(page, 'Hooray!');
-  await page.reload();
-  await openChildProfile(page);
+  await expect(page.getByText('First task!')).toBeHidden();
+  await restartApp(page);
 
   await expect(page.getByText('Brush teeth')).toBeVisible();
   await expect(page.getByText('First task!')).toBeHidden();

@@ -1,6 +1,7 @@
 import { getTaskRow, openChildHome, restartApp, submitWithPhoto, waitForOfflineCache } from '../support/childSteps';
+import { interceptNextPost } from '../support/interception';
+import { openParentPhone } from '../support/parentPhone';
 import type { Phone } from '../support/phone';
-import { openParentProfile, signIn } from '../support/steps';
 import { expect, test } from '../support/test';
 
 const TITLE = 'Brush teeth';
@@ -50,9 +51,7 @@ test('acceptance 11: a submission from before midnight counts for its own date',
   await phone.goOnline();
 
   await expect(getTaskRow(phone.page, TITLE)).toHaveText([/To do/]);
-  const parent = await openPhone();
-  await signIn(parent.page);
-  await openParentProfile(parent.page);
+  const parent = await openParentPhone(openPhone);
   await expect(parent.page.getByText('Sent late')).toBeVisible();
   await expect(parent.page.getByText('Tue, Jan 12')).toBeVisible();
 });
@@ -60,15 +59,11 @@ test('acceptance 11: a submission from before midnight counts for its own date',
 test('a submission whose response is lost is applied once', async ({ family, openPhone }) => {
   const phone = await openPhone();
   await openChildHome(phone);
-  await phone.page.route(
-    '**/submit',
-    async (route) => {
-      await route.fetch();
-      await family.reviewTask(TITLE, { decision: 'reject' });
-      await route.abort();
-    },
-    { times: 1 },
-  );
+  await interceptNextPost(phone, '/instances/*/submit', async (route) => {
+    await route.fetch();
+    await family.reviewTask(TITLE, { decision: 'reject' });
+    await route.abort();
+  });
 
   const retry = phone.page.waitForResponse((response) => response.url().endsWith('/submit') && response.ok());
   await submitWithPhoto(phone.page, TITLE);

@@ -1,8 +1,12 @@
+import { countInputs } from '../support/inputCounts';
 import { openParentPhone } from '../support/parentPhone';
+import { selectOption } from '../support/rewards';
 import { fillField, openChildProfile, openTab, pressButton, signIn } from '../support/steps';
 import { expect, test } from '../support/test';
 
 const APPROVE_BUTTON = 'Approve Brush teeth for Mia';
+/** The server shrinks the fixture photo to this width. */
+const PHOTO_WIDTH = 1600;
 
 test.describe('with a pending submission', () => {
   test.beforeEach(async ({ family }) => {
@@ -28,12 +32,46 @@ test.describe('with a pending submission', () => {
     await expect(childPage.getByText('Mia finished Brush teeth')).toBeVisible();
   });
 
+  test('an approval takes one tap from Parent Home, without scrolling', async ({ family, openPhone }) => {
+    await family.addChild('Leo', 'panda');
+    await family.addChild('Ava', 'owl');
+    const { page } = await openParentPhone(openPhone);
+    await expect(page.getByRole('button', { name: APPROVE_BUTTON })).toBeInViewport({ ratio: 1 });
+
+    const { tapCount } = await countInputs(page, () => pressButton(page, APPROVE_BUTTON));
+
+    expect(tapCount).toBe(1);
+    await expect.poll(() => family.getInstance('Brush teeth')).toMatchObject({ state: 'approved' });
+  });
+
+  test('an approval needs a connection', async ({ openPhone }) => {
+    const { page, goOffline } = await openParentPhone(openPhone);
+    await expect(page.getByRole('button', { name: APPROVE_BUTTON })).toBeEnabled();
+
+    await goOffline();
+
+    await expect(page.getByText('Reviewing needs a connection')).toBeVisible();
+    await expect(page.getByRole('button', { name: APPROVE_BUTTON })).toBeDisabled();
+  });
+
+  test('it is still in the Review Queue after midnight', async ({ clock, openPhone }) => {
+    await clock.setNow('2027-01-13T07:00:00-05:00');
+
+    const { page } = await openParentPhone(openPhone);
+
+    await expect(page.getByText('For Tue, Jan 12')).toBeVisible();
+    await expect(page.getByRole('button', { name: APPROVE_BUTTON })).toBeEnabled();
+  });
+
   test('the photo opens full screen', async ({ openPhone }) => {
     const { page } = await openParentPhone(openPhone);
 
     await pressButton(page, "Mia's photo");
 
-    await expect(page.getByRole('dialog', { name: "Mia's photo" }).locator('img')).toHaveJSProperty('complete', true);
+    await expect(page.getByRole('dialog', { name: "Mia's photo" }).locator('img')).toHaveJSProperty(
+      'naturalWidth',
+      PHOTO_WIDTH,
+    );
   });
 
   test("a rejection note appears in the child's day", async ({ openPhone }) => {
@@ -66,7 +104,7 @@ test('acceptance 8: a penalty of 10 on a balance of 4 is capped', async ({ famil
   const { page } = await openParentPhone(openPhone);
 
   await pressButton(page, 'Adjust stars');
-  await page.getByRole('radio', { name: 'Penalty' }).click();
+  await selectOption(page, 'Penalty');
   await fillField(page, 'Stars', '10');
   await fillField(page, 'Reason', 'Left the bike out in the rain');
   await expect(page.getByText('Mia has 4 stars, so only 4 will be taken.')).toBeVisible();
@@ -74,6 +112,16 @@ test('acceptance 8: a penalty of 10 on a balance of 4 is capped', async ({ famil
 
   await expect(page.getByText('Mia had only 4 stars, so the penalty was capped at 4.')).toBeVisible();
   await expect(page.getByRole('button', { name: 'Mia 0/0 done 0 stars' })).toBeVisible();
+});
+
+test('an adjustment needs a reason', async ({ family, openPhone }) => {
+  const { page } = await openParentPhone(openPhone);
+  await pressButton(page, 'Adjust stars');
+
+  await pressButton(page, 'Give 5 stars');
+
+  await expect(page.getByText('Please fill this in.')).toBeVisible();
+  expect(await family.getChildToday()).toMatchObject({ starBalance: 0 });
 });
 
 test('an added child gets a card on Parent Home', async ({ family: _family, openPhone }) => {

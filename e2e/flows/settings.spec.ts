@@ -1,4 +1,4 @@
-import type { Page } from '@playwright/test';
+import type { Locator, Page } from '@playwright/test';
 
 import { readBody } from '../support/api';
 import { PARENT } from '../support/family';
@@ -29,16 +29,16 @@ const test = base.extend<{ parent: Page; child: Page }>({
   },
 });
 
-function getWelcomeButton(page: Page) {
+function getWelcomeButton(page: Page): Locator {
   return page.getByRole('button', { name: 'Create a family' });
 }
 
-async function signOut(page: Page) {
+async function signOut(page: Page): Promise<void> {
   await pressButton(page, 'Sign out');
   await pressButton(page, 'Yes, sign out');
 }
 
-async function confirmDeletion(page: Page, title: string) {
+async function confirmDeletion(page: Page, title: string): Promise<void> {
   await pressButton(page, title);
   await fillField(page, 'Your password', PARENT.password);
   await pressButton(page, title);

@@ -1,5 +1,6 @@
 import type { Locator, Page } from '@playwright/test';
 
+import { restartApp, waitForOfflineCache } from '../support/childSteps';
 import { openParentPhone } from '../support/parentPhone';
 import { buyReward, openChildTab, requirePurchasePin, selectOption } from '../support/rewards';
 import { enterPin, fillField, openTab, pressButton } from '../support/steps';
@@ -62,6 +63,34 @@ test("a reward that a parent saves appears in the child's open shop", async ({ f
   await expect(child.page.getByText('60 to go')).toBeVisible();
 });
 
+test('the Reward Editor saves the stock and the handover', async ({ family, openPhone }) => {
+  const { page } = await openParentPhone(openPhone, 'Rewards');
+  await pressButton(page, 'Add first reward');
+  await fillField(page, 'Title', 'Sticker');
+
+  await page.getByRole('switch', { name: 'Limit the stock' }).click();
+  await fillField(page, 'In stock', '3');
+  await page.getByRole('switch', { name: 'Needs handover' }).click();
+  await pressButton(page, 'Save reward');
+
+  await expect.poll(() => family.listRewards()).toMatchObject([{ stock: 3, handover: false }]);
+});
+
+test('buying the last unit sells a reward out', async ({ family, openPhone }) => {
+  await family.addReward({ ...ICE_CREAM, stock: 1 });
+  await family.grantStars(50);
+  const { page } = await openPhone();
+  await openChildTab(page, 'Shop');
+  await expect(page.getByText('1 left')).toBeVisible();
+
+  await pressButton(page, 'Buy Ice cream');
+  await pressButton(page, 'Yes, buy it');
+  await pressButton(page, 'Hooray!');
+
+  await expect(page.getByText('Sold out')).toBeVisible();
+  await expect(page.getByRole('button', { name: 'Buy Ice cream' })).toBeDisabled();
+});
+
 test('an edit keeps the stock that a purchase used meanwhile', async ({ family, openPhone }) => {
   const reward = await family.addReward({ ...ICE_CREAM, stock: 3 });
   await family.grantStars(30);
@@ -80,7 +109,7 @@ test('a parent hands a prize over from the link on Parent Home', async ({ family
   await buyReward(family, await family.addReward({ ...ICE_CREAM, handover: true }));
   const { page } = await openParentPhone(openPhone, 'Review');
 
-  await pressButton(page, /1 prize to hand over/);
+  await pressButton(page, /1 (prize|reward) to hand over/);
   await pressButton(page, 'Handed over: Ice cream, Mia');
 
   await expect(page.getByText('Nothing to hand over')).toBeVisible();
@@ -141,11 +170,10 @@ test('the shop opens offline after a restart, without buying', async ({ family, 
   await family.grantStars(30);
   const { page, goOffline } = await openPhone();
   await openChildTab(page, 'Today');
-  await page.waitForFunction(() => JSON.stringify({ ...localStorage }).includes('Ice cream'));
+  await waitForOfflineCache(page, 'Ice cream');
 
   await goOffline();
-  await page.reload();
-  await pressButton(page, /^Mia, /);
+  await restartApp(page);
   await openTab(page, 'Shop');
 
   await expect(page.getByText('Buying needs a connection')).toBeVisible();

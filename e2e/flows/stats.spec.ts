@@ -1,5 +1,6 @@
 import { getColumnCenter } from '../support/chart';
 import { openParentPhone } from '../support/parentPhone';
+import { selectOption } from '../support/rewards';
 import { expect, test } from '../support/test';
 
 test.beforeEach(async ({ family, clock }) => {
@@ -23,7 +24,7 @@ test("a tap on a bar shows that day's completion rate", async ({ openPhone }) =>
 
 test('a drag across the 30-day chart selects the day under the finger', async ({ openPhone }) => {
   const { page } = await openParentPhone(openPhone, 'Stats');
-  await page.getByRole('radio', { name: '30 days' }).click();
+  await selectOption(page, '30 days');
   const chart = page.getByRole('slider', { name: /30 days.*tasks completed/ });
 
   await chart.dragTo(chart, {
@@ -38,9 +39,17 @@ test('a drag across the 30-day chart selects the day under the finger', async ({
 test('the 30-day window has its own summary', async ({ openPhone }) => {
   const { page } = await openParentPhone(openPhone, 'Stats');
 
-  await page.getByRole('radio', { name: '30 days' }).click();
+  await selectOption(page, '30 days');
 
   await expect(
     page.getByRole('slider', { name: 'Chart of stars in the last 30 days: 10 earned, 0 spent.' }),
   ).toBeVisible();
+});
+
+test('an insight names the task that is missed most often', async ({ clock, openPhone }) => {
+  await clock.setNow('2027-01-14T07:00:00-05:00');
+
+  const { page } = await openParentPhone(openPhone, 'Stats');
+
+  await expect(page.getByText('“Make your bed” is missed most often')).toBeVisible();
 });

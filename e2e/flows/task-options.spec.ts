@@ -1,10 +1,10 @@
 import type { Page } from '@playwright/test';
 
-import { readBody } from '../support/api';
+import type { Schemas } from '../support/api';
 import { getTaskRow, openChildHome, waitForOfflineCache } from '../support/childSteps';
 import type { TestFamily } from '../support/family';
 import { openParentPhone } from '../support/parentPhone';
-import { chooseOption, fillField, pressButton } from '../support/steps';
+import { chooseOption, fillField, pickDateOrTime, pressButton, toggleCheckboxes } from '../support/steps';
 import { expect, test } from '../support/test';
 
 const TITLE = 'Take out the trash';
@@ -15,10 +15,11 @@ async function startTask(page: Page): Promise<void> {
   await pressButton(page, 'More options');
 }
 
-async function saveTask(page: Page, family: TestFamily) {
+/** Returns the instances that saving has created. */
+async function saveTask(page: Page, family: TestFamily): Promise<Schemas['Instance'][]> {
   await pressButton(page, 'Save task');
   await expect(page.getByText('Task saved')).toBeVisible();
-  return (await readBody(family.api.GET('/instances'))).items;
+  return family.listInstances();
 }
 
 test('children take turns, starting with the one chosen first', async ({ family, openPhone }) => {
@@ -26,8 +27,7 @@ test('children take turns, starting with the one chosen first', async ({ family,
   const { page } = await openParentPhone(openPhone, 'Tasks');
   await startTask(page);
 
-  await page.getByRole('checkbox', { name: 'Leo' }).click();
-  await page.getByRole('checkbox', { name: 'Mia' }).click();
+  await toggleCheckboxes(page, ['Leo', 'Mia']);
   await chooseOption(page, 'Sharing', 'Take turns');
   await expect(page.getByText('The children take turns. Leo has the first turn.')).toBeVisible();
 
@@ -58,9 +58,7 @@ test('a task repeats every 2 weeks from the chosen date', async ({ family, openP
   await startTask(page);
 
   await chooseOption(page, 'Less often', 'Every 2 weeks');
-  await pressButton(page, /^Starting/);
-  await fillField(page, 'Starting', '2027-01-19');
-  await pressButton(page, 'Done');
+  await pickDateOrTime(page, 'Starting', '2027-01-19');
   await expect(page.getByText(/^Every 2 weeks on Tue at 6:00.PM.*Next: Tue, Jan 19/)).toBeVisible();
 
   expect(await saveTask(page, family)).toMatchObject([{ date: '2027-01-19' }]);

@@ -1,19 +1,15 @@
-import { readBody } from '../support/api';
-import type { TestFamily } from '../support/family';
+import { dropResponse, interceptNextPost } from '../support/interception';
 import { openParentPhone } from '../support/parentPhone';
-import { fillField, openChildProfile, pressButton, signIn } from '../support/steps';
+import { selectOption } from '../support/rewards';
+import { fillField, openChildProfile, pickDateOrTime, pressButton, signIn, toggleCheckboxes } from '../support/steps';
 import { expect, test } from '../support/test';
-
-async function listTasks(family: TestFamily) {
-  return (await readBody(family.api.GET('/tasks'))).items;
-}
 
 test("acceptance 2: a new daily task is open on Mia's Child Home", async ({ family, openPhone }) => {
   const { page: parentPage } = await openParentPhone(openPhone);
 
   await pressButton(parentPage, 'Add first task');
   await fillField(parentPage, 'Title', 'Brush teeth');
-  await parentPage.getByRole('radio', { name: 'Daily' }).click();
+  await selectOption(parentPage, 'Daily');
   await fillField(parentPage, 'Stars', '5');
   await parentPage.getByRole('switch', { name: 'Photo required' }).click();
   await pressButton(parentPage, 'Save task');
@@ -23,7 +19,7 @@ test("acceptance 2: a new daily task is open on Mia's Child Home", async ({ fami
   await signIn(childPage);
   await openChildProfile(childPage);
   await expect(childPage.getByRole('button', { name: 'Brush teeth 5 stars To do' })).toBeVisible();
-  expect(await listTasks(family)).toMatchObject([{ repeat: 'daily', photoRequired: true }]);
+  expect(await family.listTasks()).toMatchObject([{ repeat: 'daily', photoRequired: true }]);
 });
 
 test('an edit changes the schedule in the task list', async ({ family, openPhone }) => {
@@ -31,18 +27,26 @@ test('an edit changes the schedule in the task list', async ({ family, openPhone
   const { page } = await openParentPhone(openPhone, 'Tasks');
 
   await pressButton(page, /Practice piano/);
-  await page.getByRole('radio', { name: 'Weekly' }).click();
-  await page.getByRole('checkbox', { name: 'Friday' }).click();
-  await page.getByRole('checkbox', { name: 'Monday' }).click();
-  await pressButton(page, /^Due time/);
-  await fillField(page, 'Due time', '17:30');
-  await pressButton(page, 'Done');
-  await pressButton(page, /^Deadline/);
-  await fillField(page, 'Deadline', '2027-03-01');
-  await pressButton(page, 'Done');
+  await selectOption(page, 'Weekly');
+  await toggleCheckboxes(page, ['Friday', 'Monday']);
+  await pickDateOrTime(page, 'Due time', '17:30');
+  await pickDateOrTime(page, 'Deadline', '2027-03-01');
   await pressButton(page, 'Save task');
 
   await expect(page.getByText('Mon, Fri at 5:30 PM, until Mar 1')).toBeVisible();
+});
+
+test('an edit changes the next 14 days and leaves a submitted instance', async ({ family, openPhone }) => {
+  await family.addTask({ title: 'Practice piano', stars: 5 });
+  await family.submitTask('Practice piano');
+  const { page } = await openParentPhone(openPhone, 'Tasks');
+
+  await pressButton(page, /Practice piano.*Every day/);
+  await fillField(page, 'Stars', '8');
+  await pressButton(page, 'Save task');
+
+  await expect(page.getByText('Task saved')).toBeVisible();
+  expect((await family.listInstances()).map(({ stars }) => stars)).toEqual([5, ...Array(14).fill(8)]);
 });
 
 test('a deleted task leaves the list', async ({ family, openPhone }) => {
@@ -54,7 +58,7 @@ test('a deleted task leaves the list', async ({ family, openPhone }) => {
   await pressButton(page, 'Delete');
 
   await expect(page.getByRole('button', { name: 'Add first task' })).toBeVisible();
-  expect(await listTasks(family)).toEqual([]);
+  expect(await family.listTasks()).toEqual([]);
 });
 
 test('a task that starts tomorrow has no instance today', async ({ family, clock, openPhone }) => {
@@ -76,9 +80,7 @@ test("the server's field error appears beside the field and the input stays", as
 
   await pressButton(page, /Water the plants/);
   await fillField(page, 'Title', 'Water the garden');
-  await pressButton(page, /^Deadline/);
-  await fillField(page, 'Deadline', '2027-01-20');
-  await pressButton(page, 'Done');
+  await pickDateOrTime(page, 'Deadline', '2027-01-20');
   await pressButton(page, 'Save task');
 
   await expect(page.getByText('Choose a later date.')).toBeVisible();
@@ -86,15 +88,16 @@ test("the server's field error appears beside the field and the input stays", as
 });
 
 test('a save that is retried after a lost response creates one task', async ({ family, openPhone }) => {
-  const { page, apiUrl } = await openParentPhone(openPhone);
+  const phone = await openParentPhone(openPhone);
+  const { page } = phone;
   await pressButton(page, 'Add first task');
   await fillField(page, 'Title', 'Brush teeth');
-  await page.route(`${apiUrl}/tasks`, (route) => route.fetch().then(() => route.abort()), { times: 1 });
+  await interceptNextPost(phone, '/tasks', dropResponse);
 
   await pressButton(page, 'Save task');
   await expect(page.getByText("We can't reach Tidystar.")).toBeVisible();
   await pressButton(page, 'Save task');
 
   await expect(page.getByText('Task saved')).toBeVisible();
-  expect(await listTasks(family)).toHaveLength(1);
+  expect(await family.listTasks()).toHaveLength(1);
 });

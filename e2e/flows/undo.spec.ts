@@ -1,6 +1,7 @@
 import { openChildDay, runInstanceAction } from '../support/childDaySteps';
 import { getTaskRow, openChildHome, restartApp, waitForOfflineCache } from '../support/childSteps';
 import { openParentPhone } from '../support/parentPhone';
+import { buyReward } from '../support/rewards';
 import { pressButton } from '../support/steps';
 import { expect, test } from '../support/test';
 
@@ -64,7 +65,7 @@ test('a parent undoes an approval, and approving again pays once', async ({ fami
 test('an undo is refused with the reason when the stars are spent', async ({ family, openPhone }) => {
   await family.completeTask(TITLE);
   const reward = await family.addReward({ title: 'Sticker', cost: 3 });
-  await family.api.POST('/purchases', { body: { rewardId: reward.id, childId: family.childId, expectedCost: 3 } });
+  await buyReward(family, reward);
   const { page } = await openParentPhone(openPhone);
   await openChildDay(page);
 

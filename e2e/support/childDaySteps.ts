@@ -3,9 +3,9 @@ import type { Page } from '@playwright/test';
 import { getTaskRow } from './childSteps';
 import { pressButton } from './steps';
 
-/** From Parent Home to Mia's day. */
-export async function openChildDay(page: Page): Promise<void> {
-  await page.getByRole('button', { name: /Mia.*done/ }).click();
+/** From Parent Home to a child's day. */
+export async function openChildDay(page: Page, displayName = 'Mia'): Promise<void> {
+  await page.getByRole('button', { name: new RegExp(`${displayName}.*done`) }).click();
 }
 
 /** From a child's day, through the task's sheet. */

@@ -12,7 +12,8 @@ export async function openChildHome({ page }: Phone): Promise<void> {
 }
 
 export function getTaskRow(page: Page, title: string): Locator {
-  return page.getByRole('button', { name: title });
+  // In picture mode, a "Read aloud" button has the title in its name but not in its text.
+  return page.getByRole('button', { name: title }).filter({ hasText: title });
 }
 
 /** Presses a button that opens the camera or the gallery, and picks the 3,200 x 2,400 JPEG. */
@@ -29,17 +30,29 @@ export async function submitWithPhoto(page: Page, title: string): Promise<void> 
   await pressButton(page, 'Back to my day');
 }
 
+/** From Child Home, through Task Detail and back. */
+export async function submitWithoutPhoto(page: Page, title: string): Promise<void> {
+  await getTaskRow(page, title).click();
+  await pressButton(page, 'Done');
+  await pressButton(page, 'Back to my day');
+}
+
 export async function denyPermission(page: Page, name: 'camera' | 'gallery' | 'notifications'): Promise<void> {
   await page.evaluate((key) => localStorage.setItem(key, 'denied'), `tidystar.permission.${name}`);
 }
 
-/** Waits until the next days are stored, so that the app can start without a connection. */
-export async function waitForOfflineCache(page: Page): Promise<void> {
-  await expect.poll(() => page.evaluate(() => localStorage.getItem('tidystar.queryCache'))).toContain('"endsAt"');
+/** Waits until the stored cache contains `text`. By default that is the next days, which an offline start needs. */
+export async function waitForOfflineCache(page: Page, text = '"endsAt"'): Promise<void> {
+  await expect.poll(() => page.evaluate(() => localStorage.getItem('tidystar.queryCache'))).toContain(text);
 }
 
 /** Relaunches the app and opens Mia's profile. */
 export async function restartApp(page: Page): Promise<void> {
   await page.reload();
   await openChildProfile(page);
+}
+
+export async function dismissCelebration(page: Page, title: string): Promise<void> {
+  await expect(page.getByRole('dialog').getByRole('heading', { name: title })).toBeVisible();
+  await pressButton(page, 'Hooray!');
 }

@@ -60,6 +60,18 @@ export class TestFamily {
     return readBody(this.api.POST('/rewards', { body: { handover: false, ...fields } }));
   }
 
+  async listTasks(): Promise<Schemas['Task'][]> {
+    return (await readBody(this.api.GET('/tasks'))).items;
+  }
+
+  async listRewards(): Promise<Schemas['Reward'][]> {
+    return (await readBody(this.api.GET('/rewards'))).items;
+  }
+
+  async listInstances(state?: Schemas['InstanceState']): Promise<Schemas['Instance'][]> {
+    return (await readBody(this.api.GET('/instances', { params: { query: { state } } }))).items;
+  }
+
   async grantStars(amount: number, childId = this.childId): Promise<void> {
     await this.api.POST('/adjustments', { body: { childId, kind: 'bonus', amount, reason: 'Helped out' } });
   }

@@ -1,22 +1,23 @@
 import { spawn } from 'node:child_process';
 import { randomUUID } from 'node:crypto';
 import { once } from 'node:events';
-import { mkdirSync, openSync } from 'node:fs';
+import { closeSync, mkdirSync, openSync, readFileSync } from 'node:fs';
 import path from 'node:path';
 
 import { expect } from '@playwright/test';
-import getPort from 'get-port';
 import { Client } from 'pg';
 
 const SERVER_BINARY = path.join(__dirname, '../.build/dev');
+const START_TIMEOUT_MS = 60_000;
+const LISTENING_PATTERN = /listening.*127\.0\.0\.1:(\d+)/;
 
-export interface Mail {
+interface Mail {
   to: string;
   subject: string;
   text: string;
 }
 
-export interface Push {
+interface Push {
   token: string;
   title: string;
   body: string;
@@ -52,20 +53,38 @@ async function fetchOk(url: string, init?: RequestInit): Promise<Response> {
   return response;
 }
 
+/** The server binds a free port itself and logs it. A port chosen in advance could be taken by a parallel test. */
+async function waitForPort(logPath: string): Promise<number> {
+  const readLog = (): string => readFileSync(logPath, 'utf8');
+  await expect.poll(readLog, { intervals: [100], timeout: START_TIMEOUT_MS }).toMatch(LISTENING_PATTERN);
+  return Number(LISTENING_PATTERN.exec(readLog())?.[1]);
+}
+
 export async function startServer(outputDirectory: string): Promise<Server> {
   const databaseName = `tidystar_e2e_${randomUUID().replaceAll('-', '')}`;
-  const port = await getPort({ host: '127.0.0.1' });
-  const url = `http://127.0.0.1:${port}`;
+  const logPath = path.join(outputDirectory, 'server.log');
 
   mkdirSync(outputDirectory, { recursive: true });
-  const logFile = openSync(path.join(outputDirectory, 'server.log'), 'w');
+  const logFile = openSync(logPath, 'w');
   const serverProcess = spawn(SERVER_BINARY, {
     cwd: outputDirectory,
-    env: { ...process.env, DATABASE_URL: buildDatabaseUrl(databaseName), HOST: '127.0.0.1', PORT: String(port) },
+    env: { ...process.env, DATABASE_URL: buildDatabaseUrl(databaseName), HOST: '127.0.0.1', PORT: '0' },
     stdio: ['ignore', logFile, logFile],
   });
+  closeSync(logFile);
   const exited = once(serverProcess, 'exit');
-  await expect(() => fetchOk(`${url}/readyz`)).toPass({ intervals: [100], timeout: 60_000 });
+
+  async function stop(): Promise<void> {
+    serverProcess.kill('SIGKILL');
+    await exited;
+    await dropDatabase(databaseName);
+  }
+
+  const port = await waitForPort(logPath).catch(async (error: unknown) => {
+    await stop();
+    throw error;
+  });
+  const url = `http://127.0.0.1:${port}`;
 
   return {
     port,
@@ -76,10 +95,6 @@ export async function startServer(outputDirectory: string): Promise<Server> {
     },
     listMails: async () => (await (await fetchOk(`${url}/dev/mails`)).json()).items,
     listPushes: async () => (await (await fetchOk(`${url}/dev/pushes`)).json()).items,
-    async stop() {
-      serverProcess.kill('SIGKILL');
-      await exited;
-      await dropDatabase(databaseName);
-    },
+    stop,
   };
 }

@@ -43,7 +43,7 @@ export async function joinByCode(page: Page, inviteCode: string, childNames: str
   await pressButton(page, 'Join family with code');
   await fillField(page, 'Invite code', inviteCode);
   await pressButton(page, 'Join family');
-  for (const name of childNames) await page.getByRole('checkbox', { name }).click();
+  await toggleCheckboxes(page, childNames);
   await pressButton(page, childNames.length > 0 ? 'Continue' : 'Everyone shares it');
   await expect(page.getByRole('heading', { name: "Who's here?" })).toBeVisible();
 }
@@ -87,7 +87,10 @@ export async function setUpFamily(page: Page, onStep?: (stepName: string) => Pro
 
 /** From an open PIN sheet to its lockout. */
 export async function enterFiveWrongPins(page: Page): Promise<void> {
-  for (let attempt = 1; attempt <= 5; attempt += 1) await enterPin(page, '0000');
+  for (let attempt = 1; attempt <= 5; attempt += 1) {
+    // The keypad ignores digits while a PIN is being checked.
+    await Promise.all([page.waitForResponse('**/pin-check'), enterPin(page, '0000')]);
+  }
   await expect(page.getByText('Too many tries')).toBeVisible();
 }
 
@@ -104,4 +107,15 @@ export async function chooseOption(page: Page, rowLabel: string, optionLabel: st
   await pressButton(page, new RegExp(`^${rowLabel}`));
   await page.getByRole('dialog').getByRole('radio', { name: optionLabel }).click();
   await expect(page.getByRole('dialog')).toBeHidden();
+}
+
+/** Opens the date or time picker of the row `rowLabel`, and picks `value`: "2027-01-19" or "17:30". */
+export async function pickDateOrTime(page: Page, rowLabel: string, value: string): Promise<void> {
+  await pressButton(page, new RegExp(`^${rowLabel}`));
+  await fillField(page, rowLabel, value);
+  await pressButton(page, 'Done');
+}
+
+export async function toggleCheckboxes(page: Page, names: string[]): Promise<void> {
+  for (const name of names) await page.getByRole('checkbox', { name }).click();
 }

@@ -5,7 +5,7 @@ import { type Phone, startPhone } from './phone';
 import { type Server, startServer } from './server';
 import { START_TIME } from './time';
 
-interface Clock {
+export interface Clock {
   getNow(): Date;
   /** Moves the server's clock and every open phone's clock, which run on from there. */
   setNow(instant: string): Promise<void>;
