@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { BottomSheet, Button } from '../src/components/ui';
 import type { DateTimePickerProps } from '../src/device/types';
 import { useThemeScheme } from '../src/theme';
-import { parseLocalDate, parseLocalTime, serializeLocalDate, serializeLocalTime } from '../src/utils/format';
+import { parseLocalDate, parseLocalTime, serializeLocalDate, serializeLocalTime } from '../src/utils/localDate';
 
 const codecs = {
   date: { parse: parseLocalDate, serialize: serializeLocalDate },

@@ -9,7 +9,7 @@ import { useCurrentMinute } from './useCurrentMinute';
 import { useSchedule } from './useSchedule';
 import { useToday } from './useToday';
 
-export interface ChildDayQuery extends Pick<UseQueryResult, 'error' | 'isPaused' | 'isFetching' | 'refetch'> {
+interface ChildDayQuery extends Pick<UseQueryResult, 'error' | 'isPaused' | 'isFetching' | 'refetch'> {
   data: ChildDay | undefined;
 }
 

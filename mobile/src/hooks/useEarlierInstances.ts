@@ -2,7 +2,7 @@ import type { UseQueryResult } from '@tanstack/react-query';
 
 import { fetchChildInstances } from '../services/reviews';
 import type { Instance } from '../types';
-import { shiftDate } from '../utils/format';
+import { shiftDate } from '../utils/localDate';
 import { getEarliestDate } from '../utils/recentDates';
 import { useApiQuery } from './useApiQuery';
 

@@ -1,4 +1,4 @@
-import { serializeLocalDate } from '../utils/format';
+import { serializeLocalDate } from '../utils/localDate';
 import { useToday } from './useToday';
 
 /** The family's current date, or the device's until today is loaded. */

@@ -2,7 +2,7 @@ import { addMinutes } from 'date-fns/addMinutes';
 import { differenceInMinutes } from 'date-fns/differenceInMinutes';
 import { startOfMinute } from 'date-fns/startOfMinute';
 
-import { parseLocalTime, serializeLocalTime } from '../utils/format';
+import { parseLocalTime, serializeLocalTime } from '../utils/localDate';
 import { useServerMinute } from './useServerMinute';
 import { useToday } from './useToday';
 

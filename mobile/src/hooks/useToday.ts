@@ -9,7 +9,7 @@ import { useMe } from './useMe';
 
 export const TODAY_QUERY_KEY = ['today'];
 
-export interface TodayWithClock extends Today {
+interface TodayWithClock extends Today {
   /** The server's time minus the phone's, so that a wrong clock on the phone does not change the day. */
   clockOffsetMs: number;
 }

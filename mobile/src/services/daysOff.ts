@@ -1,7 +1,7 @@
 import type { DayOff, DayOffInput, Instance, Page } from '../types';
 import { sendRequest, type RequestOptions } from './client';
 
-export interface DayOffDeletion {
+interface DayOffDeletion {
   dayOffId: string;
   /** Also takes back the excuses of the last 7 days. */
   includePast: boolean;

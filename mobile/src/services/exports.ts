@@ -1,7 +1,7 @@
 import { getLocales } from 'expo-localization';
 
 import type { Download } from '../device/types';
-import { serializeLocalDate } from '../utils/format';
+import { serializeLocalDate } from '../utils/localDate';
 import { buildApiUrl, getBearerToken } from './client';
 
 export type ExportKind = 'stars' | 'data';

@@ -6,7 +6,7 @@ import type { ErrorCode, Problem } from '../types';
 /** A method and a path, such as `POST /tasks`. */
 type Route = `${'GET' | 'POST' | 'PUT' | 'DELETE'} /${string}`;
 
-export interface RecordedRequest {
+interface RecordedRequest {
   route: string;
   body: unknown;
   params: Record<string, unknown>;

@@ -1,18 +1,13 @@
-import { addDays } from 'date-fns/addDays';
 import { minutesInDay, minutesInHour } from 'date-fns/constants';
 import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
 import { differenceInMinutes } from 'date-fns/differenceInMinutes';
-import { lightFormat } from 'date-fns/lightFormat';
 import { parseISO } from 'date-fns/parseISO';
 import { setDay } from 'date-fns/setDay';
 import { getCalendars } from 'expo-localization';
 
 import { i18n } from '../i18n';
+import { parseLocalDate, serializeLocalDate, TIME_REFERENCE_DATE } from './localDate';
 
-// A `date` ("YYYY-MM-DD") or `time` ("HH:mm") is already in the family's time zone and is never converted.
-
-// No time zone changes its offset on this date, so every wall-clock time exists on it.
-const TIME_REFERENCE_DATE = '2001-01-10';
 // Spanish "y" becomes "e" before the vowel i: "Ana e Inés".
 const INITIAL_I_PATTERN = /^h?[ií](?![aeou])/i;
 
@@ -35,29 +30,6 @@ function formatWallClock(date: string, time: string, options: Intl.DateTimeForma
     dateTimeFormatters.get(cacheKey) ?? new Intl.DateTimeFormat(i18n.language, { ...options, timeZone: 'UTC' });
   dateTimeFormatters.set(cacheKey, formatter);
   return formatter.format(new Date(`${date}T${time}:00Z`));
-}
-
-/** Converts "YYYY-MM-DD" to a Date on that calendar day, for date arithmetic and the native picker. */
-export function parseLocalDate(date: string): Date {
-  return parseISO(date);
-}
-
-export function serializeLocalDate(value: Date): string {
-  return lightFormat(value, 'yyyy-MM-dd');
-}
-
-/** Returns the date `dayCount` days after `date`. `dayCount` may be negative. */
-export function shiftDate(date: string, dayCount: number): string {
-  return serializeLocalDate(addDays(parseLocalDate(date), dayCount));
-}
-
-/** Converts "HH:mm" to a Date with that wall-clock time, for the native picker. */
-export function parseLocalTime(time: string): Date {
-  return parseISO(`${TIME_REFERENCE_DATE}T${time}`);
-}
-
-export function serializeLocalTime(value: Date): string {
-  return lightFormat(value, 'HH:mm');
 }
 
 /** Returns "5:30 PM" or "17:30", following the device's clock setting, or the locale if there is none. */

@@ -1,4 +1,4 @@
-import { shiftDate } from './format';
+import { shiftDate } from './localDate';
 
 /** How many days back the server lets a parent excuse an instance or mark it done. */
 const MAX_PAST_DAY_COUNT = 7;

@@ -4,7 +4,7 @@ import { getDaysInMonth } from 'date-fns/getDaysInMonth';
 import { getISODay } from 'date-fns/getISODay';
 
 import type { Task } from '../types';
-import { parseLocalDate, shiftDate } from './format';
+import { parseLocalDate, shiftDate } from './localDate';
 
 // The server creates the instances. These functions only preview its rules in the Task Editor.
 

@@ -2,7 +2,7 @@ import { act, screen, userEvent, waitFor } from '@testing-library/react-native';
 
 import { ParentNavigator } from '../../navigation/ParentNavigator';
 import { apiStub, buildPage, buildToday, pressButton, renderWithProviders } from '../../testing';
-import { parseLocalDate } from '../../utils/format';
+import { parseLocalDate } from '../../utils/localDate';
 
 const vacation = { id: 'day-off-1', reason: 'vacation', startDate: '2027-01-10', endDate: '2027-01-15' };
 

@@ -4,7 +4,8 @@ import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
 import { i18n } from '../../../i18n';
 import type { ArtKey } from '../../../theme';
 import type { DayOff, DayOffReason } from '../../../types';
-import { formatDate, parseLocalDate, shiftDate } from '../../../utils/format';
+import { formatDate } from '../../../utils/format';
+import { parseLocalDate, shiftDate } from '../../../utils/localDate';
 
 export const REASONS = ['sick', 'vacation', 'other_home'] as const;
 export const reasonArt: Record<DayOffReason, ArtKey> = { sick: 'medicine', vacation: 'beach', other_home: 'house' };

@@ -2,7 +2,8 @@ import type { ReactElement } from 'react';
 
 import { useDevice } from '../../../device/DeviceContext';
 import { usePicker } from '../../../hooks/usePicker';
-import { formatRelativeDate, parseLocalDate, serializeLocalDate } from '../../../utils/format';
+import { formatRelativeDate } from '../../../utils/format';
+import { parseLocalDate, serializeLocalDate } from '../../../utils/localDate';
 import { ListRow, type IconName } from '../../ui';
 
 interface DateRowProps {

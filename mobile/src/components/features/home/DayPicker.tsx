@@ -5,7 +5,8 @@ import { ScrollView, View } from 'react-native';
 
 import type { ColorToken } from '../../../theme';
 import { isCounted, type DayEntry } from '../../../utils/childDay';
-import { formatNumber, formatWeekday, parseLocalDate } from '../../../utils/format';
+import { formatNumber, formatWeekday } from '../../../utils/format';
+import { parseLocalDate } from '../../../utils/localDate';
 import { Card, Icon, Pressable, Text, type IconName } from '../../ui';
 
 type DayMark = 'approved' | 'missed' | 'pending' | 'open';

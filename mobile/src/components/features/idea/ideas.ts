@@ -1,6 +1,7 @@
 import { i18n } from '../../../i18n';
 import type { Member, RewardInput } from '../../../types';
-import { formatWeekday, parseLocalDate, shiftDate } from '../../../utils/format';
+import { formatWeekday } from '../../../utils/format';
+import { parseLocalDate, shiftDate } from '../../../utils/localDate';
 import { occursOn } from '../../../utils/recurrence';
 import { getNewTaskValues, type TaskValues } from '../task/taskForm';
 import type { RewardIdea, TaskIdea } from './catalog';

@@ -5,14 +5,8 @@ import { View } from 'react-native';
 
 import { useDevice } from '../../../device/DeviceContext';
 import { usePicker } from '../../../hooks/usePicker';
-import {
-  formatDate,
-  formatTime,
-  parseLocalDate,
-  parseLocalTime,
-  serializeLocalDate,
-  serializeLocalTime,
-} from '../../../utils/format';
+import { formatDate, formatTime } from '../../../utils/format';
+import { parseLocalDate, parseLocalTime, serializeLocalDate, serializeLocalTime } from '../../../utils/localDate';
 import { FieldError, IconButton, ListRow } from '../../ui';
 import { ReminderSheet } from './ReminderSheet';
 import type { TaskForm } from './taskForm';

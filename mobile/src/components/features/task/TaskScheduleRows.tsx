@@ -6,8 +6,8 @@ import { useTranslation } from 'react-i18next';
 
 import { usePicker } from '../../../hooks/usePicker';
 import type { AssignmentMode } from '../../../types';
-import { parseLocalDate } from '../../../utils/format';
 import { LIMITS } from '../../../utils/limits';
+import { parseLocalDate } from '../../../utils/localDate';
 import { ListRow, OptionSheet } from '../../ui';
 import { StepperRow } from '../form';
 import { assignmentIcons } from '../instance/AssignmentBadge';

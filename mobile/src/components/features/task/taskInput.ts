@@ -1,5 +1,5 @@
 import type { Task, TaskInput } from '../../../types';
-import { shiftDate } from '../../../utils/format';
+import { shiftDate } from '../../../utils/localDate';
 import { occursOn, type TaskSchedule } from '../../../utils/recurrence';
 import { getAssignmentMode, hasWeekInterval, type TaskValues } from './taskForm';
 

@@ -8,7 +8,8 @@ import { ActivityIndicator, View } from 'react-native';
 
 import { useToday } from '../../../hooks/useToday';
 import { useThemeColors } from '../../../theme';
-import { formatDate, formatRelativeDate, parseLocalDate } from '../../../utils/format';
+import { formatDate, formatRelativeDate } from '../../../utils/format';
+import { parseLocalDate } from '../../../utils/localDate';
 import { useRefreshControl } from '../../layout';
 import { Notice, Text, TextButton } from '../../ui';
 import { QueryView } from '../QueryView';
