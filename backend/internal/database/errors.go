@@ -16,6 +16,10 @@ const (
 	uniqueViolationCode     = "23505"
 )
 
+// staleStatementRoutine reports "cached plan must not change result type": another replica's migration has added a
+// column to the result of a prepared statement. pgx prepares the statement again for the retry.
+const staleStatementRoutine = "RevalidateCachedQuery"
+
 // transientCodeClasses are the SQLSTATE classes of connection exceptions, transaction rollbacks
 // (deadlocks), insufficient resources and operator intervention (shutdown).
 var transientCodeClasses = []string{"08", "40", "53", "57"}
@@ -46,7 +50,7 @@ func IsTransient(err error) bool {
 				return true
 			}
 		}
-		return false
+		return serverError.Routine == staleStatementRoutine
 	}
 	_, isNetworkError := errors.AsType[net.Error](err)
 	return isNetworkError ||
