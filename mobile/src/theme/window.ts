@@ -1,7 +1,7 @@
 import { useWindowDimensions } from 'react-native';
 
 export const MAX_FONT_SCALE = 2;
-/** For the labels of buttons, chips and badges, which have little room to wrap. */
+/** For buttons, chips, badges and inputs, which have little room to wrap. */
 export const MAX_CONTROL_FONT_SCALE = 1.6;
 /** For headers and footers, which do not scroll and would leave no room for the content or the keyboard. */
 export const MAX_BAR_FONT_SCALE = 1.3;

@@ -60,13 +60,15 @@ interface ErrorStateProps extends Partial<Pick<EmptyStateProps, 'title' | 'messa
 
 export function ErrorState({ title, message, onRetry, isRetrying, ...props }: ErrorStateProps): ReactElement {
   const { t } = useTranslation();
+  // A screen with other content has its own primary action.
+  const variant = props.size === 'compact' ? 'secondary' : 'primary';
 
   return (
     <EmptyState
       art="rain"
       title={title ?? t('ui.errorTitle')}
       message={message ?? t('ui.errorMessage')}
-      action={{ label: t('common.retry'), icon: 'refresh', onPress: onRetry, busy: isRetrying }}
+      action={{ label: t('common.retry'), icon: 'refresh', variant, onPress: onRetry, busy: isRetrying }}
       {...props}
     />
   );

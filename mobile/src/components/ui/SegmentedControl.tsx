@@ -2,7 +2,7 @@ import { cn } from '@gluestack-ui/utils/nativewind-utils';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
-import { MAX_CONTROL_FONT_SCALE } from '../../theme';
+import { MAX_CONTROL_FONT_SCALE, useHasLargeText } from '../../theme';
 import { Pressable } from './Pressable';
 import { Text } from './Text';
 
@@ -22,6 +22,9 @@ export function SegmentedControl<Value extends string | number>({
   onChange,
   className,
 }: SegmentedControlProps<Value>): ReactElement {
+  // Four options wrap with large text, and two rows of two look better than three and one.
+  const hasTwoColumns = useHasLargeText() && options.length === 4;
+
   return (
     <View role="radiogroup" aria-label={label} className={cn('flex-row flex-wrap rounded-tile bg-input', className)}>
       {options.map((option) => {
@@ -33,7 +36,7 @@ export function SegmentedControl<Value extends string | number>({
             aria-label={option.label}
             aria-checked={isSelected}
             onPress={() => onChange(option.value)}
-            className="min-h-11 min-w-11 max-w-full grow p-[3px]"
+            className={cn('min-h-11 max-w-full grow p-[3px]', hasTwoColumns ? 'min-w-[50%]' : 'min-w-11')}
           >
             <View
               className={cn(

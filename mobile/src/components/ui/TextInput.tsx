@@ -2,7 +2,7 @@ import { cn } from '@gluestack-ui/utils/nativewind-utils';
 import { startTransition, useOptimistic, type ComponentRef, type ReactElement, type Ref } from 'react';
 import { TextInput as NativeTextInput, type TextInputProps as NativeTextInputProps } from 'react-native';
 
-import { MAX_FONT_SCALE, useThemeColors } from '../../theme';
+import { MAX_CONTROL_FONT_SCALE, useThemeColors } from '../../theme';
 
 type TextInputHandle = ComponentRef<typeof NativeTextInput>;
 
@@ -31,7 +31,7 @@ export function TextInput({ value, onChangeText, className, ...props }: TextInpu
       onChangeText={handleChangeText}
       placeholderTextColor={colors.muted}
       cursorColor={colors.accent}
-      maxFontSizeMultiplier={MAX_FONT_SCALE}
+      maxFontSizeMultiplier={MAX_CONTROL_FONT_SCALE}
       className={cn('p-0 font-bold text-[16px] text-foreground outline-none', className)}
       {...props}
     />

@@ -34,7 +34,7 @@ function Toast({ message, tone }: ToastProps): ReactElement {
         accessible
         role="alert"
         className={cn(
-          'w-full max-w-lg flex-row items-center gap-2.5 self-center rounded-button px-4 py-3.5',
+          'min-h-[62px] w-full max-w-lg flex-row items-center gap-2.5 self-center rounded-button px-4 py-2.5',
           background,
         )}
       >
@@ -63,7 +63,7 @@ export function ToastProvider({ children }: { children: ReactNode }): ReactEleme
   return (
     <ToastContext value={showToast}>
       <View className="flex-1">{children}</View>
-      <View pointerEvents="none" collapsable={false} className="absolute inset-x-4" style={{ top: insets.top + 6 }}>
+      <View pointerEvents="none" collapsable={false} className="absolute inset-x-2.5" style={{ top: insets.top }}>
         {toast && <Toast {...toast} />}
       </View>
     </ToastContext>

@@ -57,7 +57,7 @@ export function ProfilePickerScreen(): ReactElement {
           {t('auth.picker.title')}
         </Text>
       </View>
-      <ConnectionBanner />
+      <ConnectionBanner className="w-full max-w-md self-center" />
       <MemberGrid
         members={[...children, ...parents]}
         renderCard={(member) => <ProfileCard member={member} onPress={() => selectMember(member)} />}

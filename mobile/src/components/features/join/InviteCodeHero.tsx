@@ -40,7 +40,11 @@ export function InviteCodeHero({ inviteCode, hint }: { inviteCode: string; hint:
 export function InviteCodeSkeleton(): ReactElement {
   return (
     <SkeletonGroup>
-      <Skeleton className="h-56 rounded-3xl" />
+      <Skeleton className="h-[166px] rounded-3xl" />
+      <ButtonRow>
+        <Skeleton className="h-[54px]" />
+        <Skeleton className="h-[54px]" />
+      </ButtonRow>
     </SkeletonGroup>
   );
 }
