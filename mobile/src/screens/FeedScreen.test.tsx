@@ -15,14 +15,6 @@ import {
 } from '../testing';
 import { FeedScreen } from './FeedScreen';
 
-// Jest has no layout, and FlashList needs sizes to decide which rows are visible.
-jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => ({
-  ...jest.requireActual('@shopify/flash-list/dist/recyclerview/utils/measureLayout'),
-  measureParentSize: () => ({ width: 390, height: 700 }),
-  measureFirstChildLayout: () => ({ x: 0, y: 0, width: 390, height: 700 }),
-  measureItemLayout: () => ({ x: 0, y: 0, width: 390, height: 70 }),
-}));
-
 async function renderFeed(response, options) {
   apiStub.respond('GET /families/family-1/today', buildToday());
   apiStub.respond('GET /feed', Array.isArray(response) ? buildPage(response) : response);

@@ -1,4 +1,5 @@
 export * from './FormScreen';
+export * from './Grid';
 export * from './Screen';
 export * from './ScreenHeader';
 export * from './TabBar';

@@ -36,6 +36,7 @@ export const child = {
     allDone: {
       title: 'Alles geschafft!',
       approved: 'Du hast alle Sterne. Zeit zum Spielen!',
+      optionalLeft: 'Wenn du magst, kannst du noch Extra-Sterne holen.',
       waiting: 'Deine Sterne kommen, wenn deine Eltern nachgesehen haben.',
     },
   },

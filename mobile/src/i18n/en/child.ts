@@ -36,6 +36,7 @@ export const child = {
     allDone: {
       title: 'All done for today!',
       approved: 'You earned every star. Time to play!',
+      optionalLeft: 'You can still earn extra stars, if you like.',
       waiting: 'Your stars arrive when a parent has had a look.',
     },
   },

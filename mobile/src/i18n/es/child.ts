@@ -36,6 +36,7 @@ export const child = {
     allDone: {
       title: '¡Todo hecho por hoy!',
       approved: 'Ganaste todas las estrellas. ¡A jugar!',
+      optionalLeft: 'Si quieres, aún puedes ganar estrellas extra.',
       waiting: 'Tus estrellas llegarán cuando un adulto lo revise.',
     },
   },

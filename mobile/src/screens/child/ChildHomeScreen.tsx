@@ -2,8 +2,8 @@ import { useCallback, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useWindowDimensions } from 'react-native';
 
+import { DayNotices } from '../../components/features/child/DayNotices';
 import { DaySections } from '../../components/features/child/DaySections';
-import { RefusalNotices } from '../../components/features/child/RefusalNotices';
 import { StarHero } from '../../components/features/child/StarHero';
 import { ConnectionBanner } from '../../components/features/ConnectionBanner';
 import { ProfileButton } from '../../components/features/ProfileButton';
@@ -64,8 +64,8 @@ export function ChildHomeScreen({ navigation }: ChildTabProps<'Today'>): ReactEl
         {(day) => (
           <>
             <ConnectionBanner />
-            <RefusalNotices />
             <StarHero child={day.child} onPress={() => navigation.navigate('StarHistory', { childId: profile.id })} />
+            <DayNotices day={day} />
             <DaySections day={day} onOpenInstance={openTask} />
             {offersReminders && hasReminders(day) && <ReminderPermissionCard onDismiss={markPromptAnswered} />}
           </>

@@ -27,7 +27,11 @@ export function ShopScreen(): ReactElement {
   const goalQuery = useGoal(child.id);
   const purchaseFlow = usePurchaseFlow();
   // A list scrolls itself; the loading and error states that replace it do not.
-  const hasList = section === 'bought' || rewardsQuery.data !== undefined;
+  const hasList = {
+    prizes: rewardsQuery.data !== undefined,
+    goal: rewardsQuery.data !== undefined && goalQuery.data !== undefined,
+    bought: true,
+  }[section];
 
   function renderRewards(rewards: Reward[]): ReactElement {
     const goalReward = rewards.find(({ id }) => id === goalQuery.data?.rewardId);

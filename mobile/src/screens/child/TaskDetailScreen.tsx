@@ -2,17 +2,20 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useWindowDimensions } from 'react-native';
 
-import { RefusalNotices } from '../../components/features/child/RefusalNotices';
-import { TaskActions } from '../../components/features/child/TaskActions';
-import { TaskChecklist } from '../../components/features/child/TaskChecklist';
-import { TaskPicture } from '../../components/features/child/TaskPicture';
-import { TaskStatusCard } from '../../components/features/child/TaskStatusCard';
-import { TaskBackground, TaskFacts, TaskHeading } from '../../components/features/child/TaskSummary';
-import { WithdrawButton } from '../../components/features/child/WithdrawButton';
+import { NoticeCard } from '../../components/features/child/NoticeCard';
+import { useRefusalNotices } from '../../components/features/child/useRefusalNotices';
 import { ConnectionBanner } from '../../components/features/ConnectionBanner';
-import { AssignmentNotice } from '../../components/features/instance/AssignmentBadge';
-import { ReadAloudButton, TaskReader } from '../../components/features/picture/ReadAloud';
 import { QueryView } from '../../components/features/QueryView';
+import { AssignmentNotice } from '../../components/features/taskDetail/AssignmentNotice';
+import { TaskActions } from '../../components/features/taskDetail/TaskActions';
+import { TaskBackground } from '../../components/features/taskDetail/TaskBackground';
+import { TaskChecklist } from '../../components/features/taskDetail/TaskChecklist';
+import { TaskFacts } from '../../components/features/taskDetail/TaskFacts';
+import { TaskHeading } from '../../components/features/taskDetail/TaskHeading';
+import { TaskPicture } from '../../components/features/taskDetail/TaskPicture';
+import { TaskReader } from '../../components/features/taskDetail/TaskReader';
+import { TaskStatusCard } from '../../components/features/taskDetail/TaskStatusCard';
+import { WithdrawButton } from '../../components/features/taskDetail/WithdrawButton';
 import { Screen, ScreenHeader } from '../../components/layout';
 import { Button, EmptyState, SkeletonList } from '../../components/ui';
 import { useActiveProfile } from '../../hooks/useActiveProfile';
@@ -29,19 +32,21 @@ export function TaskDetailScreen({ navigation, route }: ChildScreenProps<'TaskDe
   const { pictureMode } = useActiveProfile();
   const query = useChildDay();
   const entry = useDayEntry(query.data, instanceId);
+  const refusal = useRefusalNotices().find(({ id }) => id === instanceId);
   const hasChecklist = entry?.instance.steps !== undefined && isSubmittable(entry.status);
   // On a short screen the picture shrinks and the facts move down, so that a parent's note needs no scrolling.
   // A checklist needs the same room.
   const isShortScreen = useWindowDimensions().height < MIN_REGULAR_HEIGHT;
   const isCompact = isShortScreen || hasChecklist;
   const compactPictureSize = pictureMode && !isShortScreen ? 148 : 80;
-  const header = <ScreenHeader onBack={navigation.goBack} right={pictureMode && entry && <TaskReader {...entry} />} />;
+  const reader = pictureMode && query.data && <TaskReader entry={entry} refusal={refusal} />;
+  const header = <ScreenHeader onBack={navigation.goBack} right={reader} />;
   const backAction = { label: t('child.task.backToToday'), onPress: navigation.goBack };
 
   if (!query.data || !entry) {
     return (
       <Screen header={header}>
-        <RefusalNotices instanceId={instanceId} />
+        {refusal && <NoticeCard notice={refusal} />}
         <QueryView query={query} skeleton={<SkeletonList hasHero rowCount={2} />}>
           {() => (
             <EmptyState
@@ -62,6 +67,7 @@ export function TaskDetailScreen({ navigation, route }: ChildScreenProps<'TaskDe
   return (
     <Screen
       header={header}
+      onRefresh={query.refetch}
       background={<TaskBackground icon={instance.icon} />}
       footer={
         isSubmittable(status) ? (
@@ -77,15 +83,10 @@ export function TaskDetailScreen({ navigation, route }: ChildScreenProps<'TaskDe
       <TaskPicture icon={instance.icon} size={isCompact ? compactPictureSize : 184} isDone={isSubmitted(status)} />
       <TaskHeading instance={instance} isCompact={isCompact} />
       {!isCompact && <TaskFacts instance={instance} today={today} />}
-      <RefusalNotices instanceId={instanceId} />
+      {refusal && <NoticeCard notice={refusal} />}
       {status === 'open' && <AssignmentNotice mode={instance.assignmentMode} />}
       {status !== 'open' && <TaskStatusCard instance={instance} status={status} today={today} />}
-      {hasChecklist && (
-        <TaskChecklist
-          instance={instance}
-          renderStepAction={(text) => pictureMode && <ReadAloudButton text={text} />}
-        />
-      )}
+      {hasChecklist && <TaskChecklist instance={instance} />}
       {isCompact && <TaskFacts instance={instance} today={today} />}
       {isSubmittable(status) && <ConnectionBanner />}
     </Screen>

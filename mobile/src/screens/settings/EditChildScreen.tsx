@@ -5,8 +5,8 @@ import { FormSubmit } from '../../components/features/form';
 import { ChildFields, useChildForm } from '../../components/features/member/ChildForm';
 import { DeleteChildSheet } from '../../components/features/settings/DeleteChildSheet';
 import { SettingsForm } from '../../components/features/settings/SettingsForm';
-import { SettingsRow } from '../../components/features/settings/SettingsRow';
-import { ListGroup, Switch, TextButton } from '../../components/ui';
+import { SettingsSwitchRow } from '../../components/features/settings/SettingsSwitchRow';
+import { ListGroup, TextButton } from '../../components/ui';
 import { useApiMutation } from '../../hooks/useApiMutation';
 import { useCloseWithToast } from '../../hooks/useCloseWithToast';
 import type { ParentScreenProps } from '../../navigation/types';
@@ -50,23 +50,19 @@ export function EditChildScreen({ route }: ParentScreenProps<'EditChild'>): Reac
     >
       <ChildFields form={form} />
       <ListGroup>
-        <SettingsRow
+        <SettingsSwitchRow
           art="painting"
           label={t('pictureMode.title')}
           description={t('pictureMode.hint')}
-          trailing={<Switch label={t('pictureMode.title')} value={pictureMode} onChange={setPictureMode} />}
+          value={pictureMode}
+          onChange={setPictureMode}
         />
-        <SettingsRow
+        <SettingsSwitchRow
           art="lock"
           label={t('settings.members.purchasePin')}
           description={t('settings.members.purchasePinHint')}
-          trailing={
-            <Switch
-              label={t('settings.members.purchasePin')}
-              value={purchasePinRequired}
-              onChange={setPurchasePinRequired}
-            />
-          }
+          value={purchasePinRequired}
+          onChange={setPurchasePinRequired}
         />
       </ListGroup>
       <TextButton

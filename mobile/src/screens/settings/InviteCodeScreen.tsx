@@ -1,3 +1,4 @@
+import { millisecondsInDay } from 'date-fns/constants';
 import { isBefore } from 'date-fns/isBefore';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -13,14 +14,12 @@ import { useParentFamily } from '../../hooks/useMe';
 import { useServerMinute } from '../../hooks/useServerMinute';
 import type { ParentScreenProps } from '../../navigation/types';
 
-const DAY_MS = 24 * 60 * 60 * 1000;
-
 function InviteCodeDetails({ inviteCode, expiresAt }: { inviteCode: string; expiresAt: string }): ReactElement {
   const { t } = useTranslation();
   const confirm = useConfirm();
   const regeneration = useRegenerateInviteCode();
   const now = useServerMinute();
-  const remainingDays = Math.round((Date.parse(expiresAt) - Number(now)) / DAY_MS);
+  const remainingDayCount = Math.round((Date.parse(expiresAt) - Number(now)) / millisecondsInDay);
 
   async function confirmRegeneration(): Promise<void> {
     const isConfirmed = await confirm({
@@ -44,7 +43,7 @@ function InviteCodeDetails({ inviteCode, expiresAt }: { inviteCode: string; expi
   }
   return (
     <>
-      <InviteCodeHero inviteCode={inviteCode} hint={t('settings.invite.validity', { count: remainingDays })} />
+      <InviteCodeHero inviteCode={inviteCode} hint={t('settings.invite.validity', { count: remainingDayCount })} />
       <SectionHeader size="small" title={t('settings.invite.howTo')} />
       <ListGroup>
         <SettingsRow art="phone" label={t('join.asChild')} description={t('settings.invite.childSteps')} />

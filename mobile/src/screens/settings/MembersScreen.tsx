@@ -3,59 +3,14 @@ import { useTranslation } from 'react-i18next';
 
 import { ConnectionBanner } from '../../components/features/ConnectionBanner';
 import { JoinRequestCards } from '../../components/features/join/JoinRequestCards';
+import { RemoveParentButton } from '../../components/features/settings/RemoveParentButton';
 import { Screen, ScreenHeader } from '../../components/layout';
-import {
-  Avatar,
-  Button,
-  EmptyState,
-  ListGroup,
-  ListRow,
-  SectionHeader,
-  TextButton,
-  useConfirm,
-  useToast,
-} from '../../components/ui';
+import { Avatar, Button, EmptyState, ListGroup, ListRow, SectionHeader } from '../../components/ui';
 import { useActiveProfile } from '../../hooks/useActiveProfile';
-import { useApiMutation } from '../../hooks/useApiMutation';
 import { useChildren, useParents } from '../../hooks/useMe';
 import type { ParentScreenProps } from '../../navigation/types';
-import { deleteMember } from '../../services/family';
 import { invalidateTopics } from '../../services/queryClient';
 import type { Member } from '../../types';
-import { getErrorMessage } from '../../utils/errors';
-
-function RemoveParentButton({ parent }: { parent: Member }): ReactElement {
-  const { t } = useTranslation();
-  const confirm = useConfirm();
-  const showToast = useToast();
-  const name = parent.displayName;
-  const removal = useApiMutation({
-    mutationFn: deleteMember,
-    topics: ['family'],
-    onSuccess: () => showToast(t('settings.members.removed', { name })),
-    onError: (error) => showToast(getErrorMessage(error), 'error'),
-  });
-
-  async function confirmRemoval(): Promise<void> {
-    const isConfirmed = await confirm({
-      title: t('settings.members.removeTitle', { name }),
-      message: t('settings.members.removeMessage', { name }),
-      confirmLabel: t('settings.members.removeConfirm'),
-      destructive: true,
-    });
-    if (isConfirmed) removal.mutate(parent.id);
-  }
-
-  return (
-    <TextButton
-      color="error"
-      label={t('settings.members.remove')}
-      aria-label={t('settings.members.removeLabel', { name })}
-      busy={removal.isPending}
-      onPress={confirmRemoval}
-    />
-  );
-}
 
 export function MembersScreen({ navigation }: ParentScreenProps<'Members'>): ReactElement {
   const { t } = useTranslation();

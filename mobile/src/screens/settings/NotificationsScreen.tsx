@@ -4,8 +4,8 @@ import { useTranslation } from 'react-i18next';
 import { QueryView } from '../../components/features/QueryView';
 import { ReminderSettings } from '../../components/features/reminder/ReminderSettings';
 import { SettingsForm } from '../../components/features/settings/SettingsForm';
-import { SettingsRow } from '../../components/features/settings/SettingsRow';
-import { ListGroup, SectionHeader, SkeletonList, Switch, useToast } from '../../components/ui';
+import { SettingsSwitchRow } from '../../components/features/settings/SettingsSwitchRow';
+import { ListGroup, SectionHeader, SkeletonList, useToast } from '../../components/ui';
 import { ACCOUNT_QUERY_KEY, useAccount } from '../../hooks/useAccount';
 import { useApiMutation } from '../../hooks/useApiMutation';
 import { updateNotificationSettings } from '../../services/account';
@@ -21,22 +21,16 @@ function ReviewEmailSetting({ account }: { account: Account }): ReactElement {
     onSuccess: (savedAccount) => queryClient.setQueryData(['parent', ...ACCOUNT_QUERY_KEY], savedAccount),
     onError: (error) => showToast(getErrorMessage(error), 'error'),
   });
-  const label = t('settings.notifications.reviewEmails');
 
   return (
     <ListGroup>
-      <SettingsRow
+      <SettingsSwitchRow
         art="envelope"
-        label={label}
+        label={t('settings.notifications.reviewEmails')}
         description={t('settings.notifications.reviewEmailsHint', { email: account.email })}
-        trailing={
-          <Switch
-            label={label}
-            value={update.isPending ? update.variables.reviewEmails : account.reviewEmails}
-            disabled={update.isPending}
-            onChange={(reviewEmails) => update.mutate({ reviewEmails })}
-          />
-        }
+        value={update.isPending ? update.variables.reviewEmails : account.reviewEmails}
+        disabled={update.isPending}
+        onChange={(reviewEmails) => update.mutate({ reviewEmails })}
       />
     </ListGroup>
   );

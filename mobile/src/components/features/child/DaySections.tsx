@@ -5,27 +5,10 @@ import { View } from 'react-native';
 import { useActiveProfile } from '../../../hooks/useActiveProfile';
 import type { Instance } from '../../../types';
 import { isCounted, type ChildDay, type DayEntry } from '../../../utils/childDay';
-import { isSubmitted } from '../../../utils/instanceStatus';
-import { Art, Card, EmptyState, SectionHeader, Text } from '../../ui';
-import { DayOffCard } from '../dayOff/DayOffCard';
+import { EmptyState, SectionHeader } from '../../ui';
 import { InstanceRow } from '../instance/InstanceRow';
-import { DayPeriodSections, PictureTiles } from '../picture/PictureTiles';
-
-function AllDoneCard({ isApproved }: { isApproved: boolean }): ReactElement {
-  const { t } = useTranslation();
-
-  return (
-    <Card className="flex-row items-center gap-3 bg-success-soft">
-      <Art name="party" size={52} />
-      <View className="flex-1">
-        <Text variant="rowTitle">{t('child.home.allDone.title')}</Text>
-        <Text variant="caption" className="text-foreground">
-          {t(isApproved ? 'child.home.allDone.approved' : 'child.home.allDone.waiting')}
-        </Text>
-      </View>
-    </Card>
-  );
-}
+import { DayPeriodSections } from '../picture/DayPeriodSections';
+import { PictureTiles } from '../picture/PictureTiles';
 
 interface DaySectionsProps {
   day: ChildDay;
@@ -37,10 +20,6 @@ export function DaySections({ day, onOpenInstance }: DaySectionsProps): ReactEle
   const { pictureMode } = useActiveProfile();
   const { today, earlier, comingUp } = day;
   const hasOtherDates = earlier.length + comingUp.length > 0;
-  const totalCount = today.filter(isCounted).length;
-  const doneCount = today.filter(({ status }) => status === 'approved').length;
-  const isAllDone =
-    totalCount > 0 && [...earlier, ...today].filter(isCounted).every(({ status }) => isSubmitted(status));
 
   if (!day.child.hasTasks && today.length === 0 && !hasOtherDates) {
     return (
@@ -66,28 +45,29 @@ export function DaySections({ day, onOpenInstance }: DaySectionsProps): ReactEle
     );
   }
 
-  return (
-    <>
-      <DayOffCard entries={today} />
-      {isAllDone && <AllDoneCard isApproved={doneCount === totalCount} />}
-      {renderSection(t('child.home.earlier'), earlier)}
-      {pictureMode ? (
-        <DayPeriodSections entries={today} onOpenInstance={onOpenInstance} />
-      ) : (
-        renderSection(
-          t('common.today'),
-          today,
-          totalCount > 0 ? t('child.home.doneCount', { doneCount, totalCount }) : undefined,
-        )
-      )}
-      {today.length === 0 && (
+  function renderToday(): ReactElement | null {
+    if (today.length === 0) {
+      return (
         <EmptyState
           art="sun"
           size={hasOtherDates ? 'compact' : 'regular'}
           title={t('child.home.freeDay.title')}
           message={t('child.home.freeDay.message')}
         />
-      )}
+      );
+    }
+    if (pictureMode) return <DayPeriodSections entries={today} onOpenInstance={onOpenInstance} />;
+
+    const totalCount = today.filter(isCounted).length;
+    const doneCount = today.filter(({ status }) => status === 'approved').length;
+    const progress = totalCount > 0 ? t('child.home.doneCount', { doneCount, totalCount }) : undefined;
+    return renderSection(t('common.today'), today, progress);
+  }
+
+  return (
+    <>
+      {renderSection(t('child.home.earlier'), earlier)}
+      {renderToday()}
       {renderSection(t('child.home.comingUp'), comingUp)}
     </>
   );

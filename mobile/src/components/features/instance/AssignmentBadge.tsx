@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { AssignmentMode } from '../../../types';
-import { Badge, Notice, type IconName } from '../../ui';
+import { Badge, type IconName } from '../../ui';
 
 export const assignmentIcons: Record<AssignmentMode, IconName> = {
   everyone: 'people-outline',
@@ -15,11 +15,4 @@ export function AssignmentBadge({ mode = 'everyone' }: { mode?: AssignmentMode }
   const { t } = useTranslation();
   if (mode === 'everyone') return null;
   return <Badge tone="accent" icon={assignmentIcons[mode]} label={t(`tasks.assignment.${mode}.label`)} />;
-}
-
-/** Explains a shared task to the child. Renders nothing for a task that everyone does. */
-export function AssignmentNotice({ mode = 'everyone' }: { mode?: AssignmentMode }): ReactElement | null {
-  const { t } = useTranslation();
-  if (mode === 'everyone') return null;
-  return <Notice icon={assignmentIcons[mode]} message={t(`child.shared.${mode}`)} />;
 }

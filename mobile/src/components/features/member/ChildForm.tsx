@@ -10,6 +10,7 @@ import { birthYearRule, nameRule } from '../../../utils/validation';
 import { Card } from '../../ui';
 import { FormTextField } from '../form';
 import { AvatarField } from './AvatarField';
+import { nameInputProps } from './nameInputProps';
 
 const childSchema = z.object({ displayName: nameRule, birthYear: birthYearRule, avatar: z.string() });
 
@@ -33,13 +34,11 @@ export function ChildFields({ form }: { form: ChildForm }): ReactElement {
   return (
     <Card className="gap-4 p-4">
       <FormTextField
+        {...nameInputProps}
         control={form.control}
         name="displayName"
         label={t('auth.member.childName')}
         placeholder={t('auth.member.childNamePlaceholder')}
-        autoCapitalize="words"
-        autoCorrect={false}
-        returnKeyType="done"
       />
       <FormTextField
         control={form.control}
@@ -47,6 +46,7 @@ export function ChildFields({ form }: { form: ChildForm }): ReactElement {
         label={t('auth.member.birthYear')}
         placeholder={t('auth.member.birthYearPlaceholder')}
         inputMode="numeric"
+        returnKeyType="done"
       />
       <AvatarField control={form.control} name="avatar" />
     </Card>

@@ -9,6 +9,7 @@ import { nameRule } from '../../../utils/validation';
 import { Card } from '../../ui';
 import { FormTextField } from '../form';
 import { AvatarField } from './AvatarField';
+import { nameInputProps } from './nameInputProps';
 
 const parentSchema = z.object({ displayName: nameRule, avatar: z.string() });
 
@@ -28,13 +29,11 @@ export function ParentFields({ form }: { form: ParentForm }): ReactElement {
   return (
     <Card className="gap-4 p-4">
       <FormTextField
+        {...nameInputProps}
         control={form.control}
         name="displayName"
         label={t('auth.member.parentName')}
         placeholder={t('auth.member.parentNamePlaceholder')}
-        autoCapitalize="words"
-        autoCorrect={false}
-        returnKeyType="done"
       />
       <AvatarField control={form.control} name="avatar" />
     </Card>

@@ -3,7 +3,8 @@ import { useTranslation } from 'react-i18next';
 
 import { useChildren } from '../../../hooks/useMe';
 import { Avatar, ListGroup, ListRow, SectionHeader, Switch } from '../../ui';
-import { SETTINGS_ART_SIZE, SettingsRow } from './SettingsRow';
+import { SETTINGS_ART_SIZE } from './SettingsRow';
+import { SettingsSwitchRow } from './SettingsSwitchRow';
 
 interface AllowedChildrenFieldProps {
   /** Null allows every child, including those added later. */
@@ -24,17 +25,12 @@ export function AllowedChildrenField({ value, onChange }: AllowedChildrenFieldPr
     <>
       <SectionHeader size="small" title={t('join.children.title')} />
       <ListGroup>
-        <SettingsRow
+        <SettingsSwitchRow
           art="house"
           label={t('settings.devices.everyChild')}
           description={t('settings.devices.everyChildHint')}
-          trailing={
-            <Switch
-              label={t('settings.devices.everyChild')}
-              value={value === null}
-              onChange={(isEveryChild) => onChange(isEveryChild ? null : childIds)}
-            />
-          }
+          value={value === null}
+          onChange={(isEveryChild) => onChange(isEveryChild ? null : childIds)}
         />
         {value !== null &&
           children.map(({ id, avatar, displayName }) => (

@@ -7,6 +7,7 @@ import { TOPICS } from '../../../services/queryClient';
 import type { Member } from '../../../types';
 import { getErrorMessage } from '../../../utils/errors';
 import { BottomSheet, Button, Notice, Text, TextField } from '../../ui';
+import { nameInputProps } from '../member/nameInputProps';
 
 interface DeleteChildSheetProps {
   child: Member;
@@ -45,11 +46,10 @@ export function DeleteChildSheet({ child, onClose, onDeleted }: DeleteChildSheet
     >
       <Text className="text-muted">{t('settings.deleteChild.message', { name })}</Text>
       <TextField
+        {...nameInputProps}
         label={t('settings.deleteChild.field', { name })}
         value={typedName}
         onChangeText={setTypedName}
-        autoCorrect={false}
-        returnKeyType="done"
       />
     </BottomSheet>
   );

@@ -67,6 +67,7 @@ export function DeletionForm({ title, headline, message, requestDeletion }: Dele
           name="password"
           label={t('settings.confirmPassword')}
           returnKeyType="done"
+          onSubmitEditing={() => submitForm()}
         />
       </Card>
     </SettingsForm>

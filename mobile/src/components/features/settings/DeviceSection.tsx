@@ -4,8 +4,9 @@ import { View } from 'react-native';
 
 import { useConfirmSignOut } from '../../../hooks/useConfirmSignOut';
 import { usePreferencesStore } from '../../../stores/preferencesStore';
-import { ListGroup, SectionHeader, SegmentedControl, Switch } from '../../ui';
+import { ListGroup, SectionHeader, SegmentedControl } from '../../ui';
 import { SettingsRow } from './SettingsRow';
+import { SettingsSwitchRow } from './SettingsSwitchRow';
 
 const THEMES = ['system', 'light', 'dark'] as const;
 
@@ -28,13 +29,12 @@ export function DeviceSection(): ReactElement {
             onChange={setTheme}
           />
         </View>
-        <SettingsRow
+        <SettingsSwitchRow
           art="hourglass"
           label={t('settings.personal.label')}
           description={t(isPersonalDevice ? 'settings.personal.on' : 'settings.personal.off')}
-          trailing={
-            <Switch label={t('settings.personal.label')} value={isPersonalDevice} onChange={setIsPersonalDevice} />
-          }
+          value={isPersonalDevice}
+          onChange={setIsPersonalDevice}
         />
         <SettingsRow art="wave" label={t('shell.signOut')} onPress={confirmSignOut} />
       </ListGroup>

@@ -61,6 +61,7 @@ export function TimezoneList({ value, isDisabled = false, onSelect }: TimezoneLi
         placeholder={t('settings.timezone.search')}
         value={query}
         onChangeText={setQuery}
+        autoComplete="off"
         autoCorrect={false}
         returnKeyType="search"
       />
@@ -70,6 +71,7 @@ export function TimezoneList({ value, isDisabled = false, onSelect }: TimezoneLi
         maintainVisibleContentPosition={{ disabled: true }}
         keyboardShouldPersistTaps="handled"
         keyboardDismissMode="on-drag"
+        automaticallyAdjustKeyboardInsets
         renderItem={({ item: zone }) => {
           const isSelected = zone.group.includes(value);
           return (

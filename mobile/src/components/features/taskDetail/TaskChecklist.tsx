@@ -1,5 +1,5 @@
 import { cn } from '@gluestack-ui/utils/nativewind-utils';
-import type { ReactElement, ReactNode } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
@@ -9,6 +9,7 @@ import { toggleTick } from '../../../stores/checklistStore';
 import type { Instance } from '../../../types';
 import { formatNumber } from '../../../utils/format';
 import { Icon, ListGroup, Pressable, SectionHeader, Text } from '../../ui';
+import { ReadAloudButton } from '../picture/ReadAloudButton';
 
 function StepCheckbox({ step, index }: { step: ChecklistStep; index: number }): ReactElement {
   const { haptics } = useDevice();
@@ -47,14 +48,8 @@ function StepCheckbox({ step, index }: { step: ChecklistStep; index: number }): 
   );
 }
 
-interface TaskChecklistProps {
-  instance: Instance;
-  /** Returns a control for the end of a step's row. */
-  renderStepAction?: (text: string) => ReactNode;
-}
-
 /** Renders nothing for a task without steps. */
-export function TaskChecklist({ instance, renderStepAction }: TaskChecklistProps): ReactElement | null {
+export function TaskChecklist({ instance }: { instance: Instance }): ReactElement | null {
   const { t } = useTranslation();
   const { steps, remainingCount } = useChecklist(instance);
   if (steps.length === 0) return null;
@@ -69,7 +64,7 @@ export function TaskChecklist({ instance, renderStepAction }: TaskChecklistProps
         {steps.map((step, index) => (
           <View key={step.key} className="flex-row items-center gap-2">
             <StepCheckbox step={step} index={index} />
-            {renderStepAction?.(step.text)}
+            <ReadAloudButton text={step.text} />
           </View>
         ))}
       </ListGroup>
