@@ -27,7 +27,7 @@ it.each([
   [{ type: 'adjustment', amount: 10 }, 'Mia got a bonus'],
   [{ type: 'adjustment', amount: -10 }, 'Mia got a penalty'],
   [{ type: 'achievement', achievementId: 'streak_7' }, 'Mia earned a medal'],
-])('words %j as "%s"', async (fields, expected) => {
+])('renders %j as "%s"', async (fields, expected) => {
   await renderFeed([buildFeedEvent(fields)]);
 
   expect(await screen.findByText(expected)).toBeOnTheScreen();
@@ -53,7 +53,7 @@ it.each([
   ['2027-01-11', 'Yesterday'],
   ['2027-01-05', 'Tue, Jan 5'],
   ['2026-01-05', 'Jan 5, 2026'],
-])('heads the events of %s with "%s"', async (date, expected) => {
+])('lists the events of %s under the heading "%s"', async (date, expected) => {
   await renderFeed([buildFeedEvent({ date })]);
 
   expect(await screen.findByRole('heading', { name: expected })).toBeOnTheScreen();

@@ -14,16 +14,36 @@ function stubToday(child, today = {}) {
 
 afterEach(() => jest.restoreAllMocks());
 
-it('shows the stars, the level, the streak and the tasks from one request', async () => {
+it.each([
+  ['the balance', '128'],
+  ['the distance to the next level', '36 more to level 5'],
+  ['the streak', '6 days'],
+  ["the family's date", 'Tuesday, January 12'],
+  ["the day's progress", '0 of 1 done'],
+])('shows %s', async (_description, expected) => {
   stubToday({ starBalance: 128, xp: 364, level: 4, currentStreak: 6, instances: [buildInstance()] });
 
   await renderApp();
 
-  expect(await screen.findByRole('button', { name: /Brush teeth.*To do/ })).toBeOnTheScreen();
-  for (const text of ['128', '36 more to level 5', '6 days', 'Tuesday, January 12', '0 of 1 done']) {
-    expect(screen.getByText(text)).toBeOnTheScreen();
-  }
+  expect(await screen.findByText(expected)).toBeOnTheScreen();
+});
+
+it('loads the day with one request', async () => {
+  stubToday({ instances: [buildInstance()] });
+
+  await renderApp();
+
+  await screen.findByRole('button', { name: /Brush teeth.*To do/ });
   expect(apiStub.getRequests(TODAY)).toHaveLength(1);
+});
+
+it('offers extra stars while a first-to-finish task is open', async () => {
+  const optional = buildInstance({ id: 'instance-2', assignmentMode: 'first_to_finish' });
+  stubToday({ instances: [buildInstance({ state: 'approved' }), optional] });
+
+  await renderApp();
+
+  expect(await screen.findByText('You can still earn extra stars, if you like.')).toBeOnTheScreen();
 });
 
 it.each([

@@ -1,6 +1,5 @@
 import { useCallback, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useWindowDimensions } from 'react-native';
 
 import { DayNotices } from '../../components/features/child/DayNotices';
 import { DaySections } from '../../components/features/child/DaySections';
@@ -16,11 +15,10 @@ import { useChildDay } from '../../hooks/useChildDay';
 import { useTappedReminder } from '../../hooks/useReminderTaps';
 import type { ChildTabProps } from '../../navigation/types';
 import { markPromptAnswered, useReminderStore } from '../../stores/reminderStore';
+import { useIsNarrowLayout } from '../../theme';
 import type { Instance } from '../../types';
 import type { ChildDay } from '../../utils/childDay';
-import { formatDate } from '../../utils/format';
-
-const MIN_LONG_DATE_WIDTH = 375;
+import { formatDate, formatNumber } from '../../utils/format';
 
 function hasReminders(day: ChildDay): boolean {
   return [...day.today, ...day.comingUp].some(({ instance }) => instance.reminderAt !== undefined);
@@ -31,7 +29,7 @@ export function ChildHomeScreen({ navigation }: ChildTabProps<'Today'>): ReactEl
   const profile = useActiveProfile();
   const query = useChildDay();
   const offersReminders = useReminderStore((state) => !state.isPromptAnswered && state.isEnabledByChildId[profile.id]);
-  const dateStyle = useWindowDimensions().width < MIN_LONG_DATE_WIDTH ? 'medium' : 'long';
+  const isNarrow = useIsNarrowLayout();
   const streak = (query.data?.child ?? profile).currentStreak;
 
   const openTask = useCallback(
@@ -46,13 +44,13 @@ export function ChildHomeScreen({ navigation }: ChildTabProps<'Today'>): ReactEl
       header={
         <ScreenHeader
           left={<ProfileButton />}
-          caption={query.data && formatDate(query.data.date, dateStyle)}
+          caption={query.data && formatDate(query.data.date, isNarrow ? 'medium' : 'long')}
           title={t('child.home.greeting', { name: profile.displayName })}
           right={
             <Pill
               art="fire"
               isArtMuted={streak === 0}
-              label={t('child.home.streak', { count: streak })}
+              label={isNarrow ? formatNumber(streak) : t('child.home.streak', { count: streak })}
               aria-label={t('child.home.streakLabel', { count: streak })}
               onPress={() => navigation.navigate('Medals')}
             />

@@ -1,11 +1,10 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 
 import { ConnectionBanner } from '../../components/features/ConnectionBanner';
 import { MedalGrid } from '../../components/features/medal/MedalGrid';
 import { QueryView } from '../../components/features/QueryView';
-import { Screen, ScreenHeader } from '../../components/layout';
+import { Grid, Screen, ScreenHeader } from '../../components/layout';
 import { Art, HeroCard, Skeleton, SkeletonGroup, Text } from '../../components/ui';
 import { useAchievements } from '../../hooks/useAchievements';
 import { useActiveProfile } from '../../hooks/useActiveProfile';
@@ -13,10 +12,11 @@ import { invalidateTopics } from '../../services/queryClient';
 import type { ArtKey } from '../../theme';
 
 const MEDAL_COUNT = 9;
+const MIN_RECORD_WIDTH = 95;
 
 function RecordCard({ art, value, caption }: { art: ArtKey; value: string; caption: string }): ReactElement {
   return (
-    <HeroCard className="flex-1">
+    <HeroCard className="grow">
       <Art name={art} size={48} />
       <Text variant="heading" className="mt-1 text-[24px] leading-[32px] text-on-hero">
         {value}
@@ -57,14 +57,20 @@ export function MedalsScreen(): ReactElement {
       onRefresh={() => invalidateTopics(['stars'])}
     >
       <ConnectionBanner />
-      <View className="flex-row gap-2.5">
+      <Grid minCellWidth={MIN_RECORD_WIDTH} maxColumnCount={2}>
         <RecordCard
+          key="level"
           art="rocket"
           value={t('medals.level', { level })}
           caption={t('medals.starsEarned', { count: xp })}
         />
-        <RecordCard art="fire" value={t('medals.days', { count: longestStreak })} caption={t('medals.longestStreak')} />
-      </View>
+        <RecordCard
+          key="streak"
+          art="fire"
+          value={t('medals.days', { count: longestStreak })}
+          caption={t('medals.longestStreak')}
+        />
+      </Grid>
       <QueryView query={medalsQuery} skeleton={<MedalSkeleton />} size="compact">
         {(medals) => <MedalGrid medals={medals} />}
       </QueryView>

@@ -49,12 +49,19 @@ it.each(['pending', 'approved'])('offers no Done button when %s', async (state) 
 });
 
 it('answers Done without a connection', async () => {
-  const device = await openTask();
+  await openTask();
   await setOnline(false);
 
   await pressButton('Done');
 
   expect(screen.getByText('Nice work!')).toBeOnTheScreen();
+});
+
+it('marks Done with haptics', async () => {
+  const device = await openTask();
+
+  await pressButton('Done');
+
   expect(device.haptics.playSuccess).toHaveBeenCalledTimes(1);
 });
 
@@ -144,11 +151,18 @@ describe('checklist', () => {
   const steps = ['Brush', 'Rinse'];
   const tickStep = async (name) => fireEvent.press(await screen.findByRole('checkbox', { name }));
 
-  it('unlocks Done with the last step', async () => {
+  it('disables Done while a step is unticked', async () => {
     await openTask({ steps });
 
     await tickStep(/Brush/);
+
     expect(screen.getByRole('button', { name: 'Done' })).toBeDisabled();
+  });
+
+  it('enables Done with the last step', async () => {
+    await openTask({ steps });
+
+    await tickStep(/Brush/);
     await tickStep(/Rinse/);
 
     expect(screen.getByRole('button', { name: 'Done' })).toBeEnabled();

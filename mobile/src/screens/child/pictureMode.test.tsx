@@ -1,5 +1,6 @@
-import { screen, userEvent } from '@testing-library/react-native';
+import { screen, userEvent, waitFor } from '@testing-library/react-native';
 
+import { recordRefusal } from '../../stores/submissionQueueStore';
 import {
   apiStub,
   buildChild,
@@ -11,6 +12,9 @@ import {
   pressButton,
 } from '../../testing';
 import { renderApp } from '../../testing/renderApp';
+
+const DAY_OFF_TEXT = 'Get well soon! You have the day off. Your streak is safe.';
+const REFUSAL_TEXT = "We couldn't send “Brush teeth”. It needs a new photo. Please try once more.";
 
 async function openHome({ pictureMode = true, ...overrides } = {}) {
   const child = buildChildToday({ instances: [buildInstance({ description: '', ...overrides })] });
@@ -50,6 +54,38 @@ it('reads the steps again after a rejection', async () => {
   const speech = await openTask({ state: 'rejected', steps: ['Top teeth'] });
 
   expect(speech.speak).toHaveBeenLastCalledWith('Brush teeth. Try again. Top teeth.', 'en');
+});
+
+it('reads a day off on Child Home', async () => {
+  const speech = await openHome({ excuse: 'sick' });
+
+  await waitFor(() => expect(speech.speak.mock.calls).toEqual([[DAY_OFF_TEXT, 'en']]));
+});
+
+it('repeats a day off when its speaker button is pressed', async () => {
+  const speech = await openHome({ excuse: 'sick' });
+  await screen.findByText('Get well soon!');
+  speech.speak.mockClear();
+
+  await pressButton(`Read aloud: ${DAY_OFF_TEXT}`);
+
+  expect(speech.speak.mock.calls).toEqual([[DAY_OFF_TEXT, 'en']]);
+});
+
+it('reads a refusal on Child Home', async () => {
+  await recordRefusal({ instance: buildInstance(), code: 'photo_required' });
+
+  const speech = await openHome();
+
+  await waitFor(() => expect(speech.speak.mock.calls).toEqual([[REFUSAL_TEXT, 'en']]));
+});
+
+it('reads a refusal before its task', async () => {
+  await recordRefusal({ instance: buildInstance(), code: 'photo_required' });
+
+  const speech = await openTask();
+
+  expect(speech.speak).toHaveBeenLastCalledWith(`${REFUSAL_TEXT} Brush teeth.`, 'en');
 });
 
 it('stops reading when the task closes', async () => {

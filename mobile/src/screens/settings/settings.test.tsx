@@ -41,6 +41,15 @@ it('saves the PIN requirement for buying', async () => {
   );
 });
 
+it('preselects an avatar that no member has for a new child', async () => {
+  await openSettings();
+  await pressButton('Members');
+
+  await pressButton('Add a child');
+
+  expect(await screen.findByRole('radio', { checked: true })).toHaveAccessibleName('Panda');
+});
+
 it.each([
   ['Mi', true],
   [' mia ', false],
@@ -82,7 +91,7 @@ it('does not offer a co-parent to delete the family', async () => {
 it.each([
   ['the only parent', buildMe(), 'Delete your account and your family?'],
   ['one of two parents', AS_OWNER, 'Delete your account?'],
-])('tells %s what deleting the account takes with it', async (_description, me, expectedHeadline) => {
+])('tells %s what is deleted with the account', async (_description, me, expectedHeadline) => {
   await openSettings(me);
 
   await pressButton('Delete account');

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { Trans, useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { resolveArtKey, type ArtKey } from '../../../theme';
+import { resolveArtKey, useIsNarrowLayout, type ArtKey } from '../../../theme';
 import type { AchievementId, FeedEvent } from '../../../types';
 import { formatTime } from '../../../utils/format';
 import { Art, HeroCard, StarCount, Text } from '../../ui';
@@ -28,6 +28,7 @@ function Emphasis({ text }: { text?: string }): ReactElement {
 
 function MedalEventCard({ event, medalId }: { event: FeedEvent; medalId: AchievementId }): ReactElement {
   const { t } = useTranslation();
+  const isNarrow = useIsNarrowLayout();
 
   return (
     <HeroCard hasSpecks={false} className="flex-row items-center gap-3 rounded-card p-3.5">
@@ -40,7 +41,7 @@ function MedalEventCard({ event, medalId }: { event: FeedEvent; medalId: Achieve
           {joinDetails([t(`medals.catalog.${medalId}.title`), formatTime(event.time)])}
         </Text>
       </View>
-      <Art name="party" size={36} />
+      {!isNarrow && <Art name="party" size={36} />}
     </HeroCard>
   );
 }

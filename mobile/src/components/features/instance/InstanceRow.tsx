@@ -1,7 +1,7 @@
 import { memo, type ReactElement, type ReactNode } from 'react';
 import { View } from 'react-native';
 
-import { resolveArtKey } from '../../../theme';
+import { resolveArtKey, useIsNarrowLayout } from '../../../theme';
 import type { Instance } from '../../../types';
 import { formatRelativeDate, formatTime } from '../../../utils/format';
 import { isSubmittable, type InstanceStatus } from '../../../utils/instanceStatus';
@@ -9,52 +9,86 @@ import { ArtTile, Badge, Card, StarCount, Text } from '../../ui';
 import { AssignmentBadge } from './AssignmentBadge';
 import { StatusBadge } from './StatusBadge';
 
-interface InstanceRowProps {
+interface InstanceDetailsProps {
   instance: Instance;
   status: InstanceStatus;
   /** The family's current date. An instance of another date then shows its own. */
   today?: string;
+}
+
+function InstanceBadges({ instance, status, today = instance.date }: InstanceDetailsProps): ReactElement {
+  return (
+    <View className="shrink grow flex-row flex-wrap gap-x-1.5 gap-y-1">
+      <StatusBadge status={status} />
+      {isSubmittable(status) && <AssignmentBadge mode={instance.assignmentMode} />}
+      {instance.date !== today && <Badge icon="calendar-outline" label={formatRelativeDate(instance.date, today)} />}
+      {status === 'open' && instance.reminderTime && (
+        <Badge icon="notifications-outline" label={formatTime(instance.reminderTime)} />
+      )}
+    </View>
+  );
+}
+
+function RegularLayout(props: InstanceDetailsProps): ReactElement {
+  const { icon, title, stars, dueTime } = props.instance;
+
+  return (
+    <View className="flex-row items-center gap-3 pr-0.5">
+      <ArtTile name={resolveArtKey(icon, 'task')} />
+      <View className="flex-1 gap-1">
+        <View className="flex-row items-start gap-2">
+          <Text variant="rowTitle" className="min-w-0 flex-1">
+            {title}
+          </Text>
+          <StarCount count={stars} />
+        </View>
+        <View className="flex-row items-start gap-2">
+          <InstanceBadges {...props} />
+          <Text variant="caption" className="pt-0.5">
+            {formatTime(dueTime)}
+          </Text>
+        </View>
+      </View>
+    </View>
+  );
+}
+
+/** Moves the stars and the badges below the title, so that a long word fits its line. */
+function NarrowLayout(props: InstanceDetailsProps): ReactElement {
+  const { icon, title, stars, dueTime } = props.instance;
+
+  return (
+    <View className="gap-2">
+      <View className="flex-row items-center gap-2.5">
+        <ArtTile name={resolveArtKey(icon, 'task')} size={44} />
+        <Text variant="rowTitle" className="min-w-0 flex-1">
+          {title}
+        </Text>
+      </View>
+      <View className="flex-row flex-wrap items-center gap-x-2 gap-y-1">
+        <InstanceBadges {...props} />
+        <View className="flex-row items-center gap-2">
+          <Text variant="caption">{formatTime(dueTime)}</Text>
+          <StarCount count={stars} size="small" />
+        </View>
+      </View>
+    </View>
+  );
+}
+
+interface InstanceRowProps extends InstanceDetailsProps {
   /** Must be stable for the row to skip re-rendering. */
   onPress?: (instance: Instance) => void;
   /** Shown below the row, inside its card. */
   children?: ReactNode;
 }
 
-export const InstanceRow = memo(function InstanceRow({
-  instance,
-  status,
-  today = instance.date,
-  onPress,
-  children,
-}: InstanceRowProps): ReactElement {
+export const InstanceRow = memo(function InstanceRow({ onPress, children, ...props }: InstanceRowProps): ReactElement {
+  const Layout = useIsNarrowLayout() ? NarrowLayout : RegularLayout;
+
   return (
-    <Card onPress={onPress && (() => onPress(instance))} className="gap-2.5 py-[11px]">
-      <View className="flex-row items-center gap-3 pr-0.5">
-        <ArtTile name={resolveArtKey(instance.icon, 'task')} />
-        <View className="flex-1 gap-1">
-          <View className="flex-row items-start gap-2">
-            <Text variant="rowTitle" className="min-w-0 flex-1">
-              {instance.title}
-            </Text>
-            <StarCount count={instance.stars} />
-          </View>
-          <View className="flex-row items-start gap-2">
-            <View className="flex-1 flex-row flex-wrap gap-x-1.5 gap-y-1">
-              <StatusBadge status={status} />
-              {isSubmittable(status) && <AssignmentBadge mode={instance.assignmentMode} />}
-              {instance.date !== today && (
-                <Badge icon="calendar-outline" label={formatRelativeDate(instance.date, today)} />
-              )}
-              {status === 'open' && instance.reminderTime && (
-                <Badge icon="notifications-outline" label={formatTime(instance.reminderTime)} />
-              )}
-            </View>
-            <Text variant="caption" className="pt-0.5">
-              {formatTime(instance.dueTime)}
-            </Text>
-          </View>
-        </View>
-      </View>
+    <Card onPress={onPress && (() => onPress(props.instance))} className="gap-2.5 py-[11px]">
+      <Layout {...props} />
       {children}
     </Card>
   );

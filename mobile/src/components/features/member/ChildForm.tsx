@@ -4,7 +4,8 @@ import { useForm, type UseFormReturn } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 
-import { defaultArtKeys } from '../../../theme';
+import { useMembers } from '../../../hooks/useMe';
+import { artKeysByKind, defaultArtKeys, type AvatarKey } from '../../../theme';
 import type { Member } from '../../../types';
 import { birthYearRule, nameRule } from '../../../utils/validation';
 import { Card } from '../../ui';
@@ -16,14 +17,21 @@ const childSchema = z.object({ displayName: nameRule, birthYear: birthYearRule, 
 
 export type ChildForm = UseFormReturn<z.input<typeof childSchema>, unknown, z.output<typeof childSchema>>;
 
+/** A child who cannot read tells the profiles apart by their pictures only. */
+function findUnusedAvatar(members: Member[]): AvatarKey {
+  return artKeysByKind.avatar.find((key) => members.every(({ avatar }) => avatar !== key)) ?? defaultArtKeys.avatar;
+}
+
 /** Its submitted values are a `MemberInput`. Pass `child` to edit one. */
 export function useChildForm(child?: Member): ChildForm {
+  const members = useMembers();
+
   return useForm({
     resolver: zodResolver(childSchema),
     defaultValues: {
       displayName: child?.displayName ?? '',
       birthYear: child?.birthYear?.toString() ?? '',
-      avatar: child?.avatar ?? defaultArtKeys.avatar,
+      avatar: child?.avatar ?? findUnusedAvatar(members),
     },
   });
 }

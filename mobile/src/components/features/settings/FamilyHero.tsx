@@ -6,8 +6,6 @@ import { useFamily } from '../../../hooks/useActiveProfile';
 import { useChildren, useParents } from '../../../hooks/useMe';
 import { Avatar, HeroCard, Text } from '../../ui';
 
-const MAX_AVATAR_COUNT = 6;
-
 export function FamilyHero(): ReactElement {
   const { t } = useTranslation();
   const { name } = useFamily();
@@ -25,8 +23,8 @@ export function FamilyHero(): ReactElement {
           {t('settings.childCount', { count: children.length })}
         </Text>
       </View>
-      <View className="flex-row pl-2">
-        {[...children, ...parents].slice(0, MAX_AVATAR_COUNT).map(({ id, avatar }) => (
+      <View className="flex-row flex-wrap gap-y-1 pl-2">
+        {[...children, ...parents].map(({ id, avatar }) => (
           <View key={id} className="-ml-2 rounded-full border-2 border-on-hero bg-on-hero">
             <Avatar avatar={avatar} size={44} />
           </View>

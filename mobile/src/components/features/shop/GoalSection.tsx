@@ -6,45 +6,14 @@ import { View } from 'react-native';
 import { useDevice } from '../../../device/DeviceContext';
 import { useActiveProfile } from '../../../hooks/useActiveProfile';
 import { useChangeGoal } from '../../../hooks/useRewards';
-import { resolveArtKey } from '../../../theme';
 import type { Reward } from '../../../types';
 import { getErrorMessage } from '../../../utils/errors';
-import { ArtTile, Button, Card, EmptyState, SectionHeader, StarCount, Text, TextButton, useToast } from '../../ui';
+import { EmptyState, SectionHeader, TextButton, useToast } from '../../ui';
 import { RewardList } from '../reward/RewardList';
 import { BuyButton } from './BuyButton';
 import { GoalCard } from './GoalCard';
+import { GoalOption } from './GoalOption';
 import type { ShopSectionProps } from './PrizeSection';
-
-interface GoalOptionProps {
-  reward: Reward;
-  isBusy: boolean;
-  onPin: () => void;
-}
-
-function GoalOption({ reward, isBusy, onPin }: GoalOptionProps): ReactElement {
-  const { t } = useTranslation();
-
-  return (
-    <Card className="mb-2.5 flex-row items-center gap-3">
-      <ArtTile name={resolveArtKey(reward.icon, 'reward')} />
-      <View className="flex-1 items-start gap-0.5">
-        <Text variant="label" className="max-w-full">
-          {reward.title}
-        </Text>
-        <StarCount count={reward.cost} size="small" />
-      </View>
-      <Button
-        size="compact"
-        variant="secondary"
-        icon="flag-outline"
-        label={t('shop.goal.pin')}
-        aria-label={t('shop.goal.pinLabel', { title: reward.title })}
-        busy={isBusy}
-        onPress={onPin}
-      />
-    </Card>
-  );
-}
 
 export function GoalSection({ rewards, goal, purchaseFlow, onRefresh }: ShopSectionProps): ReactElement {
   const { t } = useTranslation();
