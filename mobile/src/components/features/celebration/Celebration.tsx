@@ -8,7 +8,7 @@ import Svg, { Defs, RadialGradient, Rect, Stop } from 'react-native-svg';
 
 import { useDevice } from '../../../device/DeviceContext';
 import { useThemeColors, type ArtKey } from '../../../theme';
-import { Button, HeroBackground, Text } from '../../ui';
+import { Button, FittedText, HeroBackground, Text } from '../../ui';
 import { ModalLayer } from '../../ui/ModalLayer';
 import { MedalDisc } from '../medal/MedalDisc';
 import { Confetti } from './Confetti';
@@ -16,7 +16,6 @@ import { Confetti } from './Confetti';
 const MAX_DISC_SIZE = 220;
 const DISC_TO_WINDOW_RATIO = 0.26;
 const GLOW_RATIO = 1.7;
-const LONG_TITLE_LENGTH = 20;
 
 function Glow({ size }: { size: number }): ReactElement {
   const { gold } = useThemeColors();
@@ -92,13 +91,9 @@ export function Celebration({ art, caption, title, message, onDismiss }: Celebra
             <Text variant="label" className="text-center text-on-hero-muted">
               {caption}
             </Text>
-            <Text
-              role="heading"
-              variant={title.length > LONG_TITLE_LENGTH ? 'title' : 'display'}
-              className="max-w-full text-center text-on-hero"
-            >
+            <FittedText role="heading" variant="display" className="max-w-content text-center text-on-hero">
               {title}
-            </Text>
+            </FittedText>
             <Text className="max-w-[290px] text-center text-[16px] leading-[23px] text-on-hero-muted">{message}</Text>
           </View>
           <View className="w-full max-w-content self-center px-4">

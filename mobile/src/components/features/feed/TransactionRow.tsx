@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { resolveArtKey, type ArtKey } from '../../../theme';
 import type { StarTransaction } from '../../../types';
 import { formatNumber, formatTime } from '../../../utils/format';
-import { StarCount, Text } from '../../ui';
+import { FittedText, StarCount, Text } from '../../ui';
 import { TimelineRow } from '../timeline/TimelineRow';
 
 function getTransactionArt({ kind, icon }: StarTransaction): ArtKey {
@@ -20,7 +20,7 @@ export function TransactionRow({ transaction }: { transaction: StarTransaction }
   return (
     <TimelineRow
       art={getTransactionArt(transaction)}
-      title={<Text variant="label">{title ?? reason}</Text>}
+      title={<FittedText variant="label">{title ?? reason ?? ''}</FittedText>}
       details={[t(`feed.history.kind.${kind}`), parentName, formatTime(time)]}
       trailing={
         <>

@@ -5,7 +5,7 @@ import { resolveArtKey, useIsNarrowLayout } from '../../../theme';
 import type { Instance } from '../../../types';
 import { formatRelativeDate, formatTime } from '../../../utils/format';
 import { isSubmittable, type InstanceStatus } from '../../../utils/instanceStatus';
-import { ArtTile, Badge, Card, StarCount, Text } from '../../ui';
+import { ArtTile, Badge, Card, FittedText, StarCount, Text } from '../../ui';
 import { AssignmentBadge } from './AssignmentBadge';
 import { StatusBadge } from './StatusBadge';
 
@@ -37,9 +37,9 @@ function RegularLayout(props: InstanceDetailsProps): ReactElement {
       <ArtTile name={resolveArtKey(icon, 'task')} />
       <View className="flex-1 gap-1">
         <View className="flex-row items-start gap-2">
-          <Text variant="rowTitle" className="min-w-0 flex-1">
+          <FittedText variant="rowTitle" className="min-w-0 flex-1">
             {title}
-          </Text>
+          </FittedText>
           <StarCount count={stars} />
         </View>
         <View className="flex-row items-start gap-2">
@@ -61,9 +61,9 @@ function NarrowLayout(props: InstanceDetailsProps): ReactElement {
     <View className="gap-2">
       <View className="flex-row items-center gap-2.5">
         <ArtTile name={resolveArtKey(icon, 'task')} size={44} />
-        <Text variant="rowTitle" className="min-w-0 flex-1">
+        <FittedText variant="rowTitle" className="min-w-0 flex-1">
           {title}
-        </Text>
+        </FittedText>
       </View>
       <View className="flex-row flex-wrap items-center gap-x-2 gap-y-1">
         <InstanceBadges {...props} />

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import type { Achievement } from '../../../types';
 import { Grid } from '../../layout';
-import { Card, Text } from '../../ui';
+import { Card, FittedText } from '../../ui';
 import { medalArt } from './medalArt';
 import { getMedalCompletion } from './medalCompletion';
 import { MedalDisc } from './MedalDisc';
@@ -25,12 +25,9 @@ export function MedalGrid({ medals }: { medals: Achievement[] }): ReactElement {
         {sortedMedals.map((medal) => (
           <Card key={medal.id} onPress={() => setSelectedId(medal.id)} className="grow items-center px-1 pb-2.5">
             <MedalDisc art={medalArt[medal.id]} size={72} isLocked={!medal.earnedAt} />
-            <Text
-              variant="captionStrong"
-              className="mt-1.5 grow text-center text-[14px] leading-[20px] text-foreground"
-            >
+            <FittedText variant="label" className="mt-1.5 grow text-center">
               {t(`medals.catalog.${medal.id}.title`)}
-            </Text>
+            </FittedText>
             <MedalStatus medal={medal} />
           </Card>
         ))}

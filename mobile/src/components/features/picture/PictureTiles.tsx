@@ -7,7 +7,7 @@ import type { Instance } from '../../../types';
 import type { DayEntry } from '../../../utils/childDay';
 import { isSubmittable, isSubmitted } from '../../../utils/instanceStatus';
 import { Grid } from '../../layout';
-import { Art, Card, Icon, StarCount, Text, type IconName } from '../../ui';
+import { Art, Card, FittedText, Icon, StarCount, type IconName } from '../../ui';
 import { StatusBadge } from '../instance/StatusBadge';
 import { ReadAloudButton } from './ReadAloudButton';
 
@@ -36,9 +36,11 @@ function PictureTile({ instance, status, onPress }: DayEntry & { onPress: () => 
           {isDone && <StatusMark icon="checkmark-sharp" className="bg-success-fill" />}
           {status === 'rejected' && <StatusMark icon="refresh" className="bg-error-fill" />}
         </View>
-        <Text variant="label" numberOfLines={3} className="grow px-1">
-          {instance.title}
-        </Text>
+        <View className="grow px-1">
+          <FittedText variant="label" numberOfLines={3}>
+            {instance.title}
+          </FittedText>
+        </View>
         <View className="flex-row flex-wrap items-center justify-between gap-1 px-0.5">
           <StatusBadge status={status} />
           <StarCount count={instance.stars} size="small" />

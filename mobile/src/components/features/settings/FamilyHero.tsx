@@ -4,7 +4,7 @@ import { View } from 'react-native';
 
 import { useFamily } from '../../../hooks/useActiveProfile';
 import { useChildren, useParents } from '../../../hooks/useMe';
-import { Avatar, HeroCard, Text } from '../../ui';
+import { Avatar, FittedText, HeroCard, Text } from '../../ui';
 
 export function FamilyHero(): ReactElement {
   const { t } = useTranslation();
@@ -15,9 +15,9 @@ export function FamilyHero(): ReactElement {
   return (
     <HeroCard className="gap-3">
       <View>
-        <Text variant="heading" className="text-on-hero">
+        <FittedText variant="heading" className="text-on-hero">
           {name}
-        </Text>
+        </FittedText>
         <Text className="text-on-hero-muted">
           {t('settings.parentCount', { count: parents.length })} ·{' '}
           {t('settings.childCount', { count: children.length })}

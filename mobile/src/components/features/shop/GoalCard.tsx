@@ -5,7 +5,7 @@ import { View } from 'react-native';
 import { useActiveProfile } from '../../../hooks/useActiveProfile';
 import { resolveArtKey } from '../../../theme';
 import type { Reward } from '../../../types';
-import { Art, HeroCard, ProgressBar, Text } from '../../ui';
+import { Art, FittedText, HeroCard, ProgressBar, Text } from '../../ui';
 
 export interface PinnedGoal {
   reward: Reward;
@@ -20,9 +20,9 @@ function GoalProgress({ goal: { reward, progressPercent } }: { goal: PinnedGoal 
   return (
     <View className="gap-1.5">
       <View className="flex-row items-end gap-2">
-        <Text variant="rowTitle" className="min-w-0 flex-1 text-on-hero">
+        <FittedText variant="rowTitle" className="min-w-0 flex-1 text-on-hero">
           {reward.title}
-        </Text>
+        </FittedText>
         <Text variant="label" className="text-on-hero">
           {t('shop.goal.percent', { percent: progressPercent })}
         </Text>

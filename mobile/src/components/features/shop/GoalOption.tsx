@@ -5,7 +5,7 @@ import { View } from 'react-native';
 
 import { resolveArtKey, useIsNarrowLayout } from '../../../theme';
 import type { Reward } from '../../../types';
-import { ArtTile, Button, Card, StarCount, Text } from '../../ui';
+import { ArtTile, Button, Card, FittedText, StarCount } from '../../ui';
 
 interface GoalOptionProps {
   reward: Reward;
@@ -22,7 +22,7 @@ export function GoalOption({ reward, isBusy, onPin }: GoalOptionProps): ReactEle
       <View className="shrink grow flex-row items-center gap-3">
         <ArtTile name={resolveArtKey(reward.icon, 'reward')} />
         <View className="flex-1 gap-0.5">
-          <Text variant="label">{reward.title}</Text>
+          <FittedText variant="label">{reward.title}</FittedText>
           <StarCount count={reward.cost} size="small" />
         </View>
       </View>

@@ -6,7 +6,7 @@ import { View } from 'react-native';
 import { useActiveProfile } from '../../../hooks/useActiveProfile';
 import { getArt, resolveArtKey, useThemeColors } from '../../../theme';
 import type { Reward } from '../../../types';
-import { Art, Card, StarCount, Text } from '../../ui';
+import { Art, Card, FittedText, StarCount, Text } from '../../ui';
 import { formatStock } from '../reward/formatStock';
 import { BuyButton } from './BuyButton';
 import type { PurchaseFlow } from './usePurchaseFlow';
@@ -33,9 +33,9 @@ export function PrizeCard({ reward, purchaseFlow }: { reward: Reward; purchaseFl
           </View>
         )}
       </View>
-      <Text variant="label" className="grow px-0.5">
-        {reward.title}
-      </Text>
+      <View className="grow px-0.5">
+        <FittedText variant="label">{reward.title}</FittedText>
+      </View>
       <View className="-mt-0.5 flex-row flex-wrap items-center justify-between gap-x-2 px-0.5">
         <StarCount count={reward.cost} />
         {missingStars > 0 && !isSoldOut && (

@@ -2,14 +2,14 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
 import type { Instance } from '../../../types';
-import { Text } from '../../ui';
+import { FittedText, Text } from '../../ui';
 
 export function TaskHeading({ instance, isCompact }: { instance: Instance; isCompact: boolean }): ReactElement {
   return (
     <View className="gap-1">
-      <Text role="heading" variant={isCompact ? 'heading' : 'title'} className="text-center">
+      <FittedText role="heading" variant={isCompact ? 'heading' : 'title'} className="text-center">
         {instance.title}
-      </Text>
+      </FittedText>
       {instance.description ? <Text className="px-6 text-center text-muted">{instance.description}</Text> : null}
     </View>
   );
