@@ -19,7 +19,7 @@ function BalanceCard({ child }: { child: Member }): ReactElement {
   return (
     <HeroCard className="mb-3 flex-row items-center gap-3">
       <View className="flex-1">
-        <Text variant="captionStrong" className="text-on-hero-muted">
+        <Text variant="captionStrong" numberOfLines={2} className="text-on-hero-muted">
           {t('feed.history.balanceOf', { name: child.displayName })}
         </Text>
         <CountUpText value={child.starBalance} variant="display" className="text-on-hero" />

@@ -15,6 +15,7 @@ export const child = {
   shared: {
     take_turns: 'Hier wechselt ihr euch ab, und jetzt bist du dran.',
     first_to_finish: 'Wer zuerst fertig ist, bekommt die Sterne. Du darfst sie auch auslassen.',
+    yourTurn: 'Du bist dran',
     aSibling: 'Jemand anderes',
     lateTitle: 'Danke fürs Helfen!',
     lateMessage: 'Diesmal war jemand bei „{{title}}“ schneller. Deine Serie bleibt.',

@@ -15,6 +15,7 @@ export const child = {
   shared: {
     take_turns: "You take turns with this one, and now it's yours.",
     first_to_finish: "Whoever finishes first gets the stars. It's okay to skip it.",
+    yourTurn: 'Your turn',
     aSibling: 'Someone else',
     lateTitle: 'Thank you for helping!',
     lateMessage: 'Someone else sent “{{title}}” first this time. Your streak is safe.',

@@ -15,6 +15,7 @@ export const child = {
   shared: {
     take_turns: 'Esta va por turnos, y ahora te toca a ti.',
     first_to_finish: 'Quien termine primero gana las estrellas. Puedes saltártela.',
+    yourTurn: 'Te toca',
     aSibling: 'Alguien más',
     lateTitle: '¡Gracias por ayudar!',
     lateMessage: 'Esta vez alguien envió «{{title}}» antes. Tu racha está a salvo.',

@@ -17,7 +17,7 @@ afterEach(() => jest.restoreAllMocks());
 it.each([
   ['the balance', '128'],
   ['the distance to the next level', '36 more to level 5'],
-  ['the streak', '6 days'],
+  ['the streak', /^6/],
   ["the family's date", 'Tuesday, January 12'],
   ["the day's progress", '0 of 1 done'],
 ])('shows %s', async (_description, expected) => {
@@ -53,6 +53,7 @@ it.each([
   ['Get well soon!', { instances: [buildInstance({ excuse: 'sick' })] }],
   ['Already done', { instances: [buildInstance({ assignmentMode: 'first_to_finish', claimedBy: 'leo' })] }],
   ['0 of 1 done', { instances: [buildInstance(), buildInstance({ id: 'instance-2', excuse: 'single' })] }],
+  ['Your turn', { instances: [buildInstance({ assignmentMode: 'take_turns' })] }],
   ['Coming up', { comingUp: [buildInstance({ date: '2027-01-15', firstSubmitDate: '2027-01-12' })] }],
 ])('shows "%s"', async (expected, child) => {
   stubToday(child);
@@ -60,6 +61,15 @@ it.each([
   await renderApp();
 
   expect(await screen.findByText(expected)).toBeOnTheScreen();
+});
+
+it('hides the count of approvals while every task is waiting for a review', async () => {
+  stubToday({ instances: [buildInstance({ state: 'pending' })] });
+
+  await renderApp();
+
+  await screen.findByText('All done for today!');
+  expect(screen.queryByText('0 of 1 done')).toBeNull();
 });
 
 it('re-renders only the row that changed', async () => {

@@ -2,17 +2,16 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { ConnectionBanner } from '../../components/features/ConnectionBanner';
-import { MedalGrid } from '../../components/features/medal/MedalGrid';
+import { MedalGrid, MedalSkeleton } from '../../components/features/medal/MedalGrid';
 import { QueryView } from '../../components/features/QueryView';
 import { Grid, Screen, ScreenHeader } from '../../components/layout';
-import { Art, HeroCard, Skeleton, SkeletonGroup, Text } from '../../components/ui';
+import { Art, HeroCard, Text } from '../../components/ui';
 import { useAchievements } from '../../hooks/useAchievements';
 import { useActiveProfile } from '../../hooks/useActiveProfile';
 import { invalidateTopics } from '../../services/queryClient';
 import type { ArtKey } from '../../theme';
 
-const MEDAL_COUNT = 9;
-const MIN_RECORD_WIDTH = 95;
+const MIN_RECORD_WIDTH = 140;
 
 function RecordCard({ art, value, caption }: { art: ArtKey; value: string; caption: string }): ReactElement {
   return (
@@ -25,16 +24,6 @@ function RecordCard({ art, value, caption }: { art: ArtKey; value: string; capti
         {caption}
       </Text>
     </HeroCard>
-  );
-}
-
-function MedalSkeleton(): ReactElement {
-  return (
-    <SkeletonGroup className="flex-row flex-wrap gap-2.5">
-      {Array.from({ length: MEDAL_COUNT }, (_, index) => (
-        <Skeleton key={index} className="h-36 grow basis-1/4 rounded-card" />
-      ))}
-    </SkeletonGroup>
   );
 }
 

@@ -1,6 +1,5 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useWindowDimensions } from 'react-native';
 
 import { NoticeCard } from '../../components/features/child/NoticeCard';
 import { useRefusalNotices } from '../../components/features/child/useRefusalNotices';
@@ -15,6 +14,7 @@ import { TaskHeading } from '../../components/features/taskDetail/TaskHeading';
 import { TaskPicture } from '../../components/features/taskDetail/TaskPicture';
 import { TaskReader } from '../../components/features/taskDetail/TaskReader';
 import { TaskStatusCard } from '../../components/features/taskDetail/TaskStatusCard';
+import { useTaskLayout } from '../../components/features/taskDetail/useTaskLayout';
 import { WithdrawButton } from '../../components/features/taskDetail/WithdrawButton';
 import { Screen, ScreenHeader } from '../../components/layout';
 import { Button, EmptyState, SkeletonList } from '../../components/ui';
@@ -24,8 +24,6 @@ import { useDayEntry } from '../../hooks/useDayEntry';
 import type { ChildScreenProps } from '../../navigation/types';
 import { isSubmittable, isSubmitted } from '../../utils/instanceStatus';
 
-const MIN_REGULAR_HEIGHT = 760;
-
 export function TaskDetailScreen({ navigation, route }: ChildScreenProps<'TaskDetail'>): ReactElement {
   const { t } = useTranslation();
   const { instanceId } = route.params;
@@ -34,11 +32,7 @@ export function TaskDetailScreen({ navigation, route }: ChildScreenProps<'TaskDe
   const entry = useDayEntry(query.data, instanceId);
   const refusal = useRefusalNotices().find(({ id }) => id === instanceId);
   const hasChecklist = entry?.instance.steps !== undefined && isSubmittable(entry.status);
-  // On a short screen the picture shrinks and the facts move down, so that a parent's note needs no scrolling.
-  // A checklist needs the same room.
-  const isShortScreen = useWindowDimensions().height < MIN_REGULAR_HEIGHT;
-  const isCompact = isShortScreen || hasChecklist;
-  const compactPictureSize = pictureMode && !isShortScreen ? 148 : 80;
+  const { isCompact, pictureSize } = useTaskLayout(hasChecklist);
   const reader = pictureMode && query.data && <TaskReader entry={entry} refusal={refusal} />;
   const header = <ScreenHeader onBack={navigation.goBack} right={reader} />;
   const backAction = { label: t('child.task.backToToday'), onPress: navigation.goBack };
@@ -70,22 +64,16 @@ export function TaskDetailScreen({ navigation, route }: ChildScreenProps<'TaskDe
       onRefresh={query.refetch}
       background={<TaskBackground icon={instance.icon} />}
       footer={
-        isSubmittable(status) ? (
-          <TaskActions instance={instance} />
-        ) : (
-          <>
-            {isWithdrawable && <WithdrawButton instance={instance} />}
-            <Button variant="secondary" {...backAction} />
-          </>
-        )
+        isSubmittable(status) ? <TaskActions instance={instance} /> : <Button variant="secondary" {...backAction} />
       }
     >
-      <TaskPicture icon={instance.icon} size={isCompact ? compactPictureSize : 184} isDone={isSubmitted(status)} />
+      <TaskPicture icon={instance.icon} size={pictureSize} isDone={isSubmitted(status)} />
       <TaskHeading instance={instance} isCompact={isCompact} />
       {!isCompact && <TaskFacts instance={instance} today={today} />}
       {refusal && <NoticeCard notice={refusal} />}
       {status === 'open' && <AssignmentNotice mode={instance.assignmentMode} />}
       {status !== 'open' && <TaskStatusCard instance={instance} status={status} today={today} />}
+      {isWithdrawable && <WithdrawButton instance={instance} />}
       {hasChecklist && <TaskChecklist instance={instance} />}
       {isCompact && <TaskFacts instance={instance} today={today} />}
       {isSubmittable(status) && <ConnectionBanner />}

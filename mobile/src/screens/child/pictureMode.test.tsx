@@ -16,9 +16,13 @@ import { renderApp } from '../../testing/renderApp';
 const DAY_OFF_TEXT = 'Get well soon! You have the day off. Your streak is safe.';
 const REFUSAL_TEXT = "We couldn't send “Brush teeth”. It needs a new photo. Please try once more.";
 
-async function openHome({ pictureMode = true, ...overrides } = {}) {
-  const child = buildChildToday({ instances: [buildInstance({ description: '', ...overrides })] });
+function stubToday(instance, fields) {
+  const child = buildChildToday({ instances: [instance], ...fields });
   apiStub.respond('GET /families/family-1/today', buildToday({ children: [child] }));
+}
+
+async function openHome({ pictureMode = true, ...overrides } = {}) {
+  stubToday(buildInstance(overrides));
   const { device } = await renderApp({ me: buildMe({ members: [buildParent(), buildChild({ pictureMode })] }) });
   return device.speech;
 }
@@ -56,6 +60,19 @@ it('reads the steps again after a rejection', async () => {
   expect(speech.speak).toHaveBeenLastCalledWith('Brush teeth. Try again. Top teeth.', 'en');
 });
 
+it('reads the praise once while a submission is queued and then pending', async () => {
+  const speech = await openTask();
+  const pending = buildInstance({ state: 'pending' });
+  apiStub.respond('POST /instances/instance-1/submit', pending);
+  stubToday(pending);
+  speech.speak.mockClear();
+
+  await pressButton('Done');
+
+  await screen.findByText('5 stars are yours once a parent says yes.');
+  expect(speech.speak.mock.calls).toEqual([['Brush teeth. Nice work!', 'en']]);
+});
+
 it('reads a day off on Child Home', async () => {
   const speech = await openHome({ excuse: 'sick' });
 
@@ -86,6 +103,16 @@ it('reads a refusal before its task', async () => {
   const speech = await openTask();
 
   expect(speech.speak).toHaveBeenLastCalledWith(`${REFUSAL_TEXT} Brush teeth.`, 'en');
+});
+
+it('reads a celebration instead of the notices that it covers', async () => {
+  stubToday(buildInstance({ state: 'approved' }), { celebrations: { achievementIds: ['tasks_1'] } });
+
+  const { device } = await renderApp({ me: buildMe({ members: [buildParent(), buildChild({ pictureMode: true })] }) });
+
+  await screen.findByRole('button', { name: 'Hooray!' });
+  const expected = 'New medal. First task! Your very first task is done. Way to go, Mia!';
+  expect(device.speech.speak).toHaveBeenLastCalledWith(expected, 'en');
 });
 
 it('stops reading when the task closes', async () => {

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { ConnectionBanner } from '../../components/features/ConnectionBanner';
 import { FormSubmit } from '../../components/features/form';
 import { ChildFields, useChildForm } from '../../components/features/member/ChildForm';
+import { ChildSwitches } from '../../components/features/member/ChildSwitches';
 import { FormScreen, ScreenHeader } from '../../components/layout';
 import { useApiMutation } from '../../hooks/useApiMutation';
 import { useCloseWithToast } from '../../hooks/useCloseWithToast';
@@ -37,7 +38,9 @@ export function AddChildScreen({ navigation }: ParentScreenProps<'AddChild'>): R
       }
     >
       <ConnectionBanner message={t('parentHome.offlineForm')} />
-      <ChildFields form={form} />
+      <ChildFields form={form}>
+        <ChildSwitches form={form} />
+      </ChildFields>
     </FormScreen>
   );
 }

@@ -5,7 +5,7 @@ import { View } from 'react-native';
 import { ConnectionBanner } from '../../components/features/ConnectionBanner';
 import { QueryView } from '../../components/features/QueryView';
 import { Screen, ScreenHeader } from '../../components/layout';
-import { ArtTile, Badge, Button, Card, Icon, SkeletonList, Text } from '../../components/ui';
+import { ArtTile, Badge, Button, Card, FittedText, Icon, SkeletonList, Text } from '../../components/ui';
 import { useApiQuery } from '../../hooks/useApiQuery';
 import { useChildren } from '../../hooks/useMe';
 import type { ParentScreenProps } from '../../navigation/types';
@@ -24,7 +24,7 @@ function DeviceCard({ device, onPress }: { device: Device; onPress: () => void }
     <Card onPress={onPress} className="flex-row items-center gap-3">
       <ArtTile name="phone" />
       <View className="flex-1">
-        <Text variant="rowTitle">{device.name || t('settings.devices.unnamed')}</Text>
+        <FittedText variant="rowTitle">{device.name || t('settings.devices.unnamed')}</FittedText>
         <Text variant="caption">
           {t(device.joinedByCode ? 'settings.devices.joinedByCode' : 'settings.devices.signedIn')} ·{' '}
           {formatRelativeTime(device.createdAt)}

@@ -3,10 +3,10 @@ import { useTranslation } from 'react-i18next';
 
 import { FormSubmit } from '../../components/features/form';
 import { ChildFields, useChildForm } from '../../components/features/member/ChildForm';
+import { ChildSwitches } from '../../components/features/member/ChildSwitches';
 import { DeleteChildSheet } from '../../components/features/settings/DeleteChildSheet';
 import { SettingsForm } from '../../components/features/settings/SettingsForm';
-import { SettingsSwitchRow } from '../../components/features/settings/SettingsSwitchRow';
-import { ListGroup, TextButton } from '../../components/ui';
+import { TextButton } from '../../components/ui';
 import { useApiMutation } from '../../hooks/useApiMutation';
 import { useCloseWithToast } from '../../hooks/useCloseWithToast';
 import type { ParentScreenProps } from '../../navigation/types';
@@ -19,21 +19,15 @@ export function EditChildScreen({ route }: ParentScreenProps<'EditChild'>): Reac
   const { child } = route.params;
   const name = child.displayName;
   const form = useChildForm(child);
-  const [purchasePinRequired, setPurchasePinRequired] = useState(child.purchasePinRequired);
-  const [pictureMode, setPictureMode] = useState(child.pictureMode);
   const [isDeleting, setIsDeleting] = useState(false);
-  const isSwitchChanged = purchasePinRequired !== child.purchasePinRequired || pictureMode !== child.pictureMode;
-  const closeWithToast = useCloseWithToast(form.formState.isDirty || isSwitchChanged);
+  const closeWithToast = useCloseWithToast(form.formState.isDirty);
   const update = useApiMutation({
     mutationFn: (input: MemberInput) => updateMember(child.id, input),
     topics: ['family'],
     onError: (error) => showServerError(form, error),
   });
   const submitForm = form.handleSubmit((input) =>
-    update.mutate(
-      { ...input, purchasePinRequired, pictureMode },
-      { onSuccess: () => closeWithToast(t('settings.saved')) },
-    ),
+    update.mutate(input, { onSuccess: () => closeWithToast(t('settings.saved')) }),
   );
 
   function finishDeletion(): void {
@@ -48,23 +42,9 @@ export function EditChildScreen({ route }: ParentScreenProps<'EditChild'>): Reac
         <FormSubmit control={form.control} label={t('common.save')} busy={update.isPending} onPress={submitForm} />
       }
     >
-      <ChildFields form={form} />
-      <ListGroup>
-        <SettingsSwitchRow
-          art="painting"
-          label={t('pictureMode.title')}
-          description={t('pictureMode.hint')}
-          value={pictureMode}
-          onChange={setPictureMode}
-        />
-        <SettingsSwitchRow
-          art="lock"
-          label={t('settings.members.purchasePin')}
-          description={t('settings.members.purchasePinHint')}
-          value={purchasePinRequired}
-          onChange={setPurchasePinRequired}
-        />
-      </ListGroup>
+      <ChildFields form={form}>
+        <ChildSwitches form={form} />
+      </ChildFields>
       <TextButton
         color="error"
         icon="trash-outline"

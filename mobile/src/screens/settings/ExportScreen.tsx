@@ -12,6 +12,7 @@ import { useIsOnline } from '../../hooks/useIsOnline';
 import type { ParentScreenProps } from '../../navigation/types';
 import { buildExportDownload, type ExportKind } from '../../services/exports';
 import { invalidateTopics } from '../../services/queryClient';
+import { useHasLargeText } from '../../theme';
 
 const EXPORTS = [
   { kind: 'stars', art: 'bar-chart' },
@@ -23,6 +24,7 @@ export function ExportScreen({ navigation }: ParentScreenProps<'Export'>): React
   const { sharing } = useDevice();
   const familyId = useFamily().id;
   const isOnline = useIsOnline();
+  const hasLargeText = useHasLargeText();
   const share = useApiMutation({
     mutationFn: (kind: ExportKind) => sharing.shareDownload(buildExportDownload(kind, familyId)),
     // The download bypasses the HTTP client, so a refetch is what detects an expired token.
@@ -34,9 +36,9 @@ export function ExportScreen({ navigation }: ParentScreenProps<'Export'>): React
       <ConnectionBanner message={t('dataExport.offline')} />
       {EXPORTS.map(({ kind, art }) => (
         <Card key={kind} className="gap-3.5 p-4">
-          <View className="flex-row items-center gap-3.5">
+          <View className={hasLargeText ? 'gap-2' : 'flex-row items-center gap-3.5'}>
             <ArtTile name={art} size={60} />
-            <View className="flex-1 gap-0.5">
+            <View className="shrink gap-0.5">
               <Text role="heading" variant="rowTitle">
                 {t(`dataExport.${kind}.title`)}
               </Text>

@@ -41,6 +41,18 @@ it('saves the PIN requirement for buying', async () => {
   );
 });
 
+it('creates a child with picture mode', async () => {
+  await openSettings();
+  await pressButton('Members');
+  await pressButton('Add a child');
+  await fillField("Child's name", 'Leo');
+
+  await userEvent.press(screen.getByRole('switch', { name: 'Picture mode' }));
+  await pressButton('Save child');
+
+  await waitFor(() => expect(apiStub.getRequests('POST /members')).toMatchObject([{ body: { pictureMode: true } }]));
+});
+
 it('preselects an avatar that no member has for a new child', async () => {
   await openSettings();
   await pressButton('Members');

@@ -1,3 +1,4 @@
+import { cn } from '@gluestack-ui/utils/nativewind-utils';
 import { StatusBar } from 'expo-status-bar';
 import { useEffect, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -7,13 +8,16 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Svg, { Defs, RadialGradient, Rect, Stop } from 'react-native-svg';
 
 import { useDevice } from '../../../device/DeviceContext';
-import { useThemeColors, type ArtKey } from '../../../theme';
+import { useHasLargeText, useThemeColors, type ArtKey } from '../../../theme';
 import { Button, FittedText, HeroBackground, Text } from '../../ui';
 import { ModalLayer } from '../../ui/ModalLayer';
 import { MedalDisc } from '../medal/MedalDisc';
+import { buildSpokenText } from '../picture/spokenText';
+import { useReadAloud } from '../picture/useReadAloud';
 import { Confetti } from './Confetti';
 
 const MAX_DISC_SIZE = 220;
+const LARGE_TEXT_DISC_SIZE = 150;
 const DISC_TO_WINDOW_RATIO = 0.26;
 const GLOW_RATIO = 1.7;
 
@@ -37,7 +41,8 @@ function Glow({ size }: { size: number }): ReactElement {
 
 /** With Reduce Motion, Reanimated sets both values to their targets at once, which leaves a still picture. */
 function AnimatedDisc({ art }: { art: ArtKey }): ReactElement {
-  const size = Math.min(useWindowDimensions().height * DISC_TO_WINDOW_RATIO, MAX_DISC_SIZE);
+  const maxSize = useHasLargeText() ? LARGE_TEXT_DISC_SIZE : MAX_DISC_SIZE;
+  const size = Math.min(useWindowDimensions().height * DISC_TO_WINDOW_RATIO, maxSize);
   const scale = useSharedValue(0.3);
   const burstProgress = useSharedValue(0);
   const scaleStyle = useAnimatedStyle(() => ({ transform: [{ scale: scale.get() }] }));
@@ -66,11 +71,13 @@ interface CelebrationProps {
   onDismiss: () => void;
 }
 
-/** Covers the screen while mounted. */
+/** Covers the screen while mounted. Picture mode reads it aloud. */
 export function Celebration({ art, caption, title, message, onDismiss }: CelebrationProps): ReactElement {
   const { t } = useTranslation();
   const { haptics } = useDevice();
   const insets = useSafeAreaInsets();
+  const hasLargeText = useHasLargeText();
+  useReadAloud(buildSpokenText([caption, title, message]));
 
   useEffect(() => {
     haptics.playSuccess();
@@ -84,22 +91,35 @@ export function Celebration({ art, caption, title, message, onDismiss }: Celebra
         <HeroBackground />
         <ScrollView
           alwaysBounceVertical={false}
-          contentContainerStyle={{ flexGrow: 1, paddingTop: insets.top, paddingBottom: insets.bottom + 12 }}
+          tabIndex={0}
+          contentContainerStyle={{ flexGrow: 1, paddingTop: insets.top }}
         >
-          <View className="grow items-center justify-center gap-1.5 px-6 py-6">
+          <View className="grow items-center justify-center gap-1.5 px-4 py-6">
             <AnimatedDisc art={art} />
             <Text variant="label" className="text-center text-on-hero-muted">
               {caption}
             </Text>
-            <FittedText role="heading" variant="display" className="max-w-content text-center text-on-hero">
+            <FittedText
+              role="heading"
+              variant="display"
+              numberOfLines={3}
+              className="max-w-content text-center text-on-hero"
+            >
               {title}
             </FittedText>
-            <Text className="max-w-[290px] text-center text-[16px] leading-[23px] text-on-hero-muted">{message}</Text>
-          </View>
-          <View className="w-full max-w-content self-center px-4">
-            <Button variant="hero" label={t('medals.celebration.dismiss')} onPress={onDismiss} />
+            <Text
+              className={cn(
+                'text-center text-[16px] leading-[23px] text-on-hero-muted',
+                !hasLargeText && 'max-w-[290px]',
+              )}
+            >
+              {message}
+            </Text>
           </View>
         </ScrollView>
+        <View className="w-full max-w-content self-center px-4 pt-2" style={{ paddingBottom: insets.bottom + 12 }}>
+          <Button variant="hero" label={t('medals.celebration.dismiss')} onPress={onDismiss} />
+        </View>
       </View>
     </ModalLayer>
   );

@@ -10,12 +10,12 @@ const SEEN_ROUTE = 'POST /members/mia/celebrations/seen';
 
 beforeEach(() => useCelebrationStore.setState({ seenByChildId: {} }));
 
-function listCelebrations(celebrations) {
+function stubCelebrations(celebrations) {
   apiStub.respond('GET /families/family-1/today', buildToday({ children: [buildChildToday({ celebrations })] }));
 }
 
 async function renderCelebrations(celebrations) {
-  listCelebrations(celebrations);
+  stubCelebrations(celebrations);
   apiStub.respond(SEEN_ROUTE);
   await renderWithProviders(<ProgressCelebration />);
   await screen.findByRole('button', { name: 'Hooray!' });
@@ -86,7 +86,7 @@ it('celebrates a higher level after a dismissed one', async () => {
   await renderCelebrations({ achievementIds: [], level: 2 });
   await pressButton('Hooray!');
 
-  listCelebrations({ achievementIds: [], level: 3 });
+  stubCelebrations({ achievementIds: [], level: 3 });
   await refetchToday();
 
   expect(await screen.findByText('Level 3!')).toBeOnTheScreen();

@@ -9,6 +9,7 @@ import { EmptyState, SectionHeader } from '../../ui';
 import { InstanceRow } from '../instance/InstanceRow';
 import { DayPeriodSections } from '../picture/DayPeriodSections';
 import { PictureTiles } from '../picture/PictureTiles';
+import { getDayOutcome } from './dayOutcome';
 
 interface DaySectionsProps {
   day: ChildDay;
@@ -60,7 +61,9 @@ export function DaySections({ day, onOpenInstance }: DaySectionsProps): ReactEle
 
     const totalCount = today.filter(isCounted).length;
     const doneCount = today.filter(({ status }) => status === 'approved').length;
-    const progress = totalCount > 0 ? t('child.home.doneCount', { doneCount, totalCount }) : undefined;
+    // The count is of approvals, so it would contradict the notice that everything is done.
+    const showsProgress = totalCount > 0 && (doneCount === totalCount || getDayOutcome(day) === undefined);
+    const progress = showsProgress ? t('child.home.doneCount', { doneCount, totalCount }) : undefined;
     return renderSection(t('common.today'), today, progress);
   }
 

@@ -3,8 +3,8 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import type { ArtKey } from '../../../theme';
-import { Art, Button, Card, Text } from '../../ui';
+import { useHasLargeText, type ArtKey } from '../../../theme';
+import { Art, Button, Card, FittedText, Text } from '../../ui';
 import { ReadAloudButton } from '../picture/ReadAloudButton';
 import { buildSpokenText } from '../picture/spokenText';
 
@@ -26,20 +26,22 @@ export function buildNoticeSpeech({ title, message }: ChildNotice): string {
 
 export function NoticeCard({ notice }: { notice: ChildNotice }): ReactElement {
   const { t } = useTranslation();
+  // Large text takes the full width, below the picture.
+  const hasLargeText = useHasLargeText();
+  const readAloudButton = <ReadAloudButton text={buildNoticeSpeech(notice)} />;
 
   return (
     <Card className={cn('gap-2.5', toneClasses[notice.tone])}>
-      <View className="flex-row items-center gap-3">
-        <View className="items-center gap-1.5">
-          <Art name={notice.art} size={52} />
-          <ReadAloudButton text={buildNoticeSpeech(notice)} />
-        </View>
-        <View accessible role="status" className="flex-1">
-          <Text variant="rowTitle">{notice.title}</Text>
+      <View className={cn('flex-row items-center gap-x-3 gap-y-1', hasLargeText && 'flex-wrap justify-between')}>
+        <Art name={notice.art} size={52} />
+        {hasLargeText && readAloudButton}
+        <View accessible role="status" className={hasLargeText ? 'w-full' : 'flex-1'}>
+          <FittedText variant="rowTitle">{notice.title}</FittedText>
           <Text variant="caption" className="text-foreground">
             {notice.message}
           </Text>
         </View>
+        {!hasLargeText && readAloudButton}
       </View>
       {notice.onDismiss && (
         <Button

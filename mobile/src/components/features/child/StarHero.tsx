@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import { useIsCompactWindow } from '../../../theme';
 import type { ChildToday } from '../../../types';
 import { Art, CountUpText, HeroCard, ProgressBar, Text } from '../../ui';
 
@@ -9,6 +10,8 @@ const XP_PER_LEVEL = 100;
 
 export function StarHero({ child, onPress }: { child: ChildToday; onPress: () => void }): ReactElement {
   const { t } = useTranslation();
+  // A smaller hero leaves room for the first tasks.
+  const isCompact = useIsCompactWindow();
   const levelXp = child.xp % XP_PER_LEVEL;
   const levelLabel = t('child.home.level', { level: child.level });
 
@@ -21,14 +24,14 @@ export function StarHero({ child, onPress }: { child: ChildToday; onPress: () =>
           </Text>
           <CountUpText
             value={child.starBalance}
-            variant="hero"
+            variant={isCompact ? 'display' : 'hero'}
             numberOfLines={1}
             adjustsFontSizeToFit
             className="text-on-hero"
           />
         </View>
         <View className="rotate-12">
-          <Art name="glowing-star" size={98} />
+          <Art name="glowing-star" size={isCompact ? 68 : 98} />
         </View>
       </View>
       <View className="mb-1.5 mt-1 flex-row flex-wrap items-center justify-between gap-x-3">

@@ -57,12 +57,14 @@ export function FeedEventRow({ event }: { event: FeedEvent }): ReactElement {
     <TimelineRow
       art={art}
       title={
-        <Text>
-          <Trans t={t} i18nKey={`feed.sentence.${sentenceKey}`} components={components} />
-        </Text>
+        <>
+          <Text>
+            <Trans t={t} i18nKey={`feed.sentence.${sentenceKey}`} components={components} />
+          </Text>
+          {event.reason ? <Text variant="caption">{event.reason}</Text> : null}
+        </>
       }
       details={[
-        event.reason,
         event.parentName,
         formatTime(event.time),
         event.purchaseState && t(`rewards.purchaseState.${event.purchaseState}`),

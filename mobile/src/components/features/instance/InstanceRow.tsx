@@ -44,7 +44,7 @@ function RegularLayout(props: InstanceDetailsProps): ReactElement {
         </View>
         <View className="flex-row items-start gap-2">
           <InstanceBadges {...props} />
-          <Text variant="caption" className="pt-0.5">
+          <Text variant="caption" className="shrink-0 pt-0.5">
             {formatTime(dueTime)}
           </Text>
         </View>
@@ -67,7 +67,7 @@ function NarrowLayout(props: InstanceDetailsProps): ReactElement {
       </View>
       <View className="flex-row flex-wrap items-center gap-x-2 gap-y-1">
         <InstanceBadges {...props} />
-        <View className="flex-row items-center gap-2">
+        <View className="ml-auto flex-row items-center gap-2">
           <Text variant="caption">{formatTime(dueTime)}</Text>
           <StarCount count={stars} size="small" />
         </View>

@@ -1,5 +1,5 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import type { ReactElement } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { useForm, type UseFormReturn } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
@@ -13,7 +13,13 @@ import { FormTextField } from '../form';
 import { AvatarField } from './AvatarField';
 import { nameInputProps } from './nameInputProps';
 
-const childSchema = z.object({ displayName: nameRule, birthYear: birthYearRule, avatar: z.string() });
+const childSchema = z.object({
+  displayName: nameRule,
+  birthYear: birthYearRule,
+  avatar: z.string(),
+  pictureMode: z.boolean().optional(),
+  purchasePinRequired: z.boolean().optional(),
+});
 
 export type ChildForm = UseFormReturn<z.input<typeof childSchema>, unknown, z.output<typeof childSchema>>;
 
@@ -32,11 +38,14 @@ export function useChildForm(child?: Member): ChildForm {
       displayName: child?.displayName ?? '',
       birthYear: child?.birthYear?.toString() ?? '',
       avatar: child?.avatar ?? findUnusedAvatar(members),
+      pictureMode: child?.pictureMode,
+      purchasePinRequired: child?.purchasePinRequired,
     },
   });
 }
 
-export function ChildFields({ form }: { form: ChildForm }): ReactElement {
+/** `children` render between the text fields and the avatars. */
+export function ChildFields({ form, children }: { form: ChildForm; children?: ReactNode }): ReactElement {
   const { t } = useTranslation();
 
   return (
@@ -56,6 +65,7 @@ export function ChildFields({ form }: { form: ChildForm }): ReactElement {
         inputMode="numeric"
         returnKeyType="done"
       />
+      {children}
       <AvatarField control={form.control} name="avatar" />
     </Card>
   );

@@ -6,16 +6,19 @@ import { useFamily } from '../../../hooks/useActiveProfile';
 import { useChildren, useParents } from '../../../hooks/useMe';
 import { Avatar, FittedText, HeroCard, Text } from '../../ui';
 
+const MAX_LARGE_AVATAR_COUNT = 6;
+
 export function FamilyHero(): ReactElement {
   const { t } = useTranslation();
   const { name } = useFamily();
   const children = useChildren();
   const parents = useParents();
+  const members = [...children, ...parents];
 
   return (
     <HeroCard className="gap-3">
       <View>
-        <FittedText variant="heading" className="text-on-hero">
+        <FittedText variant="heading" numberOfLines={3} className="text-on-hero">
           {name}
         </FittedText>
         <Text className="text-on-hero-muted">
@@ -24,9 +27,9 @@ export function FamilyHero(): ReactElement {
         </Text>
       </View>
       <View className="flex-row flex-wrap gap-y-1 pl-2">
-        {[...children, ...parents].map(({ id, avatar }) => (
+        {members.map(({ id, avatar }) => (
           <View key={id} className="-ml-2 rounded-full border-2 border-on-hero bg-on-hero">
-            <Avatar avatar={avatar} size={44} />
+            <Avatar avatar={avatar} size={members.length > MAX_LARGE_AVATAR_COUNT ? 34 : 44} />
           </View>
         ))}
       </View>

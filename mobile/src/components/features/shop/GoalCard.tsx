@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { useActiveProfile } from '../../../hooks/useActiveProfile';
-import { resolveArtKey } from '../../../theme';
+import { resolveArtKey, useHasLargeText, useIsCompactWindow, useIsNarrowLayout } from '../../../theme';
 import type { Reward } from '../../../types';
 import { Art, FittedText, HeroCard, ProgressBar, Text } from '../../ui';
 
@@ -14,8 +14,16 @@ export interface PinnedGoal {
 
 function GoalProgress({ goal: { reward, progressPercent } }: { goal: PinnedGoal }): ReactElement {
   const { t } = useTranslation();
-  const missingStars = reward.cost - useActiveProfile().starBalance;
-  const progressText = missingStars > 0 ? t('shop.goal.missingStars', { count: missingStars }) : t('shop.goal.reached');
+  const isNarrow = useIsNarrowLayout();
+  const missingStarCount = reward.cost - useActiveProfile().starBalance;
+  const progressText =
+    missingStarCount > 0 ? t('shop.goal.missingStars', { count: missingStarCount }) : t('shop.goal.reached');
+
+  const percentText = (
+    <Text variant="label" className="shrink-0 text-on-hero">
+      {t('shop.goal.percent', { percent: progressPercent })}
+    </Text>
+  );
 
   return (
     <View className="gap-1.5">
@@ -23,16 +31,18 @@ function GoalProgress({ goal: { reward, progressPercent } }: { goal: PinnedGoal 
         <FittedText variant="rowTitle" className="min-w-0 flex-1 text-on-hero">
           {reward.title}
         </FittedText>
-        <Text variant="label" className="text-on-hero">
-          {t('shop.goal.percent', { percent: progressPercent })}
-        </Text>
+        {!isNarrow && percentText}
       </View>
-      <ProgressBar
-        surface="hero"
-        label={t('shop.goal.progressLabel', { title: reward.title })}
-        value={progressPercent}
-        max={100}
-      />
+      <View className="flex-row items-center gap-2">
+        <ProgressBar
+          surface="hero"
+          label={t('shop.goal.progressLabel', { title: reward.title })}
+          value={progressPercent}
+          max={100}
+          className="flex-1"
+        />
+        {isNarrow && percentText}
+      </View>
       <Text variant="caption" className="text-on-hero-muted">
         {reward.stock === 0 ? t('rewards.soldOut') : progressText}
       </Text>
@@ -42,9 +52,11 @@ function GoalProgress({ goal: { reward, progressPercent } }: { goal: PinnedGoal 
 
 /** The summary above the prizes. */
 export function GoalBanner({ goal }: { goal: PinnedGoal }): ReactElement {
+  const hasLargeText = useHasLargeText();
+
   return (
     <HeroCard hasSpecks={false} className="flex-row items-center gap-3 rounded-card p-3.5">
-      <Art name={resolveArtKey(goal.reward.icon, 'reward')} size={58} />
+      {!hasLargeText && <Art name={resolveArtKey(goal.reward.icon, 'reward')} size={58} />}
       <View className="flex-1">
         <GoalProgress goal={goal} />
       </View>
@@ -54,16 +66,17 @@ export function GoalBanner({ goal }: { goal: PinnedGoal }): ReactElement {
 
 export function GoalCard({ goal }: { goal: PinnedGoal }): ReactElement {
   const { t } = useTranslation();
+  const isCompact = useIsCompactWindow();
   const { cost, icon } = goal.reward;
   const balance = Math.min(useActiveProfile().starBalance, cost);
 
   return (
     <HeroCard className="gap-3">
       <View className="items-center gap-1">
-        <Art name={resolveArtKey(icon, 'reward')} size={112} />
-        <Text variant="heading" className="text-center text-on-hero">
+        <Art name={resolveArtKey(icon, 'reward')} size={isCompact ? 72 : 112} />
+        <FittedText variant="heading" numberOfLines={1} className="text-center text-on-hero">
           {t('shop.goal.saved', { balance, cost })}
-        </Text>
+        </FittedText>
       </View>
       <GoalProgress goal={goal} />
     </HeroCard>

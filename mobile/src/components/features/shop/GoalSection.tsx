@@ -31,6 +31,14 @@ export function GoalSection({ rewards, goal, purchaseFlow, onRefresh }: ShopSect
     });
   }
 
+  const emptyState = (
+    <EmptyState
+      size={options.length > 0 ? 'compact' : 'regular'}
+      art="target"
+      title={t('shop.goal.emptyTitle')}
+      message={t(options.length > 0 ? 'shop.goal.emptyMessage' : 'shop.emptyMessage')}
+    />
+  );
   const header = (
     <View className="gap-3 pb-3">
       {goal ? (
@@ -46,23 +54,20 @@ export function GoalSection({ rewards, goal, purchaseFlow, onRefresh }: ShopSect
           </View>
         </>
       ) : (
-        <EmptyState
-          size={options.length > 0 ? 'compact' : 'regular'}
-          art="target"
-          title={t('shop.goal.emptyTitle')}
-          message={t(options.length > 0 ? 'shop.goal.emptyMessage' : 'shop.emptyMessage')}
-        />
+        emptyState
       )}
       {options.length > 0 && <SectionHeader title={t(goal ? 'shop.goal.pickAnother' : 'shop.goal.pick')} />}
     </View>
   );
+  const isEmpty = !goal && options.length === 0;
 
   return (
     <RewardList
       ref={listRef}
       data={options}
       onRefresh={onRefresh}
-      ListHeaderComponent={header}
+      ListHeaderComponent={isEmpty ? null : header}
+      ListEmptyComponent={isEmpty ? emptyState : null}
       renderItem={({ item }) => (
         <GoalOption reward={item} isBusy={isPending && pendingRewardId === item.id} onPin={() => changeGoal(item.id)} />
       )}

@@ -14,7 +14,7 @@ import type { PurchaseFlow } from './usePurchaseFlow';
 export function PrizeCard({ reward, purchaseFlow }: { reward: Reward; purchaseFlow: PurchaseFlow }): ReactElement {
   const { t } = useTranslation();
   const colors = useThemeColors();
-  const missingStars = reward.cost - useActiveProfile().starBalance;
+  const missingStarCount = reward.cost - useActiveProfile().starBalance;
   const art = resolveArtKey(reward.icon, 'reward');
   const isSoldOut = reward.stock === 0;
 
@@ -33,13 +33,13 @@ export function PrizeCard({ reward, purchaseFlow }: { reward: Reward; purchaseFl
           </View>
         )}
       </View>
-      <View className="grow px-0.5">
+      <View className="grow">
         <FittedText variant="label">{reward.title}</FittedText>
       </View>
-      <View className="-mt-0.5 flex-row flex-wrap items-center justify-between gap-x-2 px-0.5">
+      <View className="-mt-0.5 flex-row flex-wrap items-center justify-between gap-x-2">
         <StarCount count={reward.cost} />
-        {missingStars > 0 && !isSoldOut && (
-          <Text variant="caption">{t('shop.missingStars', { count: missingStars })}</Text>
+        {missingStarCount > 0 && !isSoldOut && (
+          <Text variant="caption">{t('shop.missingStars', { count: missingStarCount })}</Text>
         )}
       </View>
       <BuyButton size="compact" reward={reward} purchaseFlow={purchaseFlow} />

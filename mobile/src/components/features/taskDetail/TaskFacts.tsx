@@ -5,7 +5,7 @@ import { View } from 'react-native';
 import { useColumnCount } from '../../../hooks/useColumnCount';
 import type { Instance } from '../../../types';
 import { formatDate, formatNumber, formatTime } from '../../../utils/format';
-import { Art, Card, Icon, ListGroup, Text } from '../../ui';
+import { Art, Card, FittedText, Icon, ListGroup, Text } from '../../ui';
 
 const MIN_TILE_WIDTH = 90;
 
@@ -18,12 +18,12 @@ interface Fact {
 
 function FactTile({ fact }: { fact: Fact }): ReactElement {
   return (
-    <Card className="flex-1 px-1 py-3">
+    <Card className="flex-1 px-1.5 py-3">
       <View accessible className="items-center">
         <View className="mb-1 h-6 justify-center">{fact.icon}</View>
-        <Text variant="rowTitle" className="text-center">
+        <FittedText variant="rowTitle" numberOfLines={1} className="text-center">
           {fact.value}
-        </Text>
+        </FittedText>
         <Text variant="caption" className="text-center">
           {fact.caption}
         </Text>

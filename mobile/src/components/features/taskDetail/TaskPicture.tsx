@@ -60,7 +60,7 @@ export function TaskPicture({ icon, size, isDone }: { icon: string; size: number
   }, [isDone, progress]);
 
   return (
-    <View className="max-h-80 grow items-center justify-center py-2">
+    <View className="max-h-96 grow items-center justify-center py-2">
       {stars.map((star) => (
         <BurstStar key={star.x} star={star} pictureSize={size} progress={progress} />
       ))}

@@ -13,6 +13,8 @@ function listSpokenParts(entry: DayEntry | undefined): (string | undefined)[] {
   if (!entry) return [i18n.t('child.task.gone.title')];
   const { title, description, reviewNote, steps = [] } = entry.instance;
   if (entry.status === 'open' || entry.status === 'overdue') return [title, description, ...steps];
+  // Online, "queued" turns into "pending" within a moment. One text for both is read once.
+  if (entry.status === 'queued' || entry.status === 'pending') return [title, i18n.t('child.task.pending.title')];
   // The steps are ticked again after a rejection.
   return [title, i18n.t(`child.status.${entry.status}`), reviewNote, ...(entry.status === 'rejected' ? steps : [])];
 }

@@ -4,11 +4,11 @@ import { useTranslation } from 'react-i18next';
 import { AccessibilityInfo, View } from 'react-native';
 
 import { useMembers } from '../../../hooks/useMe';
-import { resolveArtKey, type ArtKey } from '../../../theme';
+import { resolveArtKey, useHasLargeText, type ArtKey } from '../../../theme';
 import type { DayEntry } from '../../../utils/childDay';
 import { formatDate } from '../../../utils/format';
 import type { InstanceStatus } from '../../../utils/instanceStatus';
-import { ArtTile, Card, Text } from '../../ui';
+import { ArtTile, Card, FittedText, Text } from '../../ui';
 
 type ShownStatus = Exclude<InstanceStatus, 'open'>;
 
@@ -34,6 +34,7 @@ interface TaskStatusCardProps extends DayEntry {
 
 export function TaskStatusCard({ instance, status, today }: TaskStatusCardProps): ReactElement {
   const { t } = useTranslation();
+  const hasLargeText = useHasLargeText();
   const members = useMembers();
   const reviewer = members.find(({ id }) => id === instance.reviewedBy);
   const sibling = members.find(({ id }) => id === instance.claimedBy)?.displayName ?? t('child.shared.aSibling');
@@ -55,17 +56,17 @@ export function TaskStatusCard({ instance, status, today }: TaskStatusCardProps)
   }, [caption]);
 
   return (
-    <Card className={cn('flex-row items-center gap-3 p-3.5', appearance.frame)}>
+    <Card className={cn('p-3.5', hasLargeText ? 'gap-1' : 'flex-row items-center gap-3', appearance.frame)}>
       <ArtTile
         name={appearance.isReview && reviewer ? resolveArtKey(reviewer.avatar, 'avatar') : appearance.art}
         size={44}
         shape="circle"
       />
-      <View accessible role="status" className="flex-1">
+      <View accessible role="status" className={cn(!hasLargeText && 'flex-1')}>
         <Text variant="captionStrong" className={appearance.caption}>
           {caption}
         </Text>
-        <Text variant="rowTitle">{note || t(`child.task.${status}.title`, values)}</Text>
+        <FittedText variant="rowTitle">{note || t(`child.task.${status}.title`, values)}</FittedText>
         <Text variant="caption">{getMessage()}</Text>
       </View>
     </Card>

@@ -1,7 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
 
-import type { ArtKey } from '../../../theme';
+import { useIsNarrowLayout, type ArtKey } from '../../../theme';
 import { ArtTile, Text } from '../../ui';
 
 interface TimelineRowProps {
@@ -14,23 +14,30 @@ interface TimelineRowProps {
   children?: ReactNode;
 }
 
+/** A no-break space after a digit keeps a time such as "5:00 PM" on one line. */
 export function joinDetails(details: (string | undefined)[]): string {
-  return details.filter(Boolean).join(' · ');
+  return details.flatMap((detail) => (detail ? detail.replace(/(\d) /g, '$1\u00a0') : [])).join(' · ');
 }
 
+/** In a narrow layout `trailing` moves below the title, so that a long word fits. */
 export function TimelineRow({ art, title, details, trailing, children }: TimelineRowProps): ReactElement {
+  const isNarrow = useIsNarrowLayout();
+  const trailingColumn = trailing && <View className="ml-auto items-end">{trailing}</View>;
+
   return (
     <View className="flex-row items-center gap-3 py-3">
       <ArtTile name={art} size={44} />
-      {/* A large amount or large text wraps to its own line instead of squeezing the title. */}
-      <View className="flex-1 flex-row flex-wrap items-center gap-x-3">
-        <View className="shrink grow basis-[120px]">
-          {title}
-          <Text variant="caption">{joinDetails(details)}</Text>
-          {children}
+      <View className="flex-1">
+        {title}
+        <View className="flex-row flex-wrap items-center gap-x-2">
+          <Text variant="caption" className="shrink">
+            {joinDetails(details)}
+          </Text>
+          {isNarrow && trailingColumn}
         </View>
-        {trailing && <View className="ml-auto items-end">{trailing}</View>}
+        {children}
       </View>
+      {!isNarrow && trailingColumn}
     </View>
   );
 }
