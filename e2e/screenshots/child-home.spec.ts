@@ -61,11 +61,14 @@ test('a finished day and denied reminders', async ({ family, openPhone }) => {
   await captureWhenVisible(phone.page, 'Reminders are off', 'child-home-reminders-denied');
 });
 
-test('shared tasks', async ({ family, openPhone }) => {
+test('shared tasks and a goal', async ({ family, openPhone }) => {
   const assigneeIds = [family.childId, (await family.addChild('Leo', 'panda')).id];
   await family.addTask({ ...FEED_DOG, assigneeIds, assignmentMode: 'first_to_finish' });
   await family.addTask({ ...MAKE_BED, assigneeIds, assignmentMode: 'take_turns' });
   await family.completeTask(MAKE_BED.title);
+  await family.grantStars(45);
+  const { id: rewardId } = await family.addReward({ title: 'Pizza night', icon: 'pizza', cost: 150 });
+  await family.api.PUT('/members/{id}/goal', { params: { path: { id: family.childId } }, body: { rewardId } });
   await family.skipCelebrations();
   const phone = await openPhone();
   await openChildHome(phone);

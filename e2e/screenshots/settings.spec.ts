@@ -116,6 +116,17 @@ test('family details', async ({ family: _family, clock, openPhone }) => {
   await captureSubscreen(page, 'Invite code', 'invite-code-expired');
 });
 
+test('the invite code is loading and fails', async ({ family: _family, openPhone }) => {
+  const phone = await openPhone();
+  const { page } = phone;
+  await signIn(page);
+  await captureLoadingAndError(phone, 'invite-code', /^\/me$/, async () => {
+    await openParentProfile(page);
+    await openTab(page, 'Settings');
+    await pressButton(page, 'Invite code');
+  });
+});
+
 test('export', async ({ family: _family, openPhone }) => {
   const phone = await openParentPhone(openPhone, 'Settings');
   const { page } = phone;

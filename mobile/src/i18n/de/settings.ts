@@ -79,6 +79,7 @@ export const settings = {
   timezone: {
     title: 'Zeitzone',
     search: 'Stadt oder Land suchen',
+    searchPlaceholder: 'Stadt oder Land',
     emptyTitle: 'Kein Treffer',
     emptyMessage: 'Versuch eine große Stadt in der Nähe oder dein Land auf Englisch.',
     confirmTitle: 'Zur Zeitzone {{city}} wechseln?',
@@ -89,7 +90,7 @@ export const settings = {
     title: 'Mitteilungen',
     forYou: 'Für dich',
     reviewEmails: 'E-Mail bei offenen Prüfungen',
-    reviewEmailsHint: 'Wenn eine Aufgabe zwei Stunden wartet. Höchstens einmal am Tag, auf Englisch, an {{email}}.',
+    reviewEmailsHint: 'Wenn eine Aufgabe zwei Stunden wartet. Höchstens einmal am Tag, an {{email}}.',
   },
   pin: { title: 'PIN ändern', done: 'PIN geändert' },
   password: {

@@ -77,6 +77,7 @@ export const settings = {
   timezone: {
     title: 'Time zone',
     search: 'Search for a city or country',
+    searchPlaceholder: 'City or country',
     emptyTitle: 'No match',
     emptyMessage: 'Try your country, or a big city near you.',
     confirmTitle: 'Switch to {{city}} time?',

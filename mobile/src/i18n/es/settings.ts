@@ -78,6 +78,7 @@ export const settings = {
   timezone: {
     title: 'Zona horaria',
     search: 'Busca una ciudad o un país',
+    searchPlaceholder: 'Ciudad o país',
     emptyTitle: 'Sin resultados',
     emptyMessage: 'Prueba con una ciudad grande cercana, o con tu país en inglés.',
     confirmTitle: '¿Cambiar a la hora de {{city}}?',
@@ -88,7 +89,7 @@ export const settings = {
     title: 'Notificaciones',
     forYou: 'Para ti',
     reviewEmails: 'Avisarme por correo',
-    reviewEmailsHint: 'Si una tarea lleva dos horas sin revisar. Como mucho una vez al día, en inglés, a {{email}}.',
+    reviewEmailsHint: 'Si una tarea lleva dos horas sin revisar. Como mucho una vez al día, a {{email}}.',
   },
   pin: { title: 'Cambiar PIN', done: 'PIN cambiado' },
   password: {

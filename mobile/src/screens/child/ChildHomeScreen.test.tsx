@@ -3,7 +3,15 @@ import { act, screen } from '@testing-library/react-native';
 import * as statusBadge from '../../components/features/instance/StatusBadge';
 import { invalidateTopics } from '../../services/queryClient';
 import { recordRefusal } from '../../stores/submissionQueueStore';
-import { apiStub, buildChildToday, buildInstance, buildToday, pressButton } from '../../testing';
+import {
+  apiStub,
+  buildChildToday,
+  buildInstance,
+  buildPage,
+  buildReward,
+  buildToday,
+  pressButton,
+} from '../../testing';
 import { renderApp } from '../../testing/renderApp';
 
 const TODAY = 'GET /families/family-1/today';
@@ -70,6 +78,16 @@ it('hides the count of approvals while every task is waiting for a review', asyn
 
   await screen.findByText('All done for today!');
   expect(screen.queryByText('0 of 1 done')).toBeNull();
+});
+
+it('shows how far the pinned goal is', async () => {
+  stubToday({});
+  apiStub.respond('GET /rewards', buildPage([buildReward({ cost: 20 })]));
+  apiStub.respond('GET /members/mia/goal', { rewardId: 'reward-1', progressPercent: 0 });
+
+  await renderApp();
+
+  expect(await screen.findByText('20 more stars to your goal')).toBeOnTheScreen();
 });
 
 it('re-renders only the row that changed', async () => {

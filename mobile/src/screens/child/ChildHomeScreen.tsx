@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { DayNotices } from '../../components/features/child/DayNotices';
 import { DaySections } from '../../components/features/child/DaySections';
+import { GoalSummary } from '../../components/features/child/GoalSummary';
 import { StarHero } from '../../components/features/child/StarHero';
 import { ConnectionBanner } from '../../components/features/ConnectionBanner';
 import { ProfileButton } from '../../components/features/ProfileButton';
@@ -65,6 +66,7 @@ export function ChildHomeScreen({ navigation }: ChildTabProps<'Today'>): ReactEl
             <StarHero child={day.child} onPress={() => navigation.navigate('StarHistory', { childId: profile.id })} />
             <DayNotices day={day} />
             <DaySections day={day} onOpenInstance={openTask} />
+            <GoalSummary onPress={() => navigation.navigate('Shop')} />
             {offersReminders && hasReminders(day) && <ReminderPermissionCard onDismiss={markPromptAnswered} />}
           </>
         )}

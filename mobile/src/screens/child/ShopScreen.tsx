@@ -6,6 +6,7 @@ import { ConnectionBanner } from '../../components/features/ConnectionBanner';
 import { QueryView } from '../../components/features/QueryView';
 import { BoughtSection } from '../../components/features/shop/BoughtSection';
 import { GoalSection } from '../../components/features/shop/GoalSection';
+import { usePinnedGoal } from '../../components/features/shop/pinnedGoal';
 import { PrizeSection, PrizeSkeleton } from '../../components/features/shop/PrizeSection';
 import { usePurchaseFlow } from '../../components/features/shop/usePurchaseFlow';
 import { Screen, ScreenHeader } from '../../components/layout';
@@ -25,6 +26,7 @@ export function ShopScreen(): ReactElement {
   const [section, setSection] = useState<(typeof SECTIONS)[number]>('prizes');
   const rewardsQuery = useRewards(child.id);
   const goalQuery = useGoal(child.id);
+  const goal = usePinnedGoal();
   const purchaseFlow = usePurchaseFlow();
   // A list scrolls itself; the loading and error states that replace it do not.
   const hasList = {
@@ -34,13 +36,7 @@ export function ShopScreen(): ReactElement {
   }[section];
 
   function renderRewards(rewards: Reward[]): ReactElement {
-    const goalReward = rewards.find(({ id }) => id === goalQuery.data?.rewardId);
-    const props = {
-      rewards,
-      goal: goalReward && goalQuery.data && { reward: goalReward, progressPercent: goalQuery.data.progressPercent },
-      purchaseFlow,
-      onRefresh: () => invalidateTopics(['rewards', 'stars']),
-    };
+    const props = { rewards, goal, purchaseFlow, onRefresh: () => invalidateTopics(['rewards', 'stars']) };
     if (section === 'prizes') return <PrizeSection {...props} />;
     return <QueryView query={goalQuery}>{() => <GoalSection {...props} />}</QueryView>;
   }

@@ -4,7 +4,7 @@ import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 
-import { FormSubmit, FormTextField } from '../../components/features/form';
+import { FormIntro, FormSubmit, FormTextField } from '../../components/features/form';
 import { SettingsForm } from '../../components/features/settings/SettingsForm';
 import { Card } from '../../components/ui';
 import { useFamily } from '../../hooks/useActiveProfile';
@@ -34,12 +34,12 @@ export function FamilyNameScreen(): ReactElement {
         <FormSubmit control={form.control} label={t('common.save')} busy={update.isPending} onPress={submitForm} />
       }
     >
+      <FormIntro art="house" title={t('auth.setup.familyTitle')} message={t('auth.setup.familyMessage')} />
       <Card className="p-4">
         <FormTextField
           control={form.control}
           name="name"
           label={t('auth.setup.familyName')}
-          hint={t('auth.setup.familyMessage')}
           isLabelHidden
           autoFocus
           autoCapitalize="words"

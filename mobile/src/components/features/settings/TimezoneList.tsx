@@ -58,7 +58,7 @@ export function TimezoneList({ value, isDisabled = false, onSelect }: TimezoneLi
       <TextField
         isLabelHidden
         label={t('settings.timezone.search')}
-        placeholder={t('settings.timezone.search')}
+        placeholder={t('settings.timezone.searchPlaceholder')}
         value={query}
         onChangeText={setQuery}
         autoComplete="off"

@@ -4,20 +4,13 @@ import { View } from 'react-native';
 
 import { useActiveProfile } from '../../../hooks/useActiveProfile';
 import { resolveArtKey, useHasLargeText, useIsCompactWindow, useIsNarrowLayout } from '../../../theme';
-import type { Reward } from '../../../types';
 import { Art, FittedText, HeroCard, ProgressBar, Text } from '../../ui';
+import { describeGoalProgress, type PinnedGoal } from './pinnedGoal';
 
-export interface PinnedGoal {
-  reward: Reward;
-  progressPercent: number;
-}
-
-function GoalProgress({ goal: { reward, progressPercent } }: { goal: PinnedGoal }): ReactElement {
+function GoalProgress({ goal }: { goal: PinnedGoal }): ReactElement {
   const { t } = useTranslation();
   const isNarrow = useIsNarrowLayout();
-  const missingStarCount = reward.cost - useActiveProfile().starBalance;
-  const progressText =
-    missingStarCount > 0 ? t('shop.goal.missingStars', { count: missingStarCount }) : t('shop.goal.reached');
+  const { reward, progressPercent } = goal;
 
   const percentText = (
     <Text variant="label" className="shrink-0 text-on-hero">
@@ -44,7 +37,7 @@ function GoalProgress({ goal: { reward, progressPercent } }: { goal: PinnedGoal 
         {isNarrow && percentText}
       </View>
       <Text variant="caption" className="text-on-hero-muted">
-        {reward.stock === 0 ? t('rewards.soldOut') : progressText}
+        {describeGoalProgress(goal)}
       </Text>
     </View>
   );

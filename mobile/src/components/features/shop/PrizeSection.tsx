@@ -6,7 +6,8 @@ import { useColumnCount } from '../../../hooks/useColumnCount';
 import type { Reward } from '../../../types';
 import { Card, EmptyState, Skeleton, SkeletonGroup } from '../../ui';
 import { RewardList } from '../reward/RewardList';
-import { GoalBanner, type PinnedGoal } from './GoalCard';
+import { GoalBanner } from './GoalCard';
+import type { PinnedGoal } from './pinnedGoal';
 import { PrizeCard } from './PrizeCard';
 import type { PurchaseFlow } from './usePurchaseFlow';
 
