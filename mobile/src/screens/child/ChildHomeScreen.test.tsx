@@ -1,4 +1,5 @@
 import { act, screen } from '@testing-library/react-native';
+import { Dimensions } from 'react-native';
 
 import * as statusBadge from '../../components/features/instance/StatusBadge';
 import { invalidateTopics } from '../../services/queryClient';
@@ -20,12 +21,14 @@ function stubToday(child, today = {}) {
   apiStub.respond(TODAY, buildToday({ children: [buildChildToday(child)], ...today }));
 }
 
+// The preset's fontScale is 2, which selects the narrow layout.
+beforeAll(() => Dimensions.set({ window: { width: 390, height: 844, scale: 3, fontScale: 1 } }));
 afterEach(() => jest.restoreAllMocks());
 
 it.each([
   ['the balance', '128'],
   ['the distance to the next level', '36 more to level 5'],
-  ['the streak', /^6/],
+  ['the streak', '6 days'],
   ["the family's date", 'Tuesday, January 12'],
   ["the day's progress", '0 of 1 done'],
 ])('shows %s', async (_description, expected) => {
@@ -99,7 +102,7 @@ it('re-renders only the row that changed', async () => {
   await screen.findByText('Waiting for a parent');
   renderBadge.mockClear();
 
-  stubToday({ starBalance: 5, instances: [{ ...unchanged }, { ...changing, state: 'approved' }] });
+  stubToday({ instances: [{ ...unchanged }, { ...changing, state: 'approved' }] });
   await act(() => invalidateTopics(['instances']));
 
   await screen.findByText('Approved');

@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 
 import { useMembers } from '../../../hooks/useMe';
-import { artKeysByKind, defaultArtKeys, type AvatarKey } from '../../../theme';
+import { artKeysByKind, defaultArtKeys, type ArtKey } from '../../../theme';
 import type { Member } from '../../../types';
 import { birthYearRule, nameRule } from '../../../utils/validation';
 import { Card } from '../../ui';
@@ -24,7 +24,7 @@ const childSchema = z.object({
 export type ChildForm = UseFormReturn<z.input<typeof childSchema>, unknown, z.output<typeof childSchema>>;
 
 /** A child who cannot read tells the profiles apart by their pictures only. */
-function findUnusedAvatar(members: Member[]): AvatarKey {
+function findUnusedAvatar(members: Member[]): ArtKey {
   return artKeysByKind.avatar.find((key) => members.every(({ avatar }) => avatar !== key)) ?? defaultArtKeys.avatar;
 }
 
