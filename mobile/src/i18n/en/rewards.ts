@@ -1,7 +1,7 @@
 export const rewards = {
   title: 'Rewards',
   sectionsLabel: 'Rewards sections',
-  sections: { prizes: 'Prizes', handover: 'To hand over', history: 'History' },
+  sections: { prizes: 'In the shop', handover: 'To hand over', history: 'History' },
   add: 'Add',
   addLabel: 'Add reward',
   addFirst: 'Add first reward',
@@ -13,14 +13,14 @@ export const rewards = {
   needsHandover: 'You hand it over',
   purchaseState: { bought: 'Not handed over yet', delivered: 'Handed over', refunded: 'Refunded' },
   handover: {
-    link_one: '{{count}} prize to hand over',
-    link_other: '{{count}} prizes to hand over',
-    linkOverflow: 'More than {{count}} prizes to hand over',
+    link_one: '{{count}} reward to hand over',
+    link_other: '{{count}} rewards to hand over',
+    linkOverflow: 'More than {{count}} rewards to hand over',
     action: 'Handed over',
     actionLabel: 'Handed over: {{title}}, {{name}}',
     done: '{{title}} is handed over.',
     emptyTitle: 'Nothing to hand over',
-    emptyMessage: 'When a child buys a prize that needs you, it waits here.',
+    emptyMessage: 'When a child buys a reward that needs you, it waits here.',
   },
   refund: {
     action: 'Refund',
@@ -34,7 +34,7 @@ export const rewards = {
   },
   history: {
     emptyTitle: 'Nothing bought yet',
-    emptyMessage: 'Every prize that your children buy is listed here.',
+    emptyMessage: 'Every reward that your children buy is listed here.',
   },
   editor: {
     newTitle: 'New reward',

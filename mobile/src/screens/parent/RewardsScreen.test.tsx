@@ -150,7 +150,7 @@ describe('editor', () => {
 describe('purchases', () => {
   beforeEach(async () => {
     await openRewards({ purchases: [buildPurchase({ state: 'bought' })] });
-    await pressButton('1 prize to hand over');
+    await pressButton('1 reward to hand over');
   });
 
   it('marks a purchase as handed over', async () => {

@@ -87,7 +87,7 @@ export function StatsScreen({ navigation }: ParentTabProps<'Stats'>): ReactEleme
               options={STATS_WINDOWS.map((value) => ({ value, label: t('stats.days', { count: value }) }))}
               value={days}
               onChange={setDays}
-              className="w-44"
+              className="min-w-40"
             />
           }
         />

@@ -7,7 +7,7 @@ import { useChildren } from '../../../hooks/useMe';
 import { deleteDayOff } from '../../../services/daysOff';
 import type { DayOff } from '../../../types';
 import { getErrorMessage } from '../../../utils/errors';
-import { ArtTile, Badge, Card, IconButton, OptionSheet, Text, useConfirm, useToast } from '../../ui';
+import { ArtTile, Badge, Card, FittedText, IconButton, OptionSheet, Text, useConfirm, useToast } from '../../ui';
 import { describeInterval, describeRange, getCurrentRange, reasonArt } from './dayOff';
 
 /** `today` is the family's current date. */
@@ -47,7 +47,7 @@ export function DayOffRow({ dayOff, today }: { dayOff: DayOff; today: string }):
     <Card className="flex-row items-center gap-3 pr-1">
       <ArtTile name={reasonArt[dayOff.reason]} muted={isEnded} />
       <View className="flex-1">
-        <Text variant="rowTitle">{title}</Text>
+        <FittedText variant="rowTitle">{title}</FittedText>
         <Text variant="caption">{dates}</Text>
         <View className="flex-row flex-wrap gap-x-1">
           {isCurrent && <Badge tone="success" icon="umbrella-outline" label={t('daysOff.now')} className="mt-1" />}

@@ -1,13 +1,18 @@
 import { cn } from '@gluestack-ui/utils/nativewind-utils';
 import type { ReactElement, ReactNode } from 'react';
 import { Trans, useTranslation } from 'react-i18next';
-import { useWindowDimensions, View } from 'react-native';
+import { View } from 'react-native';
 
 import { useColumnCount } from '../../../hooks/useColumnCount';
+import { useIsNarrowLayout } from '../../../theme';
 import type { ChildToday } from '../../../types';
 import { Avatar, Card, ProgressRing, Skeleton, SkeletonGroup, Text } from '../../ui';
 
 const MIN_CELL_WIDTH = 150;
+
+function useHasTwoColumns(): boolean {
+  return useColumnCount(MIN_CELL_WIDTH, 2) === 2;
+}
 
 interface ChildCardProps {
   child: ChildToday;
@@ -17,7 +22,8 @@ interface ChildCardProps {
 function ChildCard({ child, onPress }: ChildCardProps): ReactElement {
   const { t } = useTranslation();
   const { displayName, avatar, doneCount, totalCount, pendingCount, starBalance } = child;
-  const isNarrow = useWindowDimensions().width < 360;
+  const hasTwoColumns = useHasTwoColumns();
+  const isNarrow = useIsNarrowLayout() && hasTwoColumns;
 
   return (
     <Card onPress={onPress} className={cn('grow flex-row items-center', isNarrow ? 'gap-1.5 px-1.5 py-2' : 'gap-3')}>
@@ -56,10 +62,6 @@ interface ChildCardsProps {
   summaries: ChildToday[];
   onOpenChild: (childId: string) => void;
   lastCell: ReactNode;
-}
-
-function useHasTwoColumns(): boolean {
-  return useColumnCount(MIN_CELL_WIDTH, 2) === 2;
 }
 
 /** True if the grid has an unused cell, which "Add child" can fill without pushing the Review Queue down. */

@@ -10,6 +10,7 @@ import { listRecentDates } from '../../../utils/recentDates';
 import { EmptyState, SectionHeader, SkeletonList, Text } from '../../ui';
 import { InstanceRow } from '../instance/InstanceRow';
 import { QueryView } from '../QueryView';
+import { RejectSheet } from '../review/RejectSheet';
 import { NoTasksState } from '../task/NoTasksState';
 import { DayPicker } from './DayPicker';
 import { InstanceActionsSheet } from './InstanceActionsSheet';
@@ -21,6 +22,7 @@ export function ChildInstances({ child, today }: { child: ChildToday; today: Tod
   const [pickedDate, setPickedDate] = useState<string>();
   // A copy, so that a refetch cannot change which submission or review the open sheet acts on.
   const [openEntry, setOpenEntry] = useState<DayEntry>();
+  const [instanceToReject, setInstanceToReject] = useState<Instance>();
 
   const dates = listRecentDates(today.date);
   const date = pickedDate && dates.includes(pickedDate) ? pickedDate : today.date;
@@ -31,6 +33,11 @@ export function ChildInstances({ child, today }: { child: ChildToday; today: Tod
 
   function buildEntry(instance: Instance): DayEntry {
     return { instance, status: getInstanceStatus(instance, { date: today.date, nowMs: Date.parse(today.now) }) };
+  }
+
+  function openRejection(instance: Instance): void {
+    setOpenEntry(undefined);
+    setInstanceToReject(instance);
   }
 
   function renderEntry(entry: DayEntry): ReactElement {
@@ -49,11 +56,11 @@ export function ChildInstances({ child, today }: { child: ChildToday; today: Tod
     );
   }
 
-  function renderList(listed: DayEntry[], emptyTitle: string): ReactElement {
-    if (listed.length === 0) return <EmptyState size="compact" art="sun" title={emptyTitle} />;
+  function renderList(listedEntries: DayEntry[], emptyTitle: string): ReactElement {
+    if (listedEntries.length === 0) return <EmptyState size="compact" art="sun" title={emptyTitle} />;
     return (
       <>
-        {listed.map(renderEntry)}
+        {listedEntries.map(renderEntry)}
         <Text variant="caption" className="px-1 text-center">
           {t('parentHome.day.hint')}
         </Text>
@@ -62,11 +69,15 @@ export function ChildInstances({ child, today }: { child: ChildToday; today: Tod
   }
 
   function renderToday(): ReactElement {
-    const listed = [...child.resubmittable.map(buildEntry), ...entries];
-    const hasNoTasks = listed.length === 0 && !child.hasTasks;
+    const listedEntries = [...child.resubmittable.map(buildEntry), ...entries];
+    const hasNoTasks = listedEntries.length === 0 && !child.hasTasks;
     return (
       <>
-        {hasNoTasks ? <NoTasksState size="compact" childId={child.id} /> : renderList(listed, t('parentHome.day.free'))}
+        {hasNoTasks ? (
+          <NoTasksState size="compact" childId={child.id} />
+        ) : (
+          renderList(listedEntries, t('parentHome.day.free'))
+        )}
         {child.comingUp.length > 0 && <SectionHeader title={t('parentHome.day.comingUp')} />}
         {child.comingUp.map(buildEntry).map(renderEntry)}
       </>
@@ -92,7 +103,15 @@ export function ChildInstances({ child, today }: { child: ChildToday; today: Tod
           {...openEntry}
           childName={child.displayName}
           today={today.date}
+          onReject={() => openRejection(openEntry.instance)}
           onClose={() => setOpenEntry(undefined)}
+        />
+      )}
+      {instanceToReject && (
+        <RejectSheet
+          instance={instanceToReject}
+          childName={child.displayName}
+          onClose={() => setInstanceToReject(undefined)}
         />
       )}
     </>

@@ -1,11 +1,12 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { useIsOnline } from '../../../hooks/useIsOnline';
 import type { RequestOptions } from '../../../services/client';
 import { markInstanceDone, reviewInstance, undoReview } from '../../../services/reviews';
 import type { Instance } from '../../../types';
 import type { DayEntry } from '../../../utils/childDay';
-import { BottomSheet, Text } from '../../ui';
+import { BottomSheet, Button, Text } from '../../ui';
 import { ConnectionBanner } from '../ConnectionBanner';
 import { InstanceRow } from '../instance/InstanceRow';
 import { ProofPhoto } from '../photo/ProofPhoto';
@@ -16,6 +17,7 @@ interface InstanceActionsSheetProps extends DayEntry {
   childName: string;
   /** The family's current date. */
   today: string;
+  onReject: () => void;
   onClose: () => void;
 }
 
@@ -25,9 +27,11 @@ export function InstanceActionsSheet({
   status,
   childName: name,
   today,
+  onReject,
   onClose,
 }: InstanceActionsSheetProps): ReactElement {
   const { t } = useTranslation();
+  const isOnline = useIsOnline();
   const { id, state, photoUrl, claimedBy, submittedAt, reviewedAt, reviewDate } = instance;
   const values = { name, count: instance.stars };
   const isUndoable = (state === 'approved' || (state === 'rejected' && !claimedBy)) && reviewDate === today;
@@ -53,6 +57,9 @@ export function InstanceActionsSheet({
           sendRequest={sendApproval}
           onClose={onClose}
         />
+      )}
+      {state === 'pending' && (
+        <Button variant="secondary" label={t('review.reject')} disabled={!isOnline} onPress={onReject} />
       )}
       {isUndoable && (
         <InstanceAction

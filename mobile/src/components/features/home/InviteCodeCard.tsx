@@ -7,6 +7,7 @@ import { useRegenerateInviteCode } from '../../../hooks/useInviteCode';
 import { useInviteCodeActions } from '../../../hooks/useInviteCodeActions';
 import { useParentFamily } from '../../../hooks/useMe';
 import { useServerMinute } from '../../../hooks/useServerMinute';
+import { MAX_CONTROL_FONT_SCALE } from '../../../theme';
 import { Card, Icon, IconButton, Pressable, Skeleton, Text, TextButton } from '../../ui';
 
 function InviteCode({ inviteCode }: { inviteCode: string }): ReactElement {
@@ -54,11 +55,13 @@ export function InviteCodeCard(): ReactElement {
   }
 
   return (
-    <Card className="min-h-12 flex-row items-center gap-3 px-3.5 py-0">
-      <Icon name="person-add-outline" color="muted" />
-      <Text className="flex-1 py-2 text-[14px] text-muted">
-        {t(isExpired ? 'parentHome.invite.expired' : 'parentHome.invite.label')}
-      </Text>
+    <Card className="min-h-12 flex-row flex-wrap items-center justify-end gap-x-3 px-3.5 py-0">
+      <View className="shrink grow flex-row items-center gap-3">
+        <Icon name="person-add-outline" color="muted" />
+        <Text maxFontSizeMultiplier={MAX_CONTROL_FONT_SCALE} className="shrink py-2 text-[14px] text-muted">
+          {t(isExpired ? 'parentHome.invite.expired' : 'parentHome.invite.label')}
+        </Text>
+      </View>
       {renderAction()}
     </Card>
   );

@@ -3,8 +3,8 @@ import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import type { ArtKey } from '../../../theme';
-import { ArtTile, Badge, Icon, Pressable, StarCount, Text } from '../../ui';
+import { useIsNarrowLayout, type ArtKey } from '../../../theme';
+import { ArtTile, Badge, FittedText, Icon, Pressable, StarCount } from '../../ui';
 
 export type IdeaState = 'unselected' | 'selected' | 'added';
 
@@ -30,6 +30,7 @@ const marks = {
 
 export function IdeaRow({ icon, title, stars, state, onPress, children }: IdeaRowProps): ReactElement {
   const { t } = useTranslation();
+  const isNarrow = useIsNarrowLayout();
 
   return (
     <Pressable
@@ -45,13 +46,15 @@ export function IdeaRow({ icon, title, stars, state, onPress, children }: IdeaRo
           : 'border border-border bg-card p-2.5',
       )}
     >
-      <ArtTile name={icon} size={48} />
+      <ArtTile name={icon} size={isNarrow ? 40 : 48} />
       <View className="flex-1 gap-0.5">
-        <Text variant="label">{title}</Text>
+        <FittedText variant="label">{title}</FittedText>
         {state === 'added' ? <Badge tone="success" label={t('ideas.alreadyAdded')} /> : children}
       </View>
-      <StarCount count={stars} size="small" />
-      {state && <Icon size={26} {...marks[state]} />}
+      <View className={cn('items-center', isNarrow ? 'flex-col-reverse gap-1' : 'flex-row gap-2.5')}>
+        <StarCount count={stars} size="small" />
+        {state && <Icon size={26} {...marks[state]} />}
+      </View>
     </Pressable>
   );
 }

@@ -8,8 +8,9 @@ import { useServerMinute } from '../../../hooks/useServerMinute';
 import { useReviewInstance } from '../../../hooks/useReviews';
 import type { Instance, Member } from '../../../types';
 import { formatDate, formatRelativeTime } from '../../../utils/format';
-import { Avatar, Badge, Button, Card, StarCount, Text, useToast } from '../../ui';
+import { Avatar, Badge, Button, Card, useToast } from '../../ui';
 import { ProofPhoto } from '../photo/ProofPhoto';
+import { SummaryRow } from '../SummaryRow';
 import { getReviewErrorMessage, isInstanceOutdated } from './reviewError';
 
 interface ReviewCardProps {
@@ -56,17 +57,15 @@ export function ReviewCard({ instance, child, today, onReject }: ReviewCardProps
 
   return (
     <Card className="gap-2.5">
-      <View className="flex-row items-center gap-3">
-        <Avatar avatar={child.avatar} size={42} />
-        <View className="flex-1">
-          <Text variant="rowTitle">{title}</Text>
-          <Text variant="caption">{t('review.submitted', { name, time: formatRelativeTime(submittedAt, now) })}</Text>
-        </View>
-        <StarCount count={stars} />
-      </View>
+      <SummaryRow
+        leading={<Avatar avatar={child.avatar} size={42} />}
+        title={title}
+        caption={t('review.submitted', { name, time: formatRelativeTime(submittedAt, now) })}
+        starCount={stars}
+      />
       <ReviewLabels instance={instance} today={today} />
       {photoUrl && <ProofPhoto photoUrl={photoUrl} label={t('review.photo', { name })} />}
-      <View className="flex-row gap-2">
+      <View className="flex-row flex-wrap gap-2">
         <Button
           variant="secondary"
           size="compact"
@@ -74,7 +73,7 @@ export function ReviewCard({ instance, child, today, onReject }: ReviewCardProps
           aria-label={t('review.rejectLabel', { title, name })}
           disabled={!isOnline || approval.isPending}
           onPress={onReject}
-          className="flex-[5]"
+          className="min-w-[36%] grow"
         />
         <Button
           variant="success"
@@ -85,7 +84,7 @@ export function ReviewCard({ instance, child, today, onReject }: ReviewCardProps
           disabled={!isOnline}
           busy={approval.isPending}
           onPress={() => approval.mutate({ decision: 'approve' })}
-          className="flex-[7]"
+          className="min-w-[54%] grow"
         />
       </View>
     </Card>

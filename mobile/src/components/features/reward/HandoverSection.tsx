@@ -1,10 +1,9 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 
 import { usePurchases } from '../../../hooks/usePurchases';
 import type { Purchase } from '../../../types';
-import { Button, EmptyState } from '../../ui';
+import { Button, ButtonRow, EmptyState } from '../../ui';
 import { Timeline } from '../timeline/Timeline';
 import { PurchaseRow } from './PurchaseRow';
 import { usePurchaseActions } from './usePurchaseActions';
@@ -20,11 +19,10 @@ export function HandoverSection(): ReactElement {
     return (
       <>
         <PurchaseRow purchase={purchase} childName={labelValues.name} />
-        <View className="flex-row flex-wrap gap-2 pb-3">
+        <ButtonRow className="pb-3">
           <Button
             size="compact"
             variant="secondary"
-            className="grow"
             label={t('rewards.refund.action')}
             aria-label={t('rewards.refund.actionLabel', labelValues)}
             busy={actions.refundingId === purchase.id}
@@ -34,13 +32,12 @@ export function HandoverSection(): ReactElement {
             size="compact"
             variant="success"
             icon="checkmark"
-            className="grow"
             label={t('rewards.handover.action')}
             aria-label={t('rewards.handover.actionLabel', labelValues)}
             busy={actions.deliveringId === purchase.id}
             onPress={() => actions.markDelivered(purchase)}
           />
-        </View>
+        </ButtonRow>
       </>
     );
   }

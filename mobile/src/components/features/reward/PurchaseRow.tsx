@@ -3,7 +3,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { resolveArtKey } from '../../../theme';
 import type { Purchase, PurchaseState } from '../../../types';
 import { formatTime } from '../../../utils/format';
-import { Badge, StarCount, Text, type BadgeTone, type IconName } from '../../ui';
+import { Badge, FittedText, StarCount, type BadgeTone, type IconName } from '../../ui';
 import { TimelineRow } from '../timeline/TimelineRow';
 
 const stateBadges: Record<PurchaseState, { tone: BadgeTone; icon: IconName }> = {
@@ -25,7 +25,7 @@ export function PurchaseRow({ purchase, childName, stateLabel, action }: Purchas
   return (
     <TimelineRow
       art={resolveArtKey(purchase.icon, 'reward')}
-      title={<Text variant="label">{purchase.title}</Text>}
+      title={<FittedText variant="label">{purchase.title}</FittedText>}
       details={[childName, formatTime(purchase.time)]}
       trailing={
         <>
