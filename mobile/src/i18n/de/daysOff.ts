@@ -6,7 +6,7 @@ export const daysOff = {
   emptyMessage: 'Krank, im Urlaub oder im zweiten Zuhause? Die Aufgaben pausieren, die Serie bleibt.',
   add: 'Freie Tage eintragen',
   everyone: 'Alle',
-  reasons: { sick: 'Krank', vacation: 'Urlaub', other_home: '2. Zuhause' },
+  reasons: { sick: 'Krank', vacation: 'Urlaub', other_home: '2.\u00a0Zuhause' },
   rowTitle: '{{name}} · {{reason}}',
   range: '{{start}} bis {{end}}',
   weekly: 'Wöchentlich',

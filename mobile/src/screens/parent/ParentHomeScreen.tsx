@@ -18,6 +18,7 @@ import { useFamily } from '../../hooks/useActiveProfile';
 import { useChildren } from '../../hooks/useMe';
 import { useToday } from '../../hooks/useToday';
 import type { ParentTabProps } from '../../navigation/types';
+import { useIsNarrowLayout } from '../../theme';
 import type { Instance } from '../../types';
 import { formatWeekday } from '../../utils/format';
 
@@ -27,6 +28,7 @@ export function ParentHomeScreen({ navigation }: ParentTabProps<'Review'>): Reac
   const [firstChild] = useChildren();
   const todayQuery = useToday();
   const date = todayQuery.data?.date;
+  const weekdayStyle = useIsNarrowLayout() ? 'short' : 'long';
   // A copy, so that a refetch cannot change which submission the open sheet rejects.
   const [rejection, setRejection] = useState<{ instance: Instance; childName: string } | null>(null);
   const hasEmptyCell = useHasEmptyCell(todayQuery.data?.children.length ?? 0);
@@ -37,7 +39,9 @@ export function ParentHomeScreen({ navigation }: ParentTabProps<'Review'>): Reac
       header={
         <ScreenHeader
           title={t('common.today')}
-          caption={date ? t('parentHome.caption', { familyName, weekday: formatWeekday(date) }) : familyName}
+          caption={
+            date ? t('parentHome.caption', { familyName, weekday: formatWeekday(date, weekdayStyle) }) : familyName
+          }
           right={
             <>
               {firstChild && <AdjustStarsButton childId={firstChild.id} />}

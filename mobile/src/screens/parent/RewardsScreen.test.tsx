@@ -145,6 +145,17 @@ describe('editor', () => {
 
     expect(await screen.findByText('Reward deleted.')).toBeOnTheScreen();
   });
+
+  it('treats a reward that another parent has deleted as deleted', async () => {
+    apiStub.refuse('DELETE /rewards/reward-1', 404, 'not_found');
+    await openRewards();
+    await pressButton(/Ice cream/);
+
+    await pressButton('Delete reward');
+    await pressButton('Delete');
+
+    expect(await screen.findByText('Reward deleted.')).toBeOnTheScreen();
+  });
 });
 
 describe('purchases', () => {

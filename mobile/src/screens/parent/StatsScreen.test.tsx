@@ -87,9 +87,15 @@ it("returns to the window's rate when the selection is cleared", async () => {
   await renderStats();
   await selectDay(/tasks completed/, 1);
 
-  await pressButton('Show all days');
+  await pressButton('Mon, Jan 11');
 
   expect(screen.getByText('94%')).toBeOnTheScreen();
+});
+
+it('says in each chart that a window without activity has no data', async () => {
+  await renderStats({ daily: [STATS.daily[1]] });
+
+  expect(screen.getAllByText('Nothing to show yet')).toHaveLength(2);
 });
 
 it('shows penalties apart from spending', async () => {

@@ -8,24 +8,15 @@ import { QueryView } from '../../components/features/QueryView';
 import { CompletionCard } from '../../components/features/stats/CompletionCard';
 import { InsightList } from '../../components/features/stats/InsightList';
 import { StarsCard } from '../../components/features/stats/StarsCard';
+import { StatsSkeleton } from '../../components/features/stats/StatsSkeleton';
 import { Screen, ScreenHeader } from '../../components/layout';
-import { Art, EmptyState, SegmentedControl, Skeleton, SkeletonGroup, Text } from '../../components/ui';
+import { Art, EmptyState, SegmentedControl, Text } from '../../components/ui';
 import { useChildren } from '../../hooks/useMe';
 import { useStats } from '../../hooks/useStats';
 import type { ParentTabProps } from '../../navigation/types';
 import { invalidateTopics } from '../../services/queryClient';
 import { STATS_WINDOWS, type StatsWindow } from '../../services/stats';
 import type { Member } from '../../types';
-
-function StatsSkeleton(): ReactElement {
-  return (
-    <SkeletonGroup>
-      <Skeleton className="h-[212px] rounded-card" />
-      <Skeleton className="h-[186px] rounded-card" />
-      <Skeleton className="h-[120px] rounded-card" />
-    </SkeletonGroup>
-  );
-}
 
 function Streak({ dayCount }: { dayCount: number }): ReactElement {
   const { t } = useTranslation();

@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { useChildren } from '../../../hooks/useMe';
+import { MAX_CONTROL_FONT_SCALE } from '../../../theme';
 import { getEarliestDate } from '../../../utils/recentDates';
 import { Art, Chip, FieldError, ListGroup, Pressable, SectionHeader, SegmentedControl, Text } from '../../ui';
 import { DateRow } from '../form';
@@ -62,7 +63,11 @@ export function ReasonField({ control }: FieldProps): ReactElement {
             )}
           >
             <Art name={reasonArt[reason]} size={44} />
-            <Text variant="label" className="min-w-[76px] text-center text-[13px]">
+            <Text
+              variant="label"
+              maxFontSizeMultiplier={MAX_CONTROL_FONT_SCALE}
+              className="min-w-[76px] text-center text-[13px]"
+            >
               {t(`daysOff.reasons.${reason}`)}
             </Text>
           </Pressable>

@@ -5,6 +5,7 @@ import { View } from 'react-native';
 import { useApiMutation } from '../../../hooks/useApiMutation';
 import { useChildren } from '../../../hooks/useMe';
 import { deleteDayOff } from '../../../services/daysOff';
+import { useIsNarrowLayout } from '../../../theme';
 import type { DayOff } from '../../../types';
 import { getErrorMessage } from '../../../utils/errors';
 import { ArtTile, Badge, Card, FittedText, IconButton, OptionSheet, Text, useConfirm, useToast } from '../../ui';
@@ -15,6 +16,7 @@ export function DayOffRow({ dayOff, today }: { dayOff: DayOff; today: string }):
   const { t } = useTranslation();
   const confirm = useConfirm();
   const showToast = useToast();
+  const isNarrow = useIsNarrowLayout();
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   const name = useChildren().find(({ id }) => id === dayOff.childId)?.displayName ?? t('daysOff.everyone');
   const title = t('daysOff.rowTitle', { name, reason: t(`daysOff.reasons.${dayOff.reason}`) });
@@ -43,28 +45,37 @@ export function DayOffRow({ dayOff, today }: { dayOff: DayOff; today: string }):
     if (isConfirmed) deletion.mutate({ dayOffId: dayOff.id, includePast: true });
   }
 
-  return (
-    <Card className="flex-row items-center gap-3 pr-1">
-      <ArtTile name={reasonArt[dayOff.reason]} muted={isEnded} />
-      <View className="flex-1">
-        <FittedText variant="rowTitle">{title}</FittedText>
-        <Text variant="caption">{dates}</Text>
-        <View className="flex-row flex-wrap gap-x-1">
-          {isCurrent && <Badge tone="success" icon="umbrella-outline" label={t('daysOff.now')} className="mt-1" />}
-          {isEnded && <Badge icon="flag-outline" label={t('daysOff.ended')} className="mt-1" />}
-          {dayOff.intervalWeeks && (
-            <Badge icon="repeat" label={describeInterval(dayOff.intervalWeeks)} className="mt-1" />
-          )}
-        </View>
+  const details = (
+    <View>
+      <Text variant="caption">{dates}</Text>
+      <View className="flex-row flex-wrap gap-x-1">
+        {isCurrent && <Badge tone="success" icon="umbrella-outline" label={t('daysOff.now')} className="mt-1" />}
+        {isEnded && <Badge icon="flag-outline" label={t('daysOff.ended')} className="mt-1" />}
+        {dayOff.intervalWeeks && (
+          <Badge icon="repeat" label={describeInterval(dayOff.intervalWeeks)} className="mt-1" />
+        )}
       </View>
-      <IconButton
-        variant="plain"
-        icon="trash-outline"
-        color="muted"
-        label={t('daysOff.removeLabel', { title, dates })}
-        disabled={deletion.isPending}
-        onPress={handleRemove}
-      />
+    </View>
+  );
+
+  return (
+    <Card className="gap-2">
+      <View className="-mr-2 flex-row items-center gap-3">
+        <ArtTile name={reasonArt[dayOff.reason]} muted={isEnded} size={isNarrow ? 44 : undefined} />
+        <View className="-mr-2 flex-1">
+          <FittedText variant="rowTitle">{title}</FittedText>
+          {!isNarrow && details}
+        </View>
+        <IconButton
+          variant="plain"
+          icon="trash-outline"
+          color="muted"
+          label={t('daysOff.removeLabel', { title, dates })}
+          disabled={deletion.isPending}
+          onPress={handleRemove}
+        />
+      </View>
+      {isNarrow && details}
       <OptionSheet
         isOpen={isSheetOpen}
         onClose={() => setIsSheetOpen(false)}

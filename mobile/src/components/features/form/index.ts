@@ -1,5 +1,6 @@
 export * from './ChildCheckboxes';
 export * from './DateRow';
+export * from './DeleteButton';
 export * from './FormError';
 export * from './FormIntro';
 export * from './FormSubmit';
@@ -7,3 +8,4 @@ export * from './FormSwitchRow';
 export * from './FormTextField';
 export * from './inputProps';
 export * from './StepperRow';
+export * from './TitleRow';

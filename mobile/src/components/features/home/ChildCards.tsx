@@ -4,9 +4,9 @@ import { Trans, useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { useColumnCount } from '../../../hooks/useColumnCount';
-import { useIsNarrowLayout } from '../../../theme';
+import { MAX_CONTROL_FONT_SCALE, useIsNarrowLayout } from '../../../theme';
 import type { ChildToday } from '../../../types';
-import { Avatar, Card, ProgressRing, Skeleton, SkeletonGroup, Text } from '../../ui';
+import { Avatar, Card, FontScaleLimitContext, ProgressRing, Skeleton, SkeletonGroup, Text } from '../../ui';
 
 const MIN_CELL_WIDTH = 150;
 
@@ -32,28 +32,32 @@ function ChildCard({ child, onPress }: ChildCardProps): ReactElement {
           <Avatar avatar={avatar} size={isNarrow ? 30 : 42} />
         </ProgressRing>
       </View>
-      <View className="flex-1">
-        <Text variant="rowTitle" numberOfLines={1} className="text-[16px]">
-          {displayName}
-        </Text>
-        <Text variant="caption">
-          <Trans
-            t={t}
-            i18nKey="parentHome.doneRatio"
-            values={{ doneCount, totalCount }}
-            components={{ ratio: <Text variant="strong" /> }}
-          />
-        </Text>
-        {pendingCount > 0 ? (
-          <Text variant="captionStrong" className="text-pending">
-            {t('parentHome.toReview', { count: pendingCount })}
+      <FontScaleLimitContext value={MAX_CONTROL_FONT_SCALE}>
+        <View className="flex-1">
+          <Text variant="rowTitle" numberOfLines={1} className="text-[16px]">
+            {displayName}
           </Text>
-        ) : (
-          <Text variant="captionStrong" className="text-star">
-            {t('common.stars', { count: starBalance })}
-          </Text>
-        )}
-      </View>
+          <View className={cn(!hasTwoColumns && 'flex-row flex-wrap gap-x-3')}>
+            <Text variant="caption">
+              <Trans
+                t={t}
+                i18nKey="parentHome.doneRatio"
+                values={{ doneCount, totalCount }}
+                components={{ ratio: <Text variant="strong" /> }}
+              />
+            </Text>
+            {pendingCount > 0 ? (
+              <Text variant="captionStrong" className="text-pending">
+                {t('parentHome.toReview', { count: pendingCount })}
+              </Text>
+            ) : (
+              <Text variant="captionStrong" className="text-star">
+                {t('common.stars', { count: starBalance })}
+              </Text>
+            )}
+          </View>
+        </View>
+      </FontScaleLimitContext>
     </Card>
   );
 }

@@ -3,7 +3,7 @@ import { useRef, type ComponentRef, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
 
-import type { ColorToken } from '../../../theme';
+import { MAX_CONTROL_FONT_SCALE, type ColorToken } from '../../../theme';
 import { isCounted, type DayEntry } from '../../../utils/childDay';
 import { formatNumber, formatWeekday } from '../../../utils/format';
 import { parseLocalDate } from '../../../utils/localDate';
@@ -49,19 +49,27 @@ export function DayPicker({ dates, entries, value, onChange }: DayPickerProps): 
         aria-checked={date === value}
         onPress={() => onChange(date)}
         className={cn(
-          'min-w-11 grow items-center rounded-card border-2 py-2',
+          'min-w-11 grow items-center rounded-card border-2 px-1 py-2',
           date === value ? 'border-selection bg-primary-soft' : 'border-transparent',
         )}
       >
-        <Text variant="small" className={date === value ? 'text-foreground' : 'text-muted'}>
+        <Text
+          variant="small"
+          maxFontSizeMultiplier={MAX_CONTROL_FONT_SCALE}
+          className={date === value ? 'text-foreground' : 'text-muted'}
+        >
           {formatWeekday(date, 'short')}
         </Text>
-        <Text variant="rowTitle">{formatNumber(parseLocalDate(date).getDate())}</Text>
-        <View className="h-4">
-          {mark && (
+        <Text variant="rowTitle" maxFontSizeMultiplier={MAX_CONTROL_FONT_SCALE}>
+          {formatNumber(parseLocalDate(date).getDate())}
+        </Text>
+        <View className="min-h-4 grow justify-center">
+          {mark ? (
             <View role="img" aria-label={t(`child.status.${mark}`)}>
               <Icon size={16} {...appearances[mark]} />
             </View>
+          ) : (
+            <View className="h-1 w-1 rounded-full bg-locked" />
           )}
         </View>
       </Pressable>

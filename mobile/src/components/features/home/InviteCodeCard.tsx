@@ -1,3 +1,4 @@
+import { cn } from '@gluestack-ui/utils/nativewind-utils';
 import { isBefore } from 'date-fns/isBefore';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -7,7 +8,7 @@ import { useRegenerateInviteCode } from '../../../hooks/useInviteCode';
 import { useInviteCodeActions } from '../../../hooks/useInviteCodeActions';
 import { useParentFamily } from '../../../hooks/useMe';
 import { useServerMinute } from '../../../hooks/useServerMinute';
-import { MAX_CONTROL_FONT_SCALE } from '../../../theme';
+import { MAX_CONTROL_FONT_SCALE, useHasLargeText, useIsNarrowLayout } from '../../../theme';
 import { Card, Icon, IconButton, Pressable, Skeleton, Text, TextButton } from '../../ui';
 
 function InviteCode({ inviteCode }: { inviteCode: string }): ReactElement {
@@ -41,6 +42,8 @@ export function InviteCodeCard(): ReactElement {
   const { t } = useTranslation();
   const { data: family, isFetching, refetch } = useParentFamily();
   const regeneration = useRegenerateInviteCode();
+  const hasLargeText = useHasLargeText();
+  const isNarrow = useIsNarrowLayout();
   const now = useServerMinute();
   const isExpired = family?.inviteCodeExpiresAt !== undefined && isBefore(family.inviteCodeExpiresAt, now);
 
@@ -55,9 +58,9 @@ export function InviteCodeCard(): ReactElement {
   }
 
   return (
-    <Card className="min-h-12 flex-row flex-wrap items-center justify-end gap-x-3 px-3.5 py-0">
+    <Card className={cn('min-h-12 flex-row items-center justify-end gap-x-2 px-3.5 py-0', hasLargeText && 'flex-wrap')}>
       <View className="shrink grow flex-row items-center gap-3">
-        <Icon name="person-add-outline" color="muted" />
+        {!isNarrow && <Icon name="person-add-outline" color="muted" />}
         <Text maxFontSizeMultiplier={MAX_CONTROL_FONT_SCALE} className="shrink py-2 text-[14px] text-muted">
           {t(isExpired ? 'parentHome.invite.expired' : 'parentHome.invite.label')}
         </Text>

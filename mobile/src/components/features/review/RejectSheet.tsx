@@ -75,7 +75,6 @@ export function RejectSheet({ instance, childName: name, onClose }: RejectSheetP
         <>
           <FormError control={form.control} />
           {renderDecision('reject', t('review.sendBack'))}
-          {offersExcuse && renderDecision('excuse', t('daysOff.excuseInstead'))}
         </>
       }
     >
@@ -89,7 +88,12 @@ export function RejectSheet({ instance, childName: name, onClose }: RejectSheetP
         characterLimit={LIMITS.reviewNote.max}
         multiline
       />
-      {offersExcuse && <Notice icon="moon" message={t('daysOff.eveningHint', { name })} />}
+      {offersExcuse && (
+        <>
+          <Notice icon="moon" message={t('daysOff.eveningHint', { name })} />
+          {renderDecision('excuse', t('daysOff.excuseInstead'))}
+        </>
+      )}
     </BottomSheet>
   );
 }

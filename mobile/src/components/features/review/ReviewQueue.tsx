@@ -25,8 +25,9 @@ interface ReviewQueueProps {
 export function ReviewQueue({ today, header, footer, onReject }: ReviewQueueProps): ReactElement {
   const { t } = useTranslation();
   const queue = useReviewQueue();
+  const instances = queue.data ?? [];
   // The next card moves under the finger, where the second tap of a double tap would approve it unseen.
-  const areCardsMoving = useHasJustDecreased(queue.data?.length ?? 0);
+  const areCardsMoving = useHasJustDecreased(instances.length);
   const hasTasks = today.children.some((child) => child.hasTasks);
   const refreshControl = useRefreshControl(() => invalidateTopics(TOPICS));
 
@@ -52,7 +53,7 @@ export function ReviewQueue({ today, header, footer, onReject }: ReviewQueueProp
 
   return (
     <FlatList
-      data={queue.data}
+      data={instances}
       keyExtractor={({ id }) => id}
       renderItem={renderCard}
       refreshControl={refreshControl}
@@ -62,13 +63,12 @@ export function ReviewQueue({ today, header, footer, onReject }: ReviewQueueProp
       ListHeaderComponent={
         <View className="gap-3">
           {header}
-          <SectionHeader
-            title={t('review.title')}
-            action={
-              queue.data &&
-              queue.data.length > 1 && <ApproveAllButton instances={queue.data} summaries={today.children} />
-            }
-          />
+          {(hasTasks || instances.length > 0) && (
+            <SectionHeader
+              title={t('review.title')}
+              action={instances.length > 1 && <ApproveAllButton instances={instances} summaries={today.children} />}
+            />
+          )}
         </View>
       }
       ListEmptyComponent={

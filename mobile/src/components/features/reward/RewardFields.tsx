@@ -1,11 +1,10 @@
 import type { ReactElement } from 'react';
 import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 
 import { LIMITS } from '../../../utils/limits';
 import { ArtPicker, Card, ListGroup, ListRow, Switch } from '../../ui';
-import { FormSwitchRow, FormTextField, StepperRow } from '../form';
+import { FormSwitchRow, FormTextField, StepperRow, TitleRow } from '../form';
 import { RewardChildrenField } from './RewardChildrenField';
 import type { RewardForm } from './rewardForm';
 
@@ -20,9 +19,8 @@ export function RewardFields({ form: { control, formState } }: { form: RewardFor
 
   return (
     <>
-      <Card className="flex-row items-start gap-2.5">
-        <ArtPicker kind="reward" value={icon.value} onChange={icon.onChange} />
-        <View className="flex-1">
+      <Card>
+        <TitleRow artPicker={<ArtPicker kind="reward" value={icon.value} onChange={icon.onChange} />}>
           <FormTextField
             control={control}
             name="title"
@@ -32,7 +30,7 @@ export function RewardFields({ form: { control, formState } }: { form: RewardFor
             characterLimit={LIMITS.name.max}
             returnKeyType="done"
           />
-        </View>
+        </TitleRow>
       </Card>
       <RewardChildrenField control={control} />
       <ListGroup>

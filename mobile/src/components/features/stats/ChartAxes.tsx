@@ -7,6 +7,9 @@ import type { DailyStats } from '../../../types';
 import { formatDate, formatWeekday } from '../../../utils/format';
 import { Text } from '../../ui';
 
+// Labels that are any closer overlap at 320 points.
+const LABEL_INTERVAL_DAYS = 9;
+
 function AxisLabel({ text, className }: { text: string; className?: string }): ReactElement {
   return (
     <Text variant="caption" maxFontSizeMultiplier={1.2} className={cn('text-[11px] leading-[16px]', className)}>
@@ -15,7 +18,7 @@ function AxisLabel({ text, className }: { text: string; className?: string }): R
   );
 }
 
-/** Names every weekday of one week, or every seventh date of a longer window, counting back from today. */
+/** Names every weekday of one week, or a few dates of a longer window, counting back from today. */
 export function DateAxis({ daily }: { daily: DailyStats[] }): ReactElement {
   const isOneWeek = daily.length <= daysInWeek;
 
@@ -25,10 +28,10 @@ export function DateAxis({ daily }: { daily: DailyStats[] }): ReactElement {
         const daysBeforeToday = daily.length - 1 - index;
         return (
           <View key={date} className="flex-1 items-center">
-            {(isOneWeek || daysBeforeToday % daysInWeek === 0) && (
+            {(isOneWeek || daysBeforeToday % LABEL_INTERVAL_DAYS === 0) && (
               <AxisLabel
                 text={isOneWeek ? formatWeekday(date, 'short') : formatDate(date, 'short')}
-                className={cn('absolute w-12 text-center', !isOneWeek && daysBeforeToday === 0 && 'right-0 text-right')}
+                className={cn('absolute w-16 text-center', !isOneWeek && daysBeforeToday === 0 && 'right-0 text-right')}
               />
             )}
           </View>

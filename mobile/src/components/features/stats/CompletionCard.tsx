@@ -2,6 +2,7 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import { MAX_CONTROL_FONT_SCALE } from '../../../theme';
 import type { DailyStats, Stats } from '../../../types';
 import { formatDate } from '../../../utils/format';
 import { Badge, Card, Text } from '../../ui';
@@ -47,7 +48,9 @@ export function CompletionCard({ stats }: { stats: Stats }): ReactElement {
     <Card className="gap-1 px-3.5 pb-2">
       <View className="flex-row flex-wrap items-center justify-between gap-x-2">
         <View accessible aria-live="polite">
-          <Text variant="captionStrong">{selectedDay ? describeCount(selectedDay) : t('stats.completed')}</Text>
+          <Text variant="captionStrong" maxFontSizeMultiplier={MAX_CONTROL_FONT_SCALE}>
+            {selectedDay ? describeCount(selectedDay) : t('stats.completed')}
+          </Text>
           <Text variant="title">
             {completionRate === null ? t('stats.noRate') : t('stats.percent', { percent: completionRate })}
           </Text>

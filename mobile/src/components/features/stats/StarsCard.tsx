@@ -3,14 +3,14 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import { MAX_CONTROL_FONT_SCALE } from '../../../theme';
 import type { DailyStats, Stats } from '../../../types';
 import { formatDate, formatNumber } from '../../../utils/format';
 import { Card, Text } from '../../ui';
+import { getAxisMaximum } from './axis';
 import type { BarSeries } from './Bars';
 import { DailyBarChart } from './DailyBarChart';
 import { SelectedDayButton } from './SelectedDayButton';
-
-const AXIS_STEP = 10;
 
 const SERIES: BarSeries[] = [
   { key: 'starsEarned', color: 'progress-end', getValue: (day) => day.starsEarned },
@@ -18,17 +18,14 @@ const SERIES: BarSeries[] = [
   { key: 'starsSpent', color: 'pending-bright', getValue: (day) => Math.max(day.starsSpent, 0) },
 ];
 
-function getAxisMaximum(daily: DailyStats[]): number {
-  const largestValue = Math.max(1, ...daily.flatMap((day) => [day.starsEarned, day.starsSpent]));
-  return Math.ceil(largestValue / AXIS_STEP) * AXIS_STEP;
-}
-
 function Total({ label, value, dotClassName }: { label: string; value: number; dotClassName?: string }): ReactElement {
   return (
     <View accessible>
       <View className="flex-row items-center gap-1.5">
         {dotClassName && <View className={cn('h-2 w-2 rounded-full', dotClassName)} />}
-        <Text variant="captionStrong">{label}</Text>
+        <Text variant="captionStrong" maxFontSizeMultiplier={MAX_CONTROL_FONT_SCALE}>
+          {label}
+        </Text>
       </View>
       <Text variant="heading">{formatNumber(value)}</Text>
     </View>
@@ -47,20 +44,22 @@ export function StarsCard({ stats }: { stats: Stats }): ReactElement {
 
   return (
     <Card className="gap-1 px-3.5 pb-2">
-      <View aria-live="polite" className="flex-row flex-wrap gap-x-5">
+      <View aria-live="polite" className="flex-row flex-wrap gap-x-4">
         <Total label={t('stats.earned')} value={starsEarned} dotClassName="bg-progress-end" />
         <Total label={t('stats.spent')} value={starsSpent} dotClassName="bg-pending-bright" />
-        <View className="grow flex-row justify-end">
-          {selectedDay && <SelectedDayButton date={selectedDay.date} onPress={() => setSelectedDate(undefined)} />}
-          {!selectedDay && stats.starsPenalized > 0 && (
-            <Total label={t('stats.penalties')} value={stats.starsPenalized} />
-          )}
-        </View>
+        {!selectedDay && stats.starsPenalized > 0 && (
+          <Total label={t('stats.penalties')} value={stats.starsPenalized} />
+        )}
+        {selectedDay && (
+          <View className="ml-auto">
+            <SelectedDayButton date={selectedDay.date} onPress={() => setSelectedDate(undefined)} />
+          </View>
+        )}
       </View>
       <DailyBarChart
         daily={stats.daily}
         series={SERIES}
-        maxValue={getAxisMaximum(stats.daily)}
+        maxValue={getAxisMaximum(stats.daily.flatMap((day) => [day.starsEarned, day.starsSpent]))}
         height={80}
         formatTick={formatNumber}
         summary={t('stats.starsSummary', { dayCount: stats.daily.length, value: describeStars(stats) })}

@@ -1,22 +1,22 @@
 import type { ReactElement } from 'react';
 import { useController, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 
+import { useHasLargeText } from '../../../theme';
 import { LIMITS } from '../../../utils/limits';
 import { ArtPicker, Card } from '../../ui';
-import { FormTextField } from '../form';
+import { FormTextField, TitleRow } from '../form';
 import type { TaskForm } from './taskForm';
 
 export function TaskTextFields({ form: { control } }: { form: TaskForm }): ReactElement {
   const { t } = useTranslation();
+  const hasLargeText = useHasLargeText();
   const icon = useController({ control, name: 'icon' }).field;
   const description = useWatch({ control, name: 'description' });
 
   return (
     <Card className="gap-2">
-      <View className="flex-row items-start gap-2">
-        <ArtPicker kind="task" value={icon.value} onChange={icon.onChange} />
+      <TitleRow artPicker={<ArtPicker kind="task" value={icon.value} onChange={icon.onChange} />}>
         <FormTextField
           control={control}
           name="title"
@@ -25,9 +25,8 @@ export function TaskTextFields({ form: { control } }: { form: TaskForm }): React
           placeholder={t('tasks.editor.titlePlaceholder')}
           characterLimit={LIMITS.name.max}
           returnKeyType="done"
-          className="flex-1"
         />
-      </View>
+      </TitleRow>
       <FormTextField
         control={control}
         name="description"
@@ -36,7 +35,7 @@ export function TaskTextFields({ form: { control } }: { form: TaskForm }): React
         placeholder={t('tasks.editor.descriptionPlaceholder')}
         characterLimit={LIMITS.taskDescription.max}
         multiline
-        rows={description === '' ? 1 : undefined}
+        rows={description === '' && !hasLargeText ? 1 : undefined}
         inputClassName="min-h-[46px]"
       />
     </Card>

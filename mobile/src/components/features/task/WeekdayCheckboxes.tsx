@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import { useIsNarrowLayout } from '../../../theme';
 import { formatWeekdayIndex } from '../../../utils/format';
 import { toggleItem } from '../../../utils/lists';
 import { Pressable, Text } from '../../ui';
@@ -18,9 +19,10 @@ interface WeekdayCheckboxesProps {
 /** The row extends into the screen margin, so that seven 44-point targets fit at 320 points. */
 export function WeekdayCheckboxes({ value, onChange }: WeekdayCheckboxesProps): ReactElement {
   const { t } = useTranslation();
+  const isNarrow = useIsNarrowLayout();
 
   return (
-    <View role="group" aria-label={t('tasks.editor.days')} className="-mx-2.5 max-w-[400px] flex-row">
+    <View role="group" aria-label={t('tasks.editor.days')} className={cn('flex-row', isNarrow ? '-mx-2.5' : '-mx-1')}>
       {ISO_WEEKDAYS.map((weekday) => (
         <Pressable
           key={weekday}
@@ -32,7 +34,7 @@ export function WeekdayCheckboxes({ value, onChange }: WeekdayCheckboxesProps): 
         >
           <View
             className={cn(
-              'aspect-square w-5/6 items-center justify-center rounded-full',
+              'aspect-square w-5/6 max-w-[48px] items-center justify-center rounded-full',
               value.includes(weekday) ? 'border-2 border-selection bg-primary-soft' : 'border border-border bg-card',
             )}
           >
