@@ -26,6 +26,16 @@ test('Days off', async ({ family, openPhone }) => {
   await captureOffline(phone, 'days-off');
 });
 
+test('a child on a day off', async ({ family, openPhone }) => {
+  await family.addTask({ title: 'Make your bed', icon: 'bed' });
+  await family.api.POST('/days-off', { body: { reason: 'sick', startDate: '2027-01-12', endDate: '2027-01-13' } });
+  const { page } = await openParentPhone(openPhone);
+  await captureWhenVisible(page, 'Day off', 'parent-home-day-off');
+
+  await pressButton(page, /^Mia Day off/);
+  await captureWhenVisible(page, 'Excused', 'child-day-excused');
+});
+
 test('Days off: loading, error and empty', async ({ family: _family, openPhone }) => {
   const phone = await openParentPhone(openPhone, 'Settings');
   await captureLoadingAndError(phone, 'days-off', /^\/days-off/, () => pressButton(phone.page, 'Days off'));

@@ -31,7 +31,7 @@ test('Rewards', async ({ family, openPhone }) => {
   await captureWhenVisible(page, 'Handed over', 'rewards-handover');
   await selectOption(page, 'History');
   await captureWhenVisible(page, 'Refunded by Mom', 'rewards-history');
-  await selectOption(page, 'In the shop');
+  await selectOption(page, 'Shop');
   await captureOffline(phone, 'rewards');
 });
 

@@ -2,6 +2,7 @@ export const parentHome = {
   caption: '{{familyName}} · {{weekday}}',
   child: 'Kind',
   doneRatio: '<ratio>{{doneCount}}/{{totalCount}}</ratio> fertig',
+  dayOff: 'Freier Tag',
   toReview: '{{count}} zu prüfen',
   addChild: 'Kind hinzufügen',
   newChild: 'Neues Kind',

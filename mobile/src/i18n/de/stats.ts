@@ -1,7 +1,7 @@
 export const stats = {
   window: 'Zeitraum',
   days: '{{count}} Tage',
-  streak_zero: 'Noch keine Serie',
+  streak_zero: 'Keine Serie',
   streak_one: '{{count}}-Tag-Serie',
   streak_other: '{{count}}-Tage-Serie',
   offline: 'Du bist offline. Die Zahlen sind vielleicht nicht aktuell.',

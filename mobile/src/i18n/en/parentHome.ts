@@ -2,6 +2,7 @@ export const parentHome = {
   caption: '{{familyName}} · {{weekday}}',
   child: 'Child',
   doneRatio: '<ratio>{{doneCount}}/{{totalCount}}</ratio> done',
+  dayOff: 'Day off',
   toReview: '{{count}} to review',
   addChild: 'Add child',
   newChild: 'New child',

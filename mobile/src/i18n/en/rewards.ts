@@ -1,7 +1,7 @@
 export const rewards = {
   title: 'Rewards',
   sectionsLabel: 'Rewards sections',
-  sections: { prizes: 'In the shop', handover: 'To hand over', history: 'History' },
+  sections: { prizes: 'Shop', handover: 'To hand over', history: 'History' },
   add: 'Add',
   addLabel: 'Add reward',
   addFirst: 'Add first reward',

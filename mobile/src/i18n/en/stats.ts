@@ -1,7 +1,7 @@
 export const stats = {
   window: 'Period',
   days: '{{count}} days',
-  streak_zero: 'No streak yet',
+  streak_zero: 'No streak',
   streak_one: '{{count}}-day streak',
   streak_other: '{{count}}-day streak',
   offline: "You're offline. These numbers may be out of date.",

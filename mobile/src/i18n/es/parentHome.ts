@@ -2,6 +2,7 @@ export const parentHome = {
   caption: '{{familyName}} · {{weekday}}',
   child: 'Niño',
   doneRatio: '<ratio>{{doneCount}}/{{totalCount}}</ratio> hechas',
+  dayOff: 'Día libre',
   toReview: '{{count}} en espera',
   addChild: 'Añadir niño',
   newChild: 'Nuevo perfil',

@@ -1,7 +1,7 @@
 export const stats = {
   window: 'Periodo',
   days: '{{count}} días',
-  streak_zero: 'Aún sin racha',
+  streak_zero: 'Sin racha',
   streak_one: 'Racha de {{count}} día',
   streak_other: 'Racha de {{count}} días',
   offline: 'Sin conexión. Puede que estos datos no estén al día.',

@@ -14,12 +14,16 @@ import {
 
 const SUBMITTED_AT = '2027-01-12T14:29:00Z';
 
-async function openInstanceActions(overrides) {
+async function openChildDay(overrides) {
   const children = [buildChildToday({ instances: [buildInstance(overrides)] })];
   apiStub.respond('GET /families/family-1/today', buildToday({ children }));
   apiStub.respond('GET /instances', buildPage([]));
   await renderWithProviders(<ParentNavigator />, { profile: 'parent' });
-  await pressButton(/Mia.*done/);
+  await pressButton(/^Mia/);
+}
+
+async function openInstanceActions(overrides) {
+  await openChildDay(overrides);
   await pressButton(/Brush teeth/);
 }
 
@@ -33,6 +37,12 @@ it('rejects a pending submission', async () => {
 
   await screen.findByText('Sent back to Mia');
   expect(apiStub.getRequests(route)[0].body).toEqual({ decision: 'reject', expectedSubmittedAt: SUBMITTED_AT });
+});
+
+it('marks a date whose instances are all excused', async () => {
+  await openChildDay({ excuse: 'sick' });
+
+  expect(await screen.findByLabelText('Excused')).toBeOnTheScreen();
 });
 
 it('revokes an excuse', async () => {

@@ -220,6 +220,27 @@ describe('Approve all', () => {
   });
 });
 
+describe("a child's card", () => {
+  async function renderChildren(children) {
+    apiStub.respond('GET /families/family-1/today', buildToday({ children }));
+    apiStub.respond('GET /instances', buildPage([]));
+    await renderWithProviders(<ParentNavigator />, { profile: 'parent' });
+  }
+
+  it('says "Day off" when every instance is excused', async () => {
+    await renderChildren([buildChildToday({ totalCount: 0, instances: [buildInstance({ excuse: 'sick' })] })]);
+
+    expect(await screen.findByText('Day off')).toBeOnTheScreen();
+  });
+
+  it('shows the ratio while an instance still counts', async () => {
+    const instances = [buildInstance({ excuse: 'single' }), buildInstance({ id: 'instance-2' })];
+    await renderChildren([buildChildToday({ totalCount: 1, instances })]);
+
+    expect(await screen.findByText('0/1 done')).toBeOnTheScreen();
+  });
+});
+
 describe('invite code', () => {
   it('is shared through the share sheet', async () => {
     const { device } = await renderHome();

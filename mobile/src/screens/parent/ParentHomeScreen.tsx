@@ -1,5 +1,6 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 
 import { AdjustStarsButton } from '../../components/features/adjustment/AdjustStarsButton';
 import { ConnectionBanner } from '../../components/features/ConnectionBanner';
@@ -16,22 +17,34 @@ import { Screen, ScreenHeader } from '../../components/layout';
 import { SkeletonList } from '../../components/ui';
 import { useFamily } from '../../hooks/useActiveProfile';
 import { useChildren } from '../../hooks/useMe';
+import { usePendingCount } from '../../hooks/useReviews';
 import { useToday } from '../../hooks/useToday';
 import type { ParentTabProps } from '../../navigation/types';
 import { useIsNarrowLayout } from '../../theme';
 import type { Instance } from '../../types';
 import { formatWeekday } from '../../utils/format';
 
+const MAX_CHILD_COUNT_PER_ROW = 2;
+
 export function ParentHomeScreen({ navigation }: ParentTabProps<'Review'>): ReactElement {
   const { t } = useTranslation();
   const familyName = useFamily().name;
-  const [firstChild] = useChildren();
+  const children = useChildren();
+  const [firstChild] = children;
   const todayQuery = useToday();
   const date = todayQuery.data?.date;
   const weekdayStyle = useIsNarrowLayout() ? 'short' : 'long';
   // A copy, so that a refetch cannot change which submission the open sheet rejects.
   const [rejection, setRejection] = useState<{ instance: Instance; childName: string } | null>(null);
   const hasEmptyCell = useHasEmptyCell(todayQuery.data?.children.length ?? 0);
+  // With more than one row of children, the shortcuts would push the first Approve button off the screen.
+  const isQueuePrioritized = usePendingCount() > 0 && children.length > MAX_CHILD_COUNT_PER_ROW;
+  const shortcuts = (
+    <>
+      <InviteCodeCard />
+      <HandoverLink />
+    </>
+  );
 
   return (
     <Screen
@@ -64,7 +77,12 @@ export function ParentHomeScreen({ navigation }: ParentTabProps<'Review'>): Reac
           <ReviewQueue
             today={today}
             onReject={(instance, childName) => setRejection({ instance, childName })}
-            footer={!hasEmptyCell && <AddChildButton />}
+            footer={
+              <View className="gap-3">
+                {isQueuePrioritized && shortcuts}
+                {!hasEmptyCell && <AddChildButton />}
+              </View>
+            }
             header={
               <>
                 <ConnectionBanner message={t('review.offline')} />
@@ -74,8 +92,7 @@ export function ParentHomeScreen({ navigation }: ParentTabProps<'Review'>): Reac
                   onOpenChild={(childId) => navigation.navigate('ChildDay', { childId })}
                   lastCell={hasEmptyCell && <AddChildButton />}
                 />
-                <InviteCodeCard />
-                <HandoverLink />
+                {!isQueuePrioritized && shortcuts}
               </>
             }
           />

@@ -32,7 +32,7 @@ export function RewardsScreen({ navigation, route }: ParentTabProps<'Rewards'>):
         value={section}
         onChange={(value) => navigation.setParams({ section: value })}
       />
-      <ConnectionBanner />
+      <ConnectionBanner message={t('tasks.offline')} />
       {section === 'prizes' && <CatalogSection />}
       {section === 'handover' && <HandoverSection />}
       {section === 'history' && <PurchaseHistorySection />}

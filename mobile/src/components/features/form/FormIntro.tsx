@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { useIsCompactWindow, type ArtKey } from '../../../theme';
-import { ArtTile, Text } from '../../ui';
+import { ArtTile, FittedText, Text } from '../../ui';
 
 interface FormIntroProps {
   art?: ArtKey;
@@ -17,10 +17,10 @@ export function FormIntro({ art, title, message }: FormIntroProps): ReactElement
   return (
     <View className="items-center gap-1 pb-2">
       {art && !isCompact && <ArtTile name={art} size={96} shape="circle" />}
-      <Text role="heading" variant="title" className="mt-2 text-center">
+      <FittedText role="heading" variant="title" className="mt-2 text-center">
         {title}
-      </Text>
-      <Text className="max-w-80 text-center text-muted">{message}</Text>
+      </FittedText>
+      <Text className="w-full max-w-80 text-center text-muted">{message}</Text>
     </View>
   );
 }

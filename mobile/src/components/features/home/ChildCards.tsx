@@ -22,6 +22,7 @@ interface ChildCardProps {
 function ChildCard({ child, onPress }: ChildCardProps): ReactElement {
   const { t } = useTranslation();
   const { displayName, avatar, doneCount, totalCount, pendingCount, starBalance } = child;
+  const isDayOff = totalCount === 0 && child.instances.some(({ excuse }) => excuse);
   const hasTwoColumns = useHasTwoColumns();
   const isNarrow = useIsNarrowLayout() && hasTwoColumns;
 
@@ -39,12 +40,16 @@ function ChildCard({ child, onPress }: ChildCardProps): ReactElement {
           </Text>
           <View className={cn(!hasTwoColumns && 'flex-row flex-wrap gap-x-3')}>
             <Text variant="caption">
-              <Trans
-                t={t}
-                i18nKey="parentHome.doneRatio"
-                values={{ doneCount, totalCount }}
-                components={{ ratio: <Text variant="strong" /> }}
-              />
+              {isDayOff ? (
+                t('parentHome.dayOff')
+              ) : (
+                <Trans
+                  t={t}
+                  i18nKey="parentHome.doneRatio"
+                  values={{ doneCount, totalCount }}
+                  components={{ ratio: <Text variant="strong" /> }}
+                />
+              )}
             </Text>
             {pendingCount > 0 ? (
               <Text variant="captionStrong" className="text-pending">

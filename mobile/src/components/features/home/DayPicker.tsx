@@ -9,18 +9,19 @@ import { formatNumber, formatWeekday } from '../../../utils/format';
 import { parseLocalDate } from '../../../utils/localDate';
 import { Card, Icon, Pressable, Text, type IconName } from '../../ui';
 
-type DayMark = 'approved' | 'missed' | 'pending' | 'open';
+type DayMark = 'approved' | 'missed' | 'pending' | 'open' | 'excused';
 
 const appearances: Record<DayMark, { name: IconName; color: ColorToken }> = {
   approved: { name: 'checkmark-circle', color: 'success' },
   missed: { name: 'alert-circle', color: 'error' },
   pending: { name: 'hourglass-outline', color: 'pending' },
   open: { name: 'ellipse-outline', color: 'muted' },
+  excused: { name: 'umbrella-outline', color: 'muted' },
 };
 
 function getDayMark(entries: DayEntry[]): DayMark | undefined {
   const statuses = entries.filter(isCounted).map(({ status }) => status);
-  if (statuses.length === 0) return undefined;
+  if (statuses.length === 0) return entries.some(({ status }) => status === 'excused') ? 'excused' : undefined;
   if (statuses.includes('missed') || statuses.includes('finallyRejected')) return 'missed';
   if (statuses.includes('pending')) return 'pending';
   return statuses.every((status) => status === 'approved') ? 'approved' : 'open';
