@@ -10,6 +10,7 @@ export function AddChildButton(): ReactElement {
 
   return (
     <Pressable
+      aria-label={t('parentHome.addChild')}
       onPress={() => navigation.navigate('AddChild')}
       className="min-h-12 grow flex-row items-center justify-center gap-1.5 rounded-card border-[1.5px] border-dashed border-locked px-3"
     >

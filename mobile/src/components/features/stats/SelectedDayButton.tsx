@@ -11,7 +11,12 @@ export function SelectedDayButton({ date, onPress }: { date: string; onPress: ()
   const { t } = useTranslation();
 
   return (
-    <Pressable accessibilityHint={t('stats.showAllDays')} onPress={() => onPress()} className="min-h-11 justify-center">
+    <Pressable
+      aria-label={formatDate(date)}
+      accessibilityHint={t('stats.showAllDays')}
+      onPress={() => onPress()}
+      className="min-h-11 justify-center"
+    >
       <View className="flex-row items-center gap-1 rounded-full bg-primary-soft py-1 pl-2.5 pr-1.5">
         <Text variant="small" maxFontSizeMultiplier={MAX_CONTROL_FONT_SCALE} className="text-accent">
           {formatDate(date)}
