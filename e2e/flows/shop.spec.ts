@@ -109,7 +109,7 @@ test('a parent hands a prize over from the link on Parent Home', async ({ family
   await buyReward(family, await family.addReward({ ...ICE_CREAM, handover: true }));
   const { page } = await openParentPhone(openPhone, 'Review');
 
-  await pressButton(page, /1 (prize|reward) to hand over/);
+  await pressButton(page, /1 reward to hand over/);
   await pressButton(page, 'Handed over: Ice cream, Mia');
 
   await expect(page.getByText('Nothing to hand over')).toBeVisible();

@@ -5,7 +5,7 @@ import { pressButton } from './steps';
 
 /** From Parent Home to a child's day. */
 export async function openChildDay(page: Page, displayName = 'Mia'): Promise<void> {
-  await page.getByRole('button', { name: new RegExp(`${displayName}.*done`) }).click();
+  await page.getByRole('button', { name: new RegExp(`${displayName}.*(done|Day off)`) }).click();
 }
 
 /** From a child's day, through the task's sheet. */
