@@ -20,8 +20,9 @@ import (
 
 const (
 	// maxCloseBatchSize bounds how long a family stays locked for the sake of the others in its batch.
-	maxCloseBatchSize   = 25
-	jobCloseConcurrency = 2
+	maxCloseBatchSize = 25
+	// jobCloseConcurrency leaves a slot to requests.
+	jobCloseConcurrency = closeSlotCount - 1
 )
 
 // lockFamiliesQuery waits for no lock, so batches cannot deadlock, and replicas share the work.
@@ -61,6 +62,8 @@ func (r *Runner) CloseDueFamilies(ctx context.Context) error {
 	group.SetLimit(jobCloseConcurrency)
 	for batchIDs := range slices.Chunk(familyIDs, maxCloseBatchSize) {
 		group.Go(func() error {
+			releaseSlot := r.closeQueue.acquireSlot()
+			defer releaseSlot()
 			if _, err := r.closeBatch(ctx, batchIDs); err != nil {
 				return errors.Join(err, r.closeSeparately(ctx, batchIDs))
 			}

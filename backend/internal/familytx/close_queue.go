@@ -10,8 +10,9 @@ import (
 )
 
 const (
-	requestCloseConcurrency = 2
-	closeTimeout            = 30 * time.Second
+	// closeSlotCount is how many batches run at once, the job's included.
+	closeSlotCount = 3
+	closeTimeout   = 30 * time.Second
 )
 
 // closeQueue batches the closes that requests ask for. A batch starts as soon as a slot is free, and collects
@@ -34,7 +35,12 @@ type queuedBatch struct {
 type closeBatchFunc func(ctx context.Context, familyIDs []string) (model.Families, error)
 
 func newCloseQueue() *closeQueue {
-	return &closeQueue{slots: make(chan struct{}, requestCloseConcurrency)}
+	return &closeQueue{slots: make(chan struct{}, closeSlotCount)}
+}
+
+func (q *closeQueue) acquireSlot() (release func()) {
+	q.slots <- struct{}{}
+	return func() { <-q.slots }
 }
 
 // closeInBatch returns the family after its batch has run, or nil if the batch has skipped it or has failed.
@@ -66,8 +72,8 @@ func (q *closeQueue) joinBatch(ctx context.Context, familyID string, closeBatch 
 
 func (q *closeQueue) runBatch(ctx context.Context, batch *queuedBatch, closeBatch closeBatchFunc) {
 	defer close(batch.done)
-	q.slots <- struct{}{}
-	defer func() { <-q.slots }()
+	releaseSlot := q.acquireSlot()
+	defer releaseSlot()
 
 	q.mutex.Lock()
 	if q.openBatch == batch {
