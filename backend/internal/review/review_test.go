@@ -149,3 +149,7 @@ func TestApprovalNotifiesEveryDeviceToRefetchInstancesAndStars(t *testing.T) {
 
 	assert.Subset(t, actual, []realtime.Event{{FamilyID: family.ID, Type: "instances"}, {FamilyID: family.ID, Type: "stars"}})
 }
+
+func requireInvalidState(response *apitest.Response) {
+	response.RequireProblem(http.StatusConflict, openapi.ErrorCodeInvalidState)
+}

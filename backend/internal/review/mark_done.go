@@ -2,12 +2,8 @@ package review
 
 import (
 	"context"
-	"errors"
-
-	"gorm.io/gorm"
 
 	"tidystar/backend/internal/apierror"
-	"tidystar/backend/internal/calendar"
 	"tidystar/backend/internal/dto"
 	"tidystar/backend/internal/familytx"
 	"tidystar/backend/internal/model"
@@ -17,39 +13,6 @@ import (
 
 // maxMarkDoneDayCount is how many days after its LastSubmitDate an instance can be marked done.
 const maxMarkDoneDayCount = 7
-
-// ApproveSubmissions approves those of submissions that are still pending and have not been replaced.
-// It skips an instance that was deleted and one of another family alike, so the result reveals neither.
-func (s *Service) ApproveSubmissions(
-	ctx context.Context, submissions []openapi.SubmissionReference,
-) (openapi.BatchApprovalResult, error) {
-	caller := requestcontext.GetCaller(ctx)
-	return familytx.Write(ctx, s.Runner, func(tx *familytx.Tx) (openapi.BatchApprovalResult, error) {
-		result := openapi.BatchApprovalResult{ApprovedIds: []string{}}
-		var dates []calendar.Date
-		for _, submission := range submissions {
-			instance, err := findInstance(tx.DB, caller, submission.InstanceID)
-			if errors.Is(err, gorm.ErrRecordNotFound) {
-				continue
-			}
-			if err != nil {
-				return result, err
-			}
-			if instance.State != model.InstancePending || !submission.SubmittedAt.Equal(*instance.SubmittedAt) {
-				continue
-			}
-			instance.ReviewedBy = &caller.Parent.MemberID
-			if err := approveInstance(tx, &instance.Instance); err != nil {
-				return result, err
-			}
-			result.ApprovedIds = append(result.ApprovedIds, instance.ID)
-			dates = append(dates, instance.Date)
-		}
-
-		tx.Publish(openapi.LiveEventTypeInstances)
-		return result, tx.RefreshProgress(dates...)
-	})
-}
 
 // MarkInstanceDone approves an instance without a submission, so it needs no photo.
 func (s *Service) MarkInstanceDone(ctx context.Context, instanceID string) (openapi.Instance, error) {
@@ -85,10 +48,4 @@ func (s *Service) MarkInstanceDone(ctx context.Context, instanceID string) (open
 func canMarkDone(family *model.Family, instance *model.Instance) bool {
 	return instance.State != model.InstanceApproved && !family.OpenDate.Before(instance.FirstSubmitDate) &&
 		!instance.LastSubmitDate.Before(family.OpenDate.AddDays(-maxMarkDoneDayCount))
-}
-
-// canApproveAutomatically is false once a parent has rejected the instance or undone its approval, so that a
-// child cannot overrule the parent by submitting again.
-func canApproveAutomatically(instance *model.Instance) bool {
-	return instance.AutoApprove && instance.State == model.InstanceOpen && instance.ReversalCount == 0
 }
