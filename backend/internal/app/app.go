@@ -70,7 +70,7 @@ func New(dependencies Dependencies) (http.Handler, error) {
 	c.signer = token.NewSigner(c.JWTSecret, c.Clock)
 	c.deviceTokens = push.NewDeviceTokenRegistry(c.DB)
 	notifier := &push.Notifier{Registry: c.deviceTokens, Sender: c.PushSender, Logger: c.Logger}
-	c.runner = familytx.NewRunner(c.DB, c.Clock, c.Publisher, notifier)
+	c.runner = familytx.NewRunner(c.DB, c.Clock, c.Logger, c.Publisher, notifier)
 	c.limiter = ratelimit.NewLimiter(c.DB, c.Clock, c.signer)
 	c.sessions = session.NewService(c.DB, c.Clock, c.signer, c.runner)
 	c.credentials = credential.NewService(c.DB, c.limiter, cmp.Or(c.BcryptCost, bcrypt.DefaultCost))

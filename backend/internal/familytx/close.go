@@ -33,7 +33,7 @@ func (r *Runner) CloseElapsedDays(ctx context.Context, family *model.Family) err
 	if !family.HasDayEnded(r.clock.Now()) {
 		return nil
 	}
-	closed, err := r.closeQueue.closeInBatch(ctx, family.ID, r.closeBatch)
+	closed, err := r.closeQueue.closeInBatch(ctx, family.ID)
 	if err != nil {
 		return fmt.Errorf("wait to close the day: %w", err)
 	}

@@ -2,6 +2,7 @@ package familytx
 
 import (
 	"context"
+	"log/slog"
 	"slices"
 	"sync"
 	"time"
@@ -18,7 +19,9 @@ const (
 // closeQueue batches the closes that requests ask for. A batch starts as soon as a slot is free, and collects
 // families until then. So a single request waits for no other, and at midnight the batches grow with the load.
 type closeQueue struct {
-	slots chan struct{}
+	closeBatch func(ctx context.Context, familyIDs []string) (model.Families, error)
+	logger     *slog.Logger
+	slots      chan struct{}
 
 	mutex sync.Mutex
 	// openBatch still accepts families. It is nil while no batch waits for a slot.
@@ -32,20 +35,14 @@ type queuedBatch struct {
 	done           chan struct{}
 }
 
-type closeBatchFunc func(ctx context.Context, familyIDs []string) (model.Families, error)
-
-func newCloseQueue() *closeQueue {
-	return &closeQueue{slots: make(chan struct{}, closeSlotCount)}
-}
-
 func (q *closeQueue) acquireSlot() (release func()) {
 	q.slots <- struct{}{}
 	return func() { <-q.slots }
 }
 
 // closeInBatch returns the family after its batch has run, or nil if the batch has skipped it or has failed.
-func (q *closeQueue) closeInBatch(ctx context.Context, familyID string, closeBatch closeBatchFunc) (*model.Family, error) {
-	batch := q.joinBatch(ctx, familyID, closeBatch)
+func (q *closeQueue) closeInBatch(ctx context.Context, familyID string) (*model.Family, error) {
+	batch := q.joinBatch(ctx, familyID)
 	select {
 	case <-ctx.Done():
 		return nil, ctx.Err()
@@ -58,19 +55,19 @@ func (q *closeQueue) closeInBatch(ctx context.Context, familyID string, closeBat
 	return batch.closedFamilies[index], nil
 }
 
-func (q *closeQueue) joinBatch(ctx context.Context, familyID string, closeBatch closeBatchFunc) *queuedBatch {
+func (q *closeQueue) joinBatch(ctx context.Context, familyID string) *queuedBatch {
 	q.mutex.Lock()
 	defer q.mutex.Unlock()
 	if q.openBatch == nil || len(q.openBatch.familyIDs) == maxCloseBatchSize {
 		q.openBatch = &queuedBatch{done: make(chan struct{})}
 		// The batch outlives the request that has opened it, because other requests join it.
-		go q.runBatch(context.WithoutCancel(ctx), q.openBatch, closeBatch)
+		go q.runBatch(context.WithoutCancel(ctx), q.openBatch)
 	}
 	q.openBatch.familyIDs = append(q.openBatch.familyIDs, familyID)
 	return q.openBatch
 }
 
-func (q *closeQueue) runBatch(ctx context.Context, batch *queuedBatch, closeBatch closeBatchFunc) {
+func (q *closeQueue) runBatch(ctx context.Context, batch *queuedBatch) {
 	defer close(batch.done)
 	releaseSlot := q.acquireSlot()
 	defer releaseSlot()
@@ -83,6 +80,8 @@ func (q *closeQueue) runBatch(ctx context.Context, batch *queuedBatch, closeBatc
 
 	ctx, cancel := context.WithTimeout(ctx, closeTimeout)
 	defer cancel()
-	// After a failure each request closes its family alone, and reports its own error.
-	batch.closedFamilies, _ = closeBatch(ctx, batch.familyIDs)
+	var err error
+	if batch.closedFamilies, err = q.closeBatch(ctx, batch.familyIDs); err != nil {
+		q.logger.WarnContext(ctx, "close a batch of families", "family_count", len(batch.familyIDs), "error", err)
+	}
 }

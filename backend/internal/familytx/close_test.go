@@ -2,6 +2,7 @@ package familytx_test
 
 import (
 	"context"
+	"log/slog"
 	"net/http"
 	"testing"
 
@@ -17,7 +18,7 @@ import (
 )
 
 func newRunner(server *apitest.Server) *familytx.Runner {
-	return familytx.NewRunner(server.DB, server.Clock, server.Publisher, nil)
+	return familytx.NewRunner(server.DB, server.Clock, slog.New(slog.DiscardHandler), server.Publisher, nil)
 }
 
 func createFamiliesWithTask(server *apitest.Server, familyCount int) []*apitest.Family {
@@ -168,4 +169,17 @@ func TestConcurrentRequestsOfSeveralFamiliesEachSeeTheNewDay(t *testing.T) {
 		assert.Equal(t, "2027-03-02", instance.Date.String())
 		assert.Equal(t, families[index/2].ChildID, instance.ChildID)
 	}
+}
+
+func TestPanicWhileClosingBecomesTheRequestsError(t *testing.T) {
+	t.Parallel()
+	server := apitest.NewServer(t)
+	family := model.Family{ID: server.CreateFamily().ID}
+	require.NoError(t, server.DB.Take(&family).Error)
+	server.AdvanceDays(1)
+	require.NoError(t, server.DB.Callback().Raw().Before("gorm:raw").Register("panic", func(*gorm.DB) { panic("injected") }))
+
+	err := newRunner(server).CloseElapsedDays(t.Context(), &family)
+
+	assert.ErrorContains(t, err, "panic: injected")
 }

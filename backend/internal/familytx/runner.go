@@ -2,6 +2,9 @@ package familytx
 
 import (
 	"context"
+	"fmt"
+	"log/slog"
+	"runtime/debug"
 
 	"github.com/jonboulle/clockwork"
 	"gorm.io/gorm"
@@ -21,8 +24,12 @@ type Runner struct {
 }
 
 // NewRunner returns a Runner.
-func NewRunner(db *gorm.DB, clock clockwork.Clock, publisher realtime.Publisher, notifier *push.Notifier) *Runner {
-	return &Runner{db: db, clock: clock, publisher: publisher, notifier: notifier, closeQueue: newCloseQueue()}
+func NewRunner(
+	db *gorm.DB, clock clockwork.Clock, logger *slog.Logger, publisher realtime.Publisher, notifier *push.Notifier,
+) *Runner {
+	runner := &Runner{db: db, clock: clock, publisher: publisher, notifier: notifier}
+	runner.closeQueue = &closeQueue{closeBatch: runner.closeBatch, logger: logger, slots: make(chan struct{}, closeSlotCount)}
+	return runner
 }
 
 // Write runs change on the caller's family. If the request has an Idempotency-Key, the result is recorded
@@ -76,9 +83,15 @@ func (r *Runner) runInScope(ctx context.Context, scope scope, change func(*Tx) e
 }
 
 // runTransaction commits change, and then publishes its events and runs its effects.
-func (r *Runner) runTransaction(ctx context.Context, change func(*Tx) error) error {
+func (r *Runner) runTransaction(ctx context.Context, change func(*Tx) error) (err error) {
+	// Days are closed outside any request, where a panic caused by one family would end the process.
+	defer func() {
+		if recovered := recover(); recovered != nil {
+			err = fmt.Errorf("panic: %v\n%s", recovered, debug.Stack())
+		}
+	}()
 	tx := &Tx{runner: r}
-	err := r.db.WithContext(ctx).Transaction(func(db *gorm.DB) error {
+	err = r.db.WithContext(ctx).Transaction(func(db *gorm.DB) error {
 		tx.DB = db
 		return change(tx)
 	})
