@@ -68,3 +68,14 @@ test('a retry after a lost response adds nothing twice', async ({ family, openPh
   await expect(page.getByText('0/5')).toBeVisible();
   expect(await listTitles(family)).toEqual(TASK_TITLES);
 });
+
+test('an idea fills the Task Editor', async ({ family, openPhone }) => {
+  const { page } = await openParentPhone(openPhone);
+  await pressButton(page, 'Add first task');
+
+  await pressButton(page, 'Ideas');
+  await pressButton(page, /^Do your homework/);
+  await pressButton(page, 'Save task');
+
+  await expect.poll(() => family.listTasks()).toMatchObject([{ title: 'Do your homework', repeat: 'weekdays' }]);
+});

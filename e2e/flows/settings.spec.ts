@@ -122,6 +122,14 @@ test('a new invite code replaces the old one', async ({ family, parent }) => {
   await expect(parent.getByText(String(me.family?.inviteCode)).last()).toBeVisible();
 });
 
+test('a parent switches the review e-mail off', async ({ family, parent }) => {
+  await pressButton(parent, 'Notifications');
+
+  await parent.getByRole('switch', { name: 'E-mail me about reviews' }).click();
+
+  await expect.poll(() => readBody(family.api.GET('/account'))).toMatchObject({ reviewEmails: false });
+});
+
 test('a time zone is found by its country', async ({ parent }) => {
   await pressButton(parent, /^Time zone/);
 

@@ -74,3 +74,14 @@ test('an undo is refused with the reason when the stars are spent', async ({ fam
   await expect(page.getByText('Mia no longer has the 5 stars')).toBeVisible();
   expect(await family.getInstance(TITLE)).toMatchObject({ state: 'approved' });
 });
+
+test('an undone rejection waits for a review again', async ({ family, openPhone }) => {
+  await family.submitTask(TITLE);
+  await family.reviewTask(TITLE, { decision: 'reject' });
+  const { page } = await openParentPhone(openPhone);
+  await openChildDay(page);
+
+  await runInstanceAction(page, TITLE, 'Undo rejection');
+
+  await expect(getTaskRow(page, TITLE)).toContainText('Waiting for a parent');
+});
