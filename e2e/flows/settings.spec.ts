@@ -16,13 +16,13 @@ import {
 } from '../support/steps';
 import { test as base, expect } from '../support/test';
 
-const test = base.extend<{ parent: Page; child: Page }>({
-  async parent({ family: _family, openPhone }, use) {
+const test = base.extend<{ parentPage: Page; childPage: Page }>({
+  async parentPage({ family: _family, openPhone }, use) {
     const { page } = await openPhone();
     await signInToSettings(page);
     await use(page);
   },
-  async child({ family, openPhone }, use) {
+  async childPage({ family, openPhone }, use) {
     const { page } = await openPhone();
     await joinByCode(page, family.inviteCode);
     await use(page);
@@ -45,145 +45,148 @@ async function confirmDeletion(page: Page, title: string): Promise<void> {
   await pressButton(page, 'Delete for good');
 }
 
-test('a revoked device returns to Welcome', async ({ child, parent }) => {
-  await pressButton(parent, 'Devices');
-  await pressButton(parent, /Joined by code/);
+test('a revoked device returns to Welcome', async ({ childPage, parentPage }) => {
+  await pressButton(parentPage, 'Devices');
+  await pressButton(parentPage, /Joined by code/);
 
-  await pressButton(parent, 'Sign out this device');
-  await pressButton(parent, 'Sign it out');
+  await pressButton(parentPage, 'Sign out this device');
+  await pressButton(parentPage, 'Sign it out');
 
-  await expect(child.getByText(/This device was signed out/)).toBeVisible();
+  await expect(childPage.getByText(/This device was signed out/)).toBeVisible();
 });
 
-test('a device limited to one child stops showing the other', async ({ family, child, parent }) => {
+test('a device limited to one child stops showing the other', async ({ family, childPage, parentPage }) => {
   await family.addChild('Leo', 'panda');
-  await expect(child.getByText('Leo')).toBeVisible();
-  await pressButton(parent, 'Devices');
-  await pressButton(parent, /Joined by code/);
+  await expect(childPage.getByText('Leo')).toBeVisible();
+  await pressButton(parentPage, 'Devices');
+  await pressButton(parentPage, /Joined by code/);
 
-  await parent.getByRole('switch', { name: 'Every child' }).click();
-  await parent.getByRole('switch', { name: 'Leo' }).click();
-  await pressButton(parent, 'Save');
+  await parentPage.getByRole('switch', { name: 'Every child' }).click();
+  await parentPage.getByRole('switch', { name: 'Leo' }).click();
+  await pressButton(parentPage, 'Save');
 
-  await expect(child.getByText('Leo')).toBeHidden();
-  await expect(child.getByText('Mia')).toBeVisible();
+  await expect(childPage.getByText('Leo')).toBeHidden();
+  await expect(childPage.getByText('Mia')).toBeVisible();
 });
 
-test("a child's device reaches its reminder switches without a PIN", async ({ child }) => {
-  await openChildProfile(child);
-  await switchProfile(child);
+test("a child's device reaches its reminder switches without a PIN", async ({ childPage }) => {
+  await openChildProfile(childPage);
+  await switchProfile(childPage);
 
-  await pressButton(child, 'Reminders');
+  await pressButton(childPage, 'Reminders');
 
-  await expect(child.getByRole('switch', { name: /Mia/ })).toBeVisible();
+  await expect(childPage.getByRole('switch', { name: /Mia/ })).toBeVisible();
 });
 
-test("a parent signs a child's device out on that device", async ({ child }) => {
-  await openParentProfile(child);
-  await openTab(child, 'Settings');
+test("a parent signs a child's device out on that device", async ({ childPage }) => {
+  await openParentProfile(childPage);
+  await openTab(childPage, 'Settings');
 
-  await signOut(child);
+  await signOut(childPage);
 
-  await expect(getWelcomeButton(child)).toBeVisible();
+  await expect(getWelcomeButton(childPage)).toBeVisible();
 });
 
-test('a changed PIN opens the parent profile', async ({ parent }) => {
-  await pressButton(parent, 'Change PIN');
-  await enterPin(parent, '9753');
-  await enterPin(parent, '9753');
-  await expect(parent.getByText('PIN changed')).toBeVisible();
-  await switchProfile(parent);
+test('a changed PIN opens the parent profile', async ({ parentPage }) => {
+  await pressButton(parentPage, 'Change PIN');
+  await enterPin(parentPage, '9753');
+  await enterPin(parentPage, '9753');
+  await expect(parentPage.getByText('PIN changed')).toBeVisible();
+  await switchProfile(parentPage);
 
-  await openParentProfile(parent, { ...PARENT, pin: '9753' });
+  await openParentProfile(parentPage, { ...PARENT, pin: '9753' });
 
-  await expect(parent.getByRole('tab', { name: 'Settings' })).toBeVisible();
+  await expect(parentPage.getByRole('tab', { name: 'Settings' })).toBeVisible();
 });
 
-test('a changed password signs in', async ({ parent }) => {
-  await pressButton(parent, 'Change password');
-  await fillField(parent, 'Current password', PARENT.password);
-  await fillField(parent, 'New password', 'a brand new password');
-  await pressButton(parent, 'Save');
-  await signOut(parent);
+test('a changed password signs in', async ({ parentPage }) => {
+  await pressButton(parentPage, 'Change password');
+  await fillField(parentPage, 'Current password', PARENT.password);
+  await fillField(parentPage, 'New password', 'a brand new password');
+  await pressButton(parentPage, 'Save');
+  await signOut(parentPage);
 
-  await signIn(parent, { ...PARENT, password: 'a brand new password' });
+  await signIn(parentPage, { ...PARENT, password: 'a brand new password' });
 
-  await expect(parent.getByText('The Parkers')).toBeVisible();
+  await expect(parentPage.getByText('The Parkers')).toBeVisible();
 });
 
-test('a new invite code replaces the old one', async ({ family, parent }) => {
-  await pressButton(parent, 'Invite code');
+test('a new invite code replaces the old one', async ({ family, parentPage }) => {
+  await pressButton(parentPage, 'Invite code');
 
-  await pressButton(parent, 'Get a new code');
-  await pressButton(parent, 'Replace code');
+  await pressButton(parentPage, 'Get a new code');
+  await pressButton(parentPage, 'Replace code');
 
-  await expect(parent.getByText(family.inviteCode)).toHaveCount(0);
+  await expect(parentPage.getByText(family.inviteCode)).toHaveCount(0);
   const me = await readBody(family.api.GET('/me'));
-  await expect(parent.getByText(String(me.family?.inviteCode)).last()).toBeVisible();
+  await expect(parentPage.getByText(String(me.family?.inviteCode)).last()).toBeVisible();
 });
 
-test('a parent switches the review e-mail off', async ({ family, parent }) => {
-  await pressButton(parent, 'Notifications');
+test('a parent switches the review e-mail off', async ({ family, parentPage }) => {
+  await pressButton(parentPage, 'Notifications');
 
-  await parent.getByRole('switch', { name: 'E-mail me about reviews' }).click();
+  await parentPage.getByRole('switch', { name: 'E-mail me about reviews' }).click();
 
   await expect.poll(() => readBody(family.api.GET('/account'))).toMatchObject({ reviewEmails: false });
 });
 
-test('a time zone is found by its country', async ({ parent }) => {
-  await pressButton(parent, /^Time zone/);
+test('a time zone is found by its country', async ({ parentPage }) => {
+  await pressButton(parentPage, /^Time zone/);
 
-  await fillField(parent, 'Search for a city or country', 'germany');
-  await parent.getByRole('radio', { name: /Berlin/ }).click();
-  await pressButton(parent, 'Switch time zone');
+  await fillField(parentPage, 'Search for a city or country', 'germany');
+  await parentPage.getByRole('radio', { name: /Berlin/ }).click();
+  await pressButton(parentPage, 'Switch time zone');
 
-  await expect(parent.getByRole('button', { name: 'Time zone, Berlin' })).toBeVisible();
+  await expect(parentPage.getByRole('button', { name: 'Time zone, Berlin' })).toBeVisible();
 });
 
-test('the chosen theme survives a restart', async ({ parent }) => {
-  await parent.getByRole('radio', { name: 'Dark' }).click();
+test('the chosen theme survives a restart', async ({ parentPage }) => {
+  await parentPage.getByRole('radio', { name: 'Dark' }).click();
 
-  await parent.reload();
+  await parentPage.reload();
 
-  await expect(parent.getByRole('heading', { name: "Who's here?" })).toHaveCSS('color', 'rgb(245, 245, 245)');
+  await expect(parentPage.getByRole('heading', { name: "Who's here?" })).toHaveCSS('color', 'rgb(245, 245, 245)');
 });
 
-test("a deleted child's open profile closes on the other device", async ({ child, parent }) => {
-  await openChildProfile(child);
-  await pressButton(parent, 'Members');
-  await pressButton(parent, /^Mia, Level/);
+test("a deleted child's open profile closes on the other device", async ({ childPage, parentPage }) => {
+  await openChildProfile(childPage);
+  await pressButton(parentPage, 'Members');
+  await pressButton(parentPage, /^Mia, Level/);
 
-  await pressButton(parent, 'Delete this child');
-  await fillField(parent, 'Type Mia to confirm', 'mia');
-  await pressButton(parent, 'Delete for good');
+  await pressButton(parentPage, 'Delete this child');
+  await fillField(parentPage, 'Type Mia to confirm', 'mia');
+  await pressButton(parentPage, 'Delete for good');
 
-  await expect(parent.getByRole('heading', { name: 'No children yet' })).toBeVisible();
-  await expect(child.getByRole('heading', { name: "Who's here?" })).toBeVisible();
-  await expect(child.getByText('Mia')).toBeHidden();
+  await expect(parentPage.getByRole('heading', { name: 'No children yet' })).toBeVisible();
+  await expect(childPage.getByRole('heading', { name: "Who's here?" })).toBeVisible();
+  await expect(childPage.getByText('Mia')).toBeHidden();
 });
 
-test('a removed parent loses the family at once', async ({ server, family, parent, openPhone }) => {
+test('a removed parent loses the family at once', async ({ server, family, parentPage, openPhone }) => {
   await addSecondParent(server, family);
-  const { page: dad } = await openPhone();
-  await signInToSettings(dad, SECOND_PARENT);
-  await pressButton(parent, 'Members');
+  const { page: dadPage } = await openPhone();
+  await signInToSettings(dadPage, SECOND_PARENT);
+  await pressButton(parentPage, 'Members');
 
-  await pressButton(parent, 'Remove Dad');
-  await pressButton(parent, 'Remove parent');
+  await pressButton(parentPage, 'Remove Dad');
+  await pressButton(parentPage, 'Remove parent');
 
-  await expect(dad.getByText('The Parkers')).toHaveCount(0);
+  await expect(dadPage.getByText('The Parkers')).toHaveCount(0);
 });
 
-test("deleting the family leaves the owner an account and signs out the child's device", async ({ child, parent }) => {
-  await confirmDeletion(parent, 'Delete family');
+test("deleting the family leaves the owner an account and signs out the child's device", async ({
+  childPage,
+  parentPage,
+}) => {
+  await confirmDeletion(parentPage, 'Delete family');
 
-  await expect(parent.getByRole('heading', { name: 'Name your family' })).toBeVisible();
-  await expect(getWelcomeButton(child)).toBeVisible();
+  await expect(parentPage.getByRole('heading', { name: 'Name your family' })).toBeVisible();
+  await expect(getWelcomeButton(childPage)).toBeVisible();
 });
 
-test("deleting the only parent's account returns every device to Welcome", async ({ child, parent }) => {
-  await confirmDeletion(parent, 'Delete account');
+test("deleting the only parent's account returns every device to Welcome", async ({ childPage, parentPage }) => {
+  await confirmDeletion(parentPage, 'Delete account');
 
-  await expect(parent.getByText('Little jobs, big stars')).toBeVisible();
-  await expect(getWelcomeButton(child)).toBeVisible();
+  await expect(parentPage.getByText('Little jobs, big stars')).toBeVisible();
+  await expect(getWelcomeButton(childPage)).toBeVisible();
 });

@@ -104,7 +104,7 @@ test('an edit keeps the stock that a purchase used meanwhile', async ({ family, 
   await expect(page.getByRole('button', { name: 'Gelato' })).toContainText('2 left');
 });
 
-test('a parent hands a prize over from the link on Parent Home', async ({ family, openPhone }) => {
+test('a parent hands a reward over from the link on Parent Home', async ({ family, openPhone }) => {
   await family.grantStars(30);
   await buyReward(family, await family.addReward({ ...ICE_CREAM, handover: true }));
   const { page } = await openParentPhone(openPhone, 'Review');

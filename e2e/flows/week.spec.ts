@@ -223,7 +223,7 @@ test('two parents and three children use three phones for a week', async ({ open
     await openTab(momPage, 'Today');
     await switchProfile(momPage);
 
-    await pressButton(dadPage, /2 (prizes|rewards) to hand over/);
+    await pressButton(dadPage, /2 rewards to hand over/);
     await pressButton(dadPage, `Handed over: ${ICE_CREAM}, Mia`);
     await pressButton(dadPage, `Handed over: ${STORY}, Ava`);
     await expect(dadPage.getByText('Nothing to hand over')).toBeVisible();

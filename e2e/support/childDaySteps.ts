@@ -1,11 +1,16 @@
-import type { Page } from '@playwright/test';
+import type { Locator, Page } from '@playwright/test';
 
 import { getTaskRow } from './childSteps';
 import { pressButton } from './steps';
 
+/** A child's card on Parent Home. */
+export function getChildCard(page: Page, displayName: string): Locator {
+  return page.getByRole('button', { name: new RegExp(`${displayName}.*(done|Day off)`) });
+}
+
 /** From Parent Home to a child's day. */
 export async function openChildDay(page: Page, displayName = 'Mia'): Promise<void> {
-  await page.getByRole('button', { name: new RegExp(`${displayName}.*(done|Day off)`) }).click();
+  await getChildCard(page, displayName).click();
 }
 
 /** From a child's day, through the task's sheet. */

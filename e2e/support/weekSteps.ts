@@ -1,5 +1,6 @@
 import { expect, type Page } from '@playwright/test';
 
+import { getChildCard } from './childDaySteps';
 import { dismissCelebration, submitWithoutPhoto } from './childSteps';
 import { fillField, openChildProfile, pressButton, switchProfile } from './steps';
 
@@ -37,7 +38,6 @@ export async function approveAll(page: Page, submissionCount: number): Promise<v
 /** On Parent Home, while nothing waits for a review. */
 export async function expectBalances(page: Page, balanceByName: Record<string, number>): Promise<void> {
   for (const [name, balance] of Object.entries(balanceByName)) {
-    const card = page.getByRole('button', { name: new RegExp(`^${name} .*done`) });
-    await expect(card).toHaveAccessibleName(new RegExp(`\\b${balance} stars?`));
+    await expect(getChildCard(page, name)).toHaveAccessibleName(new RegExp(`\\b${balance} stars?`));
   }
 }
