@@ -2019,7 +2019,7 @@ components:
         starsSpent: { type: integer }
     InsightKind:
       type: string
-      enum: [rate_up, rate_down, most_missed, best_weekday, not_enough_data]
+      enum: [rate_up, rate_down, none_missed, most_missed, best_weekday, not_enough_data]
 
     Insight:
       type: object

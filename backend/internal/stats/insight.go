@@ -2,6 +2,8 @@ package stats
 
 import (
 	"cmp"
+	"maps"
+	"slices"
 
 	"tidystar/backend/internal/openapi"
 )
@@ -12,7 +14,6 @@ const (
 	// minRateChange is in percentage points.
 	minRateChange  = 15
 	minMissedCount = 2
-	daysPerWeek    = 7
 )
 
 // listInsights returns one to three insights about days, which end today and follow previousDays.
@@ -28,6 +29,7 @@ func listInsights(previousDays, days []dayTotals) []openapi.Insight {
 	var insights []openapi.Insight
 	for _, insight := range []*openapi.Insight{
 		findRateChange(sumOutcomes(previousDays), outcomes),
+		findNoneMissed(outcomes),
 		findMostMissedTask(days),
 		findBestWeekday(closedDays),
 	} {
@@ -73,23 +75,35 @@ func findMostMissedTask(days []dayTotals) *openapi.Insight {
 	return insight
 }
 
+func findNoneMissed(outcomes Outcomes) *openapi.Insight {
+	if outcomes.FailedCount > 0 {
+		return nil
+	}
+	return &openapi.Insight{Kind: openapi.InsightKindNoneMissed}
+}
+
 // findBestWeekday picks the highest completion rate, then the most approvals, then the earliest weekday.
+// It returns nil if all weekdays with decided instances have the same rate.
 func findBestWeekday(days []dayTotals) *openapi.Insight {
 	daysByWeekday := map[int][]dayTotals{}
 	for _, day := range days {
-		daysByWeekday[day.Date.ISOWeekday()] = append(daysByWeekday[day.Date.ISOWeekday()], day)
-	}
-
-	var insight *openapi.Insight
-	var best Outcomes
-	for weekday := 1; weekday <= daysPerWeek; weekday++ {
-		outcomes := sumOutcomes(daysByWeekday[weekday])
-		if outcomes.ApprovedCount > 0 && (insight == nil || compareOutcomes(outcomes, best) > 0) {
-			best = outcomes
-			insight = &openapi.Insight{Kind: openapi.InsightKindBestWeekday, Weekday: new(weekday)}
+		if day.countDecided() > 0 {
+			daysByWeekday[day.Date.ISOWeekday()] = append(daysByWeekday[day.Date.ISOWeekday()], day)
 		}
 	}
-	return insight
+	weekdays := slices.Sorted(maps.Keys(daysByWeekday))
+	if len(weekdays) == 0 {
+		return nil
+	}
+
+	compareWeekdays := func(first, second int) int {
+		return compareOutcomes(sumOutcomes(daysByWeekday[first]), sumOutcomes(daysByWeekday[second]))
+	}
+	best, worst := slices.MaxFunc(weekdays, compareWeekdays), slices.MinFunc(weekdays, compareWeekdays)
+	if *sumOutcomes(daysByWeekday[best]).computeRate() == *sumOutcomes(daysByWeekday[worst]).computeRate() {
+		return nil
+	}
+	return &openapi.Insight{Kind: openapi.InsightKindBestWeekday, Weekday: &best}
 }
 
 func compareOutcomes(first, second Outcomes) int {

@@ -58,7 +58,17 @@ func TestBestWeekdayHasTheHighestRateThenTheMostApprovals(t *testing.T) {
 }
 
 func TestTodayIsNeverTheBestWeekday(t *testing.T) {
-	actual := listInsights(nil, buildDays(Outcomes{3, 1}, Outcomes{1, 0}))
+	actual := listInsights(nil, buildDays(Outcomes{3, 1}, Outcomes{1, 1}, Outcomes{1, 0}))
 
 	assert.Equal(t, []openapi.Insight{{Kind: openapi.InsightKindBestWeekday, Weekday: new(1)}}, actual)
+}
+
+func TestEqualRatesHaveNoBestWeekday(t *testing.T) {
+	assert.Nil(t, findBestWeekday(buildDays(Outcomes{1, 1}, Outcomes{}, Outcomes{2, 2})))
+}
+
+func TestWindowWithoutAFailureReportsNoneMissed(t *testing.T) {
+	actual := listInsights(nil, buildDays(Outcomes{1, 0}, Outcomes{2, 0}, Outcomes{1, 0}))
+
+	assert.Equal(t, []openapi.Insight{{Kind: openapi.InsightKindNoneMissed}}, actual)
 }

@@ -34,6 +34,7 @@ export const stats = {
       week: '{{name}} hat weniger geschafft als letzte Woche',
       month: '{{name}} hat weniger geschafft als letzten Monat',
     },
+    none_missed: '{{name}} hat keine Aufgabe verpasst',
     most_missed: '„{{taskTitle}}“ wird am häufigsten verpasst',
     best_weekday: '{{weekday}} ist der beste Tag von {{name}}',
     not_enough_data: 'Nach ein paar Tagen mit Aufgaben siehst du hier Trends',

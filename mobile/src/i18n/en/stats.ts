@@ -28,6 +28,7 @@ export const stats = {
   insights: {
     rate_up: { week: '{{name}} finished more than last week', month: '{{name}} finished more than last month' },
     rate_down: { week: '{{name}} finished less than last week', month: '{{name}} finished less than last month' },
+    none_missed: "{{name}} hasn't missed a task",
     most_missed: '“{{taskTitle}}” is missed most often',
     best_weekday: "{{weekday}} is {{name}}'s best day",
     not_enough_data: 'Insights appear after a few days of tasks',

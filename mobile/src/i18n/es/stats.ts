@@ -28,6 +28,7 @@ export const stats = {
   insights: {
     rate_up: { week: '{{name}} hizo más que la semana pasada', month: '{{name}} hizo más que el mes pasado' },
     rate_down: { week: '{{name}} hizo menos que la semana pasada', month: '{{name}} hizo menos que el mes pasado' },
+    none_missed: '{{name}} no dejó ninguna tarea sin hacer',
     most_missed: '«{{taskTitle}}» es la que más queda sin hacer',
     best_weekday: 'El {{weekday}} es el mejor día de {{name}}',
     not_enough_data: 'Verás tendencias tras unos días de tareas',

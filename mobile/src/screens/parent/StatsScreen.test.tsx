@@ -115,6 +115,7 @@ it('requests the selected child and window', async () => {
 
 it.each([
   [{ kind: 'rate_up', percentagePoints: 18 }, 'Mia finished more than last week'],
+  [{ kind: 'none_missed' }, "Mia hasn't missed a task"],
   [{ kind: 'most_missed', taskTitle: 'Feed Biscuit' }, '“Feed Biscuit” is missed most often'],
   [{ kind: 'best_weekday', weekday: 7 }, "Sunday is Mia's best day"],
 ])('describes the insight %j as "%s"', async (insight, expected) => {

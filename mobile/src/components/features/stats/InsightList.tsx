@@ -10,6 +10,7 @@ import { ArtTile, ListGroup, ListRow } from '../../ui';
 const artByKind: Record<InsightKind, ArtKey> = {
   rate_up: 'chart-up',
   rate_down: 'chart-down',
+  none_missed: 'trophy',
   most_missed: 'bulb',
   best_weekday: 'calendar',
   not_enough_data: 'seedling',
