@@ -27,7 +27,7 @@ type Family struct {
 	// OpenDate is the family's "today". It only moves forward, when DayEndsAt has passed.
 	OpenDate  calendar.Date
 	DayEndsAt time.Time
-	// HasDaysOff spares a family without any the query for them when a day closes.
+	// HasDaysOff is false for a family without days off, whose schedule then skips the query for them.
 	HasDaysOff bool
 	CreatedAt  time.Time
 }

@@ -30,7 +30,7 @@ func (s *Service) MarkInstanceDone(ctx context.Context, instanceID string) (open
 			return openapi.Instance{}, err
 		}
 		if instance.IsOneOff && instance.State == model.InstanceMissed {
-			if err := withdrawReplacement(tx, &instance.Instance); err != nil {
+			if err := deleteReplacement(tx, &instance.Instance); err != nil {
 				return openapi.Instance{}, err
 			}
 		}

@@ -34,7 +34,7 @@ func (s *Service) SubmitInstance(ctx context.Context, instanceID string, complet
 			return openapi.Instance{}, err
 		}
 		if instance.IsOneOff && instance.State == model.InstanceMissed {
-			if err := withdrawReplacement(tx, &instance.Instance); err != nil {
+			if err := deleteReplacement(tx, &instance.Instance); err != nil {
 				return openapi.Instance{}, err
 			}
 		}
@@ -42,7 +42,7 @@ func (s *Service) SubmitInstance(ctx context.Context, instanceID string, complet
 		if err := markPending(tx, &instance.Instance, isLate); err != nil {
 			return openapi.Instance{}, err
 		}
-		// A submission on time leaves its day undecided. A late one can repair its own day, and withdraw a
+		// A submission on time leaves its day undecided. A late one can repair its own day, and delete a
 		// replacement from today.
 		if isLate {
 			if err := tx.RefreshProgress(instance.Date, tx.Family.OpenDate); err != nil {
@@ -80,9 +80,9 @@ func checkPhoto(tx *familytx.Tx, instance *model.InstanceWithPhoto) error {
 	}
 }
 
-// withdrawReplacement keeps a one-off task from paying twice when a parent has rescheduled it while the
+// deleteReplacement keeps a one-off task from paying twice when a parent has rescheduled it while the
 // submission of its missed instance was still queued.
-func withdrawReplacement(tx *familytx.Tx, missed *model.Instance) error {
+func deleteReplacement(tx *familytx.Tx, missed *model.Instance) error {
 	const isSameOneOff = "task_id = ? AND child_id = ? AND is_one_off"
 	var submittedCount int64
 	err := tx.DB.Model(&model.Instance{}).

@@ -1,4 +1,4 @@
-// Package schedule keeps a family's instances in step with its tasks and its calendar. Every function
+// Package schedule synchronizes a family's instances with its tasks and its calendar. Every function
 // takes a transaction that holds the family's lock.
 package schedule
 

@@ -57,8 +57,8 @@ func NewService(db *gorm.DB, clock clockwork.Clock, signer *token.Signer, runner
 	return &Service{db: db, clock: clock, signer: signer, runner: runner}
 }
 
-// Authenticate resolves either kind of token with one query. It returns session_expired if the session is
-// gone, and parent_required for a parent token that is expired or revoked, or whose holder is no parent there.
+// Authenticate resolves either kind of token with one query. It returns session_expired if the session has
+// ended, and parent_required for a parent token that is expired or revoked, or whose holder is no parent there.
 func (s *Service) Authenticate(ctx context.Context, signedToken string) (*access.Caller, error) {
 	claims, err := s.signer.ParseToken(signedToken)
 	isParentToken := claims.AccountID != ""
@@ -72,7 +72,7 @@ func (s *Service) Authenticate(ctx context.Context, signedToken string) (*access
 	}
 	row, err := database.TakeRow[callerRow](s.db.WithContext(ctx).Raw(query, parameters...))
 	if errors.Is(err, gorm.ErrRecordNotFound) {
-		return nil, apierror.New(openapi.ErrorCodeSessionExpired, "the session has ended")
+		return nil, apierror.SessionEnded()
 	}
 	if err != nil {
 		return nil, fmt.Errorf("load session: %w", err)

@@ -73,8 +73,8 @@ func (s *Service) GetToday(ctx context.Context, familyID string) (openapi.Today,
 }
 
 func listChildren(db *gorm.DB, caller *access.Caller) ([]childRow, error) {
-	query := database.SelectColumns(db.Table("members"), childColumns).Where("family_id = ? AND role = 'child'", caller.Family.ID)
-	return database.FindRows[childRow](caller.FilterVisibleChildren(query, "id").Order("created_at, id"), typicalChildCount)
+	query := database.SelectColumns(caller.SelectVisibleChildren(db), childColumns)
+	return database.FindRows[childRow](query.Order("created_at, id"), typicalChildCount)
 }
 
 func listCurrentInstances(db *gorm.DB, caller *access.Caller) ([]model.InstanceWithPhoto, error) {
