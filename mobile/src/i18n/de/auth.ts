@@ -73,7 +73,7 @@ export const auth = {
     enterOwnPassword: 'Gib dein Passwort ein',
     forgotMessage: 'Danach kannst du eine neue PIN wählen.',
     usePin: 'PIN verwenden',
-    setupLocked: 'Du warst eine Weile weg. Deine Eingaben sind noch da.',
+    setupLocked: 'Willkommen zurück! Bestätige kurz, dass du es bist.',
     lockedTitle: 'Gesperrt',
   },
 };

@@ -77,7 +77,7 @@ export const auth = {
     enterOwnPassword: 'Enter your password',
     forgotMessage: 'Then you can choose a new PIN.',
     usePin: 'Use the PIN',
-    setupLocked: 'You were away for a while. What you entered is still here.',
+    setupLocked: "Welcome back! Let's make sure it's you.",
     lockedTitle: 'Locked',
   },
 } as const;

@@ -73,7 +73,7 @@ export const auth = {
     enterOwnPassword: 'Escribe tu contraseña',
     forgotMessage: 'Después podrás elegir un PIN nuevo.',
     usePin: 'Usar el PIN',
-    setupLocked: 'Estuviste fuera un rato. Lo que escribiste sigue aquí.',
+    setupLocked: '¡Hola de nuevo! Confirma que eres tú.',
     lockedTitle: 'Bloqueado',
   },
 };
