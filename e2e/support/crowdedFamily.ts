@@ -23,7 +23,7 @@ export const LONG_TEXTS = {
     'Die Unterschrift auf der Elternabendeinladung fehlt noch, bitte schau noch einmal im Schulranzen nach.',
 };
 
-export interface CrowdedFamily {
+interface CrowdedFamily {
   /** The child named `LONG_TEXTS.childNames.longest`, who has a task in each state, 1,240 stars and a purchase. */
   child: Schemas['Member'];
   /** All six children, starting with Mia. */

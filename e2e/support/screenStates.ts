@@ -6,7 +6,7 @@ import type { Phone } from './phone';
 // The app retries a failed query once before it shows the error.
 const ERROR_TIMEOUT_MS = 30_000;
 
-export interface PendingRequests {
+interface PendingRequests {
   /** Answers the pending and all later requests with 503, which puts the screen into its error state. */
   fail(): void;
   /** Forwards the pending and all later requests to the server. Also valid after `fail`. */
