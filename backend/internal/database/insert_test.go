@@ -28,7 +28,7 @@ func TestInsertMissingRowsStoresEveryValue(t *testing.T) {
 	assert.Equal(t, expected, actual)
 }
 
-func TestInsertMissingRowsLeavesAnExistingRowAlone(t *testing.T) {
+func TestInsertMissingRowsDoesNotUpdateAnExistingRow(t *testing.T) {
 	t.Parallel()
 	server := apitest.NewServer(t)
 	family := server.CreateFamily()

@@ -22,3 +22,13 @@ func TestEveryForeignKeyHasAnIndex(t *testing.T) {
 	require.NoError(t, err)
 	assert.Empty(t, unindexedConstraints)
 }
+
+func TestEveryConstraintIsValidated(t *testing.T) {
+	t.Parallel()
+	var unvalidatedConstraints []string
+
+	err := apitest.NewDatabase(t).Raw("SELECT conname FROM pg_constraint WHERE NOT convalidated").Find(&unvalidatedConstraints).Error
+
+	require.NoError(t, err)
+	assert.Empty(t, unvalidatedConstraints)
+}

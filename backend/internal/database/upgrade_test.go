@@ -19,21 +19,36 @@ import (
 //go:embed testdata/version_1_rows.sql
 var version1Rows string
 
-// restoreVersion1 replaces the content of db with schema version 1 and its rows.
-func restoreVersion1(t *testing.T, db *gorm.DB) {
-	require.NoError(t, db.Exec("DROP SCHEMA public CASCADE; CREATE SCHEMA public").Error)
+//go:embed testdata/version_5_changes.sql
+var version5Changes string
+
+func migrateTo(t *testing.T, db *gorm.DB, version int64) {
 	pool, err := db.DB()
 	require.NoError(t, err)
 	provider, err := goose.NewProvider(goose.DialectPostgres, pool, migrations.Files)
 	require.NoError(t, err)
-	_, err = provider.UpTo(t.Context(), 1)
+	_, err = provider.UpTo(t.Context(), version)
 	require.NoError(t, err)
+}
 
-	_, err = pool.ExecContext(t.Context(), version1Rows)
+// restoreVersion1 replaces the content of db with schema version 1 and its rows.
+func restoreVersion1(t *testing.T, db *gorm.DB) {
+	require.NoError(t, db.Exec("DROP SCHEMA public CASCADE; CREATE SCHEMA public").Error)
+	migrateTo(t, db, 1)
+
+	_, err := db.ConnPool.ExecContext(t.Context(), version1Rows)
 	require.NoError(t, err)
 	passwordHash, err := bcrypt.GenerateFromPassword([]byte(apitest.Password), bcrypt.MinCost)
 	require.NoError(t, err)
 	require.NoError(t, db.Exec("UPDATE accounts SET password_hash = ?", string(passwordHash)).Error)
+}
+
+// restoreVersion5 replaces the content of db with schema version 5 and its rows.
+func restoreVersion5(t *testing.T, db *gorm.DB) {
+	restoreVersion1(t, db)
+	migrateTo(t, db, 5)
+	_, err := db.ConnPool.ExecContext(t.Context(), version5Changes)
+	require.NoError(t, err)
 }
 
 // listColumnsByTable returns the comma-separated columns of each of the app's tables.
@@ -65,6 +80,18 @@ func TestMigrationFromVersion1KeepsEveryValue(t *testing.T) {
 	t.Parallel()
 	db := apitest.NewDatabase(t)
 	restoreVersion1(t, db)
+	columnsByTable := listColumnsByTable(t, db)
+	expected := readRows(t, db, columnsByTable)
+
+	require.NoError(t, database.Migrate(t.Context(), db))
+
+	assert.Equal(t, expected, readRows(t, db, columnsByTable))
+}
+
+func TestMigrationFromVersion5KeepsEveryValue(t *testing.T) {
+	t.Parallel()
+	db := apitest.NewDatabase(t)
+	restoreVersion5(t, db)
 	columnsByTable := listColumnsByTable(t, db)
 	expected := readRows(t, db, columnsByTable)
 
