@@ -32,7 +32,7 @@ const deleteUnusedRewardsStatement = `
 	AND NOT EXISTS (SELECT FROM purchases WHERE reward_id = rewards.id)`
 
 func deleteChild(tx *familytx.Tx, childID string) error {
-	if err := schedule.LeaveSharedTasks(tx.DB, tx.Family, tx.Now, childID); err != nil {
+	if err := schedule.UnassignSharedTasks(tx.DB, tx.Family, tx.Now, childID); err != nil {
 		return err
 	}
 	if err := deleteMemberRow(tx, childID); err != nil {

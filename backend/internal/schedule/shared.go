@@ -11,21 +11,23 @@ import (
 )
 
 // finishSharedTasksStatement sets finished_date of the shared tasks that @child_id has done for today or, if they
-// are one-off, at all. It deletes the siblings' open instances of that date.
+// are one-off, at all. It deletes the siblings' open instances of that date. A task that has since been edited to
+// the mode everyone is no longer shared, unless it has a single assignee, for whom no other mode exists.
 const finishSharedTasksStatement = `
 	WITH finished AS (
 		UPDATE tasks SET finished_date = CASE repeat WHEN 'none' THEN coalesce(deadline_date, start_date) ELSE done.date END
 		FROM instances AS done
 		WHERE done.child_id = @child_id AND done.task_id = tasks.id AND done.state IN ('pending', 'approved')
 			AND done.assignment_mode <> 'everyone' AND CASE repeat WHEN 'none' THEN done.is_one_off ELSE done.date = @today END
+			AND (tasks.assignment_mode <> 'everyone' OR jsonb_array_length(assignee_ids) = 1)
 		RETURNING tasks.id, finished_date
 	)
 	DELETE FROM instances USING finished
 	WHERE task_id = finished.id AND date = finished_date AND state = 'open' AND assignment_mode <> 'everyone'`
 
-// LeaveSharedTasks takes a child out of the tasks with turns or a first to finish. It runs before the child is
+// UnassignSharedTasks removes childID from the tasks with turns or a first to finish. It runs before the child is
 // deleted, while their instances still show what has been done today.
-func LeaveSharedTasks(db *gorm.DB, family *model.Family, now time.Time, childID string) error {
+func UnassignSharedTasks(db *gorm.DB, family *model.Family, now time.Time, childID string) error {
 	err := db.Exec(finishSharedTasksStatement, map[string]any{"child_id": childID, "today": family.OpenDate}).Error
 	if err != nil {
 		return fmt.Errorf("set finished_date of shared tasks: %w", err)

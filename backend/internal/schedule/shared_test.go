@@ -72,3 +72,38 @@ func TestEditToOneChildDoesNotReassignACompletedSharedTask(t *testing.T) {
 		assert.Zero(t, family.GetToday().Children[1].TotalCount, mode)
 	}
 }
+
+func TestDeletingAChildDoesNotFinishATaskThatIsNoLongerShared(t *testing.T) {
+	t.Parallel()
+	server := apitest.NewServer(t)
+	for _, mode := range sharedModes {
+		family := server.CreateFamily()
+		leoID := family.AddChild("Leo")
+		taskPath := "/tasks/" + completeSharedTask(family, apitest.Object{"assignmentMode": mode}, leoID).TaskID
+		forEveryone := apitest.Object{"assignmentMode": "everyone", "assigneeIds": []string{family.ChildID, leoID}}
+		family.Parent().Put(taskPath, family.NewTaskInput(forEveryone)).RequireSuccess()
+		family.Parent().Delete("/members/" + family.ChildID).RequireSuccess()
+
+		edit := family.NewTaskInput(apitest.Object{"stars": 9, "assigneeIds": []string{leoID}})
+		family.Parent().Put(taskPath, edit).RequireSuccess()
+
+		assert.Len(t, family.ListInstances("to=2027-03-01"), 1, mode)
+	}
+}
+
+func TestDeletingAFormerAssigneeDoesNotReassignTheirCompletedSharedTask(t *testing.T) {
+	t.Parallel()
+	server := apitest.NewServer(t)
+	for _, mode := range sharedModes {
+		family := server.CreateFamily()
+		leoID := family.AddChild("Leo")
+		taskPath := "/tasks/" + completeSharedTask(family, apitest.Object{"assignmentMode": mode}, leoID).TaskID
+		edit := family.NewTaskInput(apitest.Object{"assigneeIds": []string{leoID}})
+		family.Parent().Put(taskPath, edit).RequireSuccess()
+		family.Parent().Delete("/members/" + family.ChildID).RequireSuccess()
+
+		family.Parent().Put(taskPath, edit).RequireSuccess()
+
+		assert.Empty(t, family.ListInstances("to=2027-03-01"), mode)
+	}
+}
