@@ -19,9 +19,9 @@ import (
 )
 
 const (
-	// maxCloseBatchSize bounds how long a family stays locked for the sake of the others in its batch.
+	// maxCloseBatchSize bounds how long a batch holds the lock of each of its families.
 	maxCloseBatchSize = 25
-	// jobCloseConcurrency leaves a slot to requests.
+	// jobCloseConcurrency reserves one slot for requests.
 	jobCloseConcurrency = closeSlotCount - 1
 )
 

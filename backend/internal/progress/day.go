@@ -102,7 +102,7 @@ func RefreshDays(db *gorm.DB, families model.Families, now time.Time, dates ...c
 	return updateStreaks(db, now, childIDs, dates)
 }
 
-// ListClosedDates returns the dates to refresh when the open date of families has moved on from previousOpenDate.
+// ListClosedDates returns the dates to refresh when the open date of families has advanced from previousOpenDate.
 func ListClosedDates(db *gorm.DB, families model.Families, previousOpenDate calendar.Date) ([]calendar.Date, error) {
 	var dates []calendar.Date
 	err := db.Raw(closedDatesQuery, map[string]any{

@@ -19,7 +19,7 @@ const isRepeatingCondition = `family_id = ANY(@family_ids) AND active AND repeat
 	AND (deadline_date IS NULL OR deadline_date >= @first_date)`
 
 // CloseElapsedDays closes every day that has ended at now, and updates families to match: open instances of
-// those days become missed, and the horizon moves on. The families have the same time zone and the same open
+// those days become missed, and the horizon advances. The families have the same time zone and the same open
 // date, which has ended.
 func CloseElapsedDays(db *gorm.DB, families model.Families, now time.Time) error {
 	previousOpenDate, location := families[0].OpenDate, families[0].Location()
