@@ -105,6 +105,14 @@ it('reads a refusal before its task', async () => {
   expect(speech.speak).toHaveBeenLastCalledWith(`${REFUSAL_TEXT} Brush teeth.`, 'en');
 });
 
+it("stops Child Home's notice before it reads the opened task", async () => {
+  await recordRefusal({ instance: buildInstance(), code: 'photo_required' });
+
+  const speech = await openTask();
+
+  expect(speech.stop.mock.invocationCallOrder.at(-1)).toBeLessThan(speech.speak.mock.invocationCallOrder.at(-1));
+});
+
 it('reads a celebration instead of the notices that it covers', async () => {
   stubToday(buildInstance({ state: 'approved' }), { celebrations: { achievementIds: ['tasks_1'] } });
 

@@ -1,5 +1,5 @@
-import { useFocusEffect } from '@react-navigation/native';
-import { useCallback } from 'react';
+import { useIsFocused } from '@react-navigation/native';
+import { useEffect } from 'react';
 
 import { useDevice } from '../../../device/DeviceContext';
 import { useActiveProfile } from '../../../hooks/useActiveProfile';
@@ -10,12 +10,12 @@ export function useReadAloud(text: string): void {
   const { speech } = useDevice();
   const speak = useSpeak();
   const { pictureMode } = useActiveProfile();
+  const isFocused = useIsFocused();
 
-  useFocusEffect(
-    useCallback(() => {
-      if (!pictureMode || text === '') return undefined;
-      speak(text);
-      return () => speech.stop();
-    }, [pictureMode, speak, speech, text]),
-  );
+  // useFocusEffect's cleanup would run after the next screen's effect, and stop that screen's text.
+  useEffect(() => {
+    if (!isFocused || !pictureMode || text === '') return undefined;
+    speak(text);
+    return () => speech.stop();
+  }, [isFocused, pictureMode, speak, speech, text]);
 }
