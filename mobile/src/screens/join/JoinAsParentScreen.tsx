@@ -59,7 +59,7 @@ export function JoinAsParentScreen({ navigation }: SetupScreenProps<'JoinAsParen
 
   function submitPin(chosenPin: string): void {
     setPin(chosenPin);
-    if (knownCode) sendRequest(knownCode, chosenPin);
+    if (knownCode && !request.isError) sendRequest(knownCode, chosenPin);
     else openStep('Code');
   }
 

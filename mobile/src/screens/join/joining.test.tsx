@@ -110,6 +110,19 @@ describe('a parent who entered the code before signing up', () => {
     expect(await screen.findByText(/That code doesn't work/)).toBeOnTheScreen();
     expect(screen.getByLabelText('Invite code')).toHaveDisplayValue('K7M4QX');
   });
+
+  it('does not resend the refused code after correcting it and choosing the PIN again', async () => {
+    apiStub.refuse(JOIN_ROUTE, 404, 'invalid_invite_code');
+    await submitProfile();
+    await screen.findByText(/That code doesn't work/);
+    await fillField('Invite code', 'K7M4QY');
+    await pressButton('Back');
+
+    await enterPin('24682468');
+
+    await screen.findByLabelText('Invite code');
+    expect(apiStub.getRequests(JOIN_ROUTE)).toHaveLength(1);
+  });
 });
 
 describe('a waiting parent', () => {
