@@ -57,7 +57,7 @@ export function ListRow({
       {leading && <View className="py-1.5">{leading}</View>}
       <View className="flex-1 flex-row flex-wrap items-center justify-end gap-x-3">
         <View
-          className="shrink grow flex-row flex-wrap items-center justify-between gap-x-3 py-1.5"
+          className="max-w-full grow flex-row flex-wrap items-center justify-between gap-x-3 py-1.5"
           style={{ flexBasis: MIN_LABEL_WIDTH * fontScale }}
         >
           <View className="max-w-full">

@@ -18,7 +18,7 @@ interface InstanceDetailsProps {
 
 function InstanceBadges({ instance, status, today = instance.date }: InstanceDetailsProps): ReactElement {
   return (
-    <View className="shrink grow flex-row flex-wrap gap-x-1.5 gap-y-1">
+    <View className="flex-row flex-wrap gap-x-1.5 gap-y-1">
       <StatusBadge status={status} />
       {isSubmittable(status) && <AssignmentBadge mode={instance.assignmentMode} />}
       {instance.date !== today && <Badge icon="calendar-outline" label={formatRelativeDate(instance.date, today)} />}
@@ -43,7 +43,9 @@ function RegularLayout(props: InstanceDetailsProps): ReactElement {
           <StarCount count={stars} />
         </View>
         <View className="flex-row items-start gap-2">
-          <InstanceBadges {...props} />
+          <View className="flex-1">
+            <InstanceBadges {...props} />
+          </View>
           <Text variant="caption" className="shrink-0 pt-0.5">
             {formatTime(dueTime)}
           </Text>
@@ -66,7 +68,9 @@ function NarrowLayout(props: InstanceDetailsProps): ReactElement {
         </FittedText>
       </View>
       <View className="flex-row flex-wrap items-center gap-x-2 gap-y-1">
-        <InstanceBadges {...props} />
+        <View className="max-w-full grow">
+          <InstanceBadges {...props} />
+        </View>
         <View className="ml-auto flex-row items-center gap-2">
           <Text variant="caption">{formatTime(dueTime)}</Text>
           <StarCount count={stars} size="small" />
