@@ -5,7 +5,7 @@ import { View } from 'react-native';
 import { useApiMutation } from '../../../hooks/useApiMutation';
 import { useChildren } from '../../../hooks/useMe';
 import { deleteDayOff } from '../../../services/daysOff';
-import { useIsNarrowLayout } from '../../../theme';
+import { useHasLargeText } from '../../../theme';
 import type { DayOff } from '../../../types';
 import { getErrorMessage } from '../../../utils/errors';
 import { ArtTile, Badge, Card, FittedText, IconButton, OptionSheet, Text, useConfirm, useToast } from '../../ui';
@@ -16,7 +16,7 @@ export function DayOffRow({ dayOff, today }: { dayOff: DayOff; today: string }):
   const { t } = useTranslation();
   const confirm = useConfirm();
   const showToast = useToast();
-  const isNarrow = useIsNarrowLayout();
+  const hasLargeText = useHasLargeText();
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   const name = useChildren().find(({ id }) => id === dayOff.childId)?.displayName ?? t('daysOff.everyone');
   const title = t('daysOff.rowTitle', { name, reason: t(`daysOff.reasons.${dayOff.reason}`) });
@@ -61,10 +61,10 @@ export function DayOffRow({ dayOff, today }: { dayOff: DayOff; today: string }):
   return (
     <Card className="gap-2">
       <View className="-mr-2 flex-row items-center gap-3">
-        <ArtTile name={reasonArt[dayOff.reason]} muted={isEnded} size={isNarrow ? 44 : undefined} />
+        <ArtTile name={reasonArt[dayOff.reason]} muted={isEnded} />
         <View className="-mr-2 flex-1">
           <FittedText variant="rowTitle">{title}</FittedText>
-          {!isNarrow && details}
+          {!hasLargeText && details}
         </View>
         <IconButton
           variant="plain"
@@ -75,7 +75,7 @@ export function DayOffRow({ dayOff, today }: { dayOff: DayOff; today: string }):
           onPress={handleRemove}
         />
       </View>
-      {isNarrow && details}
+      {hasLargeText && details}
       <OptionSheet
         isOpen={isSheetOpen}
         onClose={() => setIsSheetOpen(false)}
