@@ -4,7 +4,7 @@ import { useController, type Control, type FieldPathByValue, type FieldValues } 
 
 import { TextField, type TextFieldProps } from '../../ui';
 
-export interface FormTextFieldProps<Values extends FieldValues, Output> extends Omit<
+interface FormTextFieldProps<Values extends FieldValues, Output> extends Omit<
   TextFieldProps,
   'value' | 'onChangeText' | 'onBlur' | 'error' | 'ref'
 > {
