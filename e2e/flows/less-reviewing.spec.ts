@@ -40,6 +40,21 @@ test('Approve all leaves a submission that arrived after the tap', async ({ fami
   expect(await family.getChildToday()).toMatchObject({ starBalance: 10, pendingCount: 1 });
 });
 
+test('Approve all approves the rest when a listed submission has been deleted', async ({ family, openPhone }) => {
+  const leo = await family.addChild('Leo', 'panda');
+  await family.addTask({ title: TITLE, assigneeIds: [family.childId, leo.id] });
+  await family.submitTask(TITLE);
+  await family.submitTask(TITLE, leo.id);
+  const { page } = await openParentPhone(openPhone);
+
+  await pressButton(page, 'Approve all (2)');
+  await family.api.DELETE('/members/{id}', { params: { path: { id: leo.id } } });
+  await pressButton(page, 'Approve all');
+
+  await expect(page.getByText('1 of 2 approved')).toBeVisible();
+  expect(await family.getChildToday()).toMatchObject({ starBalance: 5, pendingCount: 0 });
+});
+
 test('a parent marks a task of seven days ago as done', async ({ family, openPhone, clock }) => {
   await family.addTask({ title: TITLE, repeat: 'none', photoRequired: true });
   await clock.setNow('2027-01-19T07:00:00-05:00');

@@ -1,7 +1,7 @@
 export const rewards = {
   title: 'Premios',
   sectionsLabel: 'Secciones de premios',
-  sections: { prizes: 'Premios', handover: 'Entregar', history: 'Historial' },
+  sections: { prizes: 'Tienda', handover: 'Entregar', history: 'Historial' },
   add: 'Añadir',
   addLabel: 'Añadir premio',
   addFirst: 'Añadir el primer premio',

@@ -1,6 +1,7 @@
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { ParentNavigator } from '../../navigation/ParentNavigator';
+import { invalidateTopics } from '../../services/queryClient';
 import {
   apiStub,
   buildChildToday,
@@ -207,6 +208,16 @@ describe('Approve all', () => {
     await pressButton('Approve all');
 
     expect(await screen.findByText(/^1 of 2 approved/)).toBeOnTheScreen();
+  });
+
+  it('keeps its dialog open when the queue drops to one submission', async () => {
+    await openConfirmation();
+    apiStub.respond('GET /instances', buildPage([kept]));
+
+    await act(() => invalidateTopics(['instances']));
+
+    await waitFor(() => expect(screen.queryByText('Feed Biscuit', { includeHiddenElements: true })).toBeNull());
+    expect(screen.getByText('Approve 2 tasks?')).toBeOnTheScreen();
   });
 
   it('drops a deleted instance from the list', async () => {

@@ -16,7 +16,7 @@ interface ApproveAllButtonProps {
 }
 
 /** Approves what was listed when it was pressed, and so nothing that arrives while its dialog is open. */
-export function ApproveAllButton({ instances, summaries }: ApproveAllButtonProps): ReactElement {
+export function ApproveAllButton({ instances, summaries }: ApproveAllButtonProps): ReactElement | null {
   const { t } = useTranslation();
   const { haptics } = useDevice();
   const confirm = useConfirm();
@@ -48,6 +48,8 @@ export function ApproveAllButton({ instances, summaries }: ApproveAllButtonProps
     if (isConfirmed) approval.mutate(batch);
   }
 
+  // Hidden but mounted, because unmounting would dismiss an open dialog when the queue gets shorter.
+  if (batch.length < 2) return null;
   return (
     <TextButton
       label={t('review.approveAll.action', { count: batch.length })}

@@ -66,7 +66,7 @@ export function ReviewQueue({ today, header, footer, onReject }: ReviewQueueProp
           {(hasTasks || instances.length > 0) && (
             <SectionHeader
               title={t('review.title')}
-              action={instances.length > 1 && <ApproveAllButton instances={instances} summaries={today.children} />}
+              action={<ApproveAllButton instances={instances} summaries={today.children} />}
             />
           )}
         </View>

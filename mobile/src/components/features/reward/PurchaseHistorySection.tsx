@@ -21,7 +21,7 @@ export function PurchaseHistorySection(): ReactElement {
       : t(`rewards.purchaseState.${state}`);
     const refundButton = state !== 'refunded' && (
       <TextButton
-        className="-mb-2.5"
+        className="-my-2"
         label={t('rewards.refund.action')}
         aria-label={t('rewards.refund.actionLabel', { title, name: childName })}
         busy={actions.refundingId === id}

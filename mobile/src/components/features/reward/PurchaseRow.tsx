@@ -1,4 +1,5 @@
 import type { ReactElement, ReactNode } from 'react';
+import { View } from 'react-native';
 
 import { resolveArtKey } from '../../../theme';
 import type { Purchase, PurchaseState } from '../../../types';
@@ -17,7 +18,7 @@ interface PurchaseRowProps {
   childName?: string;
   /** The text of the state badge. Without it there is no badge. */
   stateLabel?: string;
-  /** A TextButton below the cost. */
+  /** A TextButton beside the state badge. */
   action?: ReactNode;
 }
 
@@ -27,14 +28,14 @@ export function PurchaseRow({ purchase, childName, stateLabel, action }: Purchas
       art={resolveArtKey(purchase.icon, 'reward')}
       title={<FittedText variant="label">{purchase.title}</FittedText>}
       details={[childName, formatTime(purchase.time)]}
-      trailing={
-        <>
-          <StarCount count={purchase.cost} />
-          {action}
-        </>
-      }
+      trailing={<StarCount count={purchase.cost} />}
     >
-      {stateLabel && <Badge label={stateLabel} className="mt-1" {...stateBadges[purchase.state]} />}
+      {stateLabel && (
+        <View className="mt-1 flex-row flex-wrap items-center gap-x-3">
+          <Badge label={stateLabel} className="self-center" {...stateBadges[purchase.state]} />
+          {action}
+        </View>
+      )}
     </TimelineRow>
   );
 }
