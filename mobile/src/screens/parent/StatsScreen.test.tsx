@@ -28,7 +28,7 @@ async function renderStats(overrides = {}) {
 async function selectDay(name, daysBeforeToday) {
   for (let step = 0; step <= daysBeforeToday; step += 1) {
     const event = { nativeEvent: { actionName: 'decrement' } };
-    await fireEvent(screen.getByRole('slider', { name }), 'accessibilityAction', event);
+    await fireEvent(screen.getByRole('adjustable', { name }), 'accessibilityAction', event);
   }
 }
 
@@ -72,7 +72,7 @@ it('tells a screen reader the selected day', async () => {
   await selectDay(/stars/, 1);
 
   const expected = { text: 'Monday, January 11: 13 earned, 21 spent' };
-  expect(screen.getByRole('slider', { name: /stars/ })).toHaveAccessibilityValue(expected);
+  expect(screen.getByRole('adjustable', { name: /stars/ })).toHaveAccessibilityValue(expected);
 });
 
 it('keeps the first day selected on a step before it', async () => {

@@ -57,7 +57,8 @@ export function DaySlider({ daily, summary, describeDay, selectedDate, onSelectD
     <GestureDetector gesture={gesture} touchAction="pan-y">
       <View
         accessible
-        role="slider"
+        // role="slider" does not give iOS the adjustable trait, without which VoiceOver sends no actions.
+        accessibilityRole="adjustable"
         aria-label={summary}
         aria-valuemin={0}
         aria-valuemax={lastIndex}
