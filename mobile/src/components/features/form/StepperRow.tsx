@@ -13,7 +13,7 @@ export function StepperRow({ icon, description, ...stepperProps }: StepperRowPro
   return (
     <View className="py-1">
       <View className="flex-row flex-wrap items-center justify-end gap-x-3">
-        <View className="min-h-11 shrink grow flex-row items-center gap-3">
+        <View className="min-h-11 max-w-full grow flex-row items-center gap-3">
           <Icon name={icon} color="muted" />
           <Text variant="label" className="shrink">
             {stepperProps.label}

@@ -59,7 +59,7 @@ export function InviteCodeCard(): ReactElement {
 
   return (
     <Card className={cn('min-h-12 flex-row items-center justify-end gap-x-2 px-3.5 py-0', hasLargeText && 'flex-wrap')}>
-      <View className="shrink grow flex-row items-center gap-3">
+      <View className={cn('grow flex-row items-center gap-3', hasLargeText ? 'max-w-full' : 'shrink')}>
         {!isNarrow && <Icon name="person-add-outline" color="muted" />}
         <Text maxFontSizeMultiplier={MAX_CONTROL_FONT_SCALE} className="shrink py-2 text-[14px] text-muted">
           {t(isExpired ? 'parentHome.invite.expired' : 'parentHome.invite.label')}

@@ -34,7 +34,7 @@ export function WeekdayCheckboxes({ value, onChange }: WeekdayCheckboxesProps): 
         >
           <View
             className={cn(
-              'aspect-square w-5/6 max-w-[48px] items-center justify-center rounded-full',
+              'aspect-square max-h-[48px] w-5/6 max-w-[48px] items-center justify-center rounded-full',
               value.includes(weekday) ? 'border-2 border-selection bg-primary-soft' : 'border border-border bg-card',
             )}
           >
