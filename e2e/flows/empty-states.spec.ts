@@ -1,4 +1,4 @@
-import { openChildTab } from '../support/rewards';
+import { openChildTab } from '../support/steps';
 import { expect, test } from '../support/test';
 
 const CHILD_EMPTY_STATES = [

@@ -1,5 +1,6 @@
 import { openParentPhone } from '../support/parentPhone';
-import { buyReward, openChildTab, selectOption } from '../support/rewards';
+import { buyReward } from '../support/rewards';
+import { openChildTab, selectOption } from '../support/steps';
 import { expect, test } from '../support/test';
 
 /** More than two pages. */

@@ -1,8 +1,7 @@
 import type { TestFamily } from '../support/family';
 import { countInputs } from '../support/inputCounts';
 import { openParentPhone } from '../support/parentPhone';
-import { selectOption } from '../support/rewards';
-import { pressButton, toggleCheckboxes } from '../support/steps';
+import { pressButton, selectOption, toggleCheckboxes } from '../support/steps';
 import { expect, test } from '../support/test';
 
 const TASK_TITLES = [

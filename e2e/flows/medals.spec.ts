@@ -1,6 +1,5 @@
 import { dismissCelebration, restartApp, waitForOfflineCache } from '../support/childSteps';
-import { openChildTab } from '../support/rewards';
-import { openChildProfile, openTab, pressButton, signIn } from '../support/steps';
+import { openChildProfile, openChildTab, openTab, pressButton, signIn } from '../support/steps';
 import { expect, test } from '../support/test';
 
 test('acceptance 10: three approved days in a row unlock the 3-day streak medal', async ({

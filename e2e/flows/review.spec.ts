@@ -1,7 +1,6 @@
 import { countInputs } from '../support/inputCounts';
 import { openParentPhone } from '../support/parentPhone';
-import { selectOption } from '../support/rewards';
-import { fillField, openChildProfile, openTab, pressButton, signIn } from '../support/steps';
+import { fillField, openChildProfile, openTab, pressButton, selectOption, signIn } from '../support/steps';
 import { expect, test } from '../support/test';
 
 const APPROVE_BUTTON = 'Approve Brush teeth for Mia';

@@ -1,6 +1,5 @@
 import { openParentPhone } from '../support/parentPhone';
-import { openChildTab } from '../support/rewards';
-import { pressButton } from '../support/steps';
+import { openChildTab, pressButton } from '../support/steps';
 import { expect, test } from '../support/test';
 
 test("a reward that a parent limits to a sibling leaves the child's shop", async ({ family, openPhone }) => {

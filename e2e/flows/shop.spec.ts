@@ -2,8 +2,8 @@ import type { Locator, Page } from '@playwright/test';
 
 import { restartApp, waitForOfflineCache } from '../support/childSteps';
 import { openParentPhone } from '../support/parentPhone';
-import { buyReward, openChildTab, requirePurchasePin, selectOption } from '../support/rewards';
-import { enterPin, fillField, openTab, pressButton } from '../support/steps';
+import { buyReward, requirePurchasePin } from '../support/rewards';
+import { enterPin, fillField, openChildTab, openTab, pressButton, selectOption } from '../support/steps';
 import { expect, test } from '../support/test';
 
 const ICE_CREAM = { title: 'Ice cream', icon: 'ice-cream', cost: 20 };

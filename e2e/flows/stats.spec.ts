@@ -1,6 +1,6 @@
 import { getColumnCenter } from '../support/chart';
 import { openParentPhone } from '../support/parentPhone';
-import { selectOption } from '../support/rewards';
+import { selectOption } from '../support/steps';
 import { expect, test } from '../support/test';
 
 test.beforeEach(async ({ family, clock }) => {

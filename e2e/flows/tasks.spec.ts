@@ -1,7 +1,14 @@
 import { dropResponse, interceptNextPost } from '../support/interception';
 import { openParentPhone } from '../support/parentPhone';
-import { selectOption } from '../support/rewards';
-import { fillField, openChildProfile, pickDateOrTime, pressButton, signIn, toggleCheckboxes } from '../support/steps';
+import {
+  fillField,
+  openChildProfile,
+  pickDateOrTime,
+  pressButton,
+  selectOption,
+  signIn,
+  toggleCheckboxes,
+} from '../support/steps';
 import { expect, test } from '../support/test';
 
 test("acceptance 2: a new daily task is open on Mia's Child Home", async ({ family, openPhone }) => {

@@ -17,7 +17,6 @@
 import { openChildDay, runInstanceAction } from '../support/childDaySteps';
 import { dismissCelebration, getTaskRow, pickPhoto, submitWithoutPhoto, submitWithPhoto } from '../support/childSteps';
 import { recordSpeech } from '../support/pictureMode';
-import { selectOption } from '../support/rewards';
 import { askToJoin, SECOND_PARENT } from '../support/settingsSteps';
 import {
   chooseOption,
@@ -28,6 +27,7 @@ import {
   openParentProfile,
   openTab,
   pressButton,
+  selectOption,
   setAppVisibility,
   setUpFamily,
   signUp,

@@ -6,8 +6,7 @@ import { getTaskRow } from '../support/childSteps';
 import { arrangeCrowdedFamily, LONG_TEXTS } from '../support/crowdedFamily';
 import { signInWithTexts } from '../support/localizedSteps';
 import type { Phone } from '../support/phone';
-import { selectOption } from '../support/rewards';
-import { openChildProfile, openTab, pressButton } from '../support/steps';
+import { openChildProfile, openTab, pressButton, selectOption } from '../support/steps';
 import { test } from '../support/test';
 
 const { childNames, taskTitles, rewardTitles } = LONG_TEXTS;

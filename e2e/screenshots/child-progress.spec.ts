@@ -1,9 +1,9 @@
 import type { Page } from '@playwright/test';
 
 import { captureWhenVisible } from '../support/captureSteps';
-import { buyReward, openChildTab } from '../support/rewards';
+import { buyReward } from '../support/rewards';
 import { captureLoadingAndError, captureOffline, enterOfflineState } from '../support/screenStates';
-import { openChildProfile, openTab, pressButton, signIn } from '../support/steps';
+import { openChildProfile, openChildTab, openTab, pressButton, signIn } from '../support/steps';
 import { test } from '../support/test';
 
 const TASKS = [

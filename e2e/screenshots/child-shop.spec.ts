@@ -1,9 +1,9 @@
 import { captureScreen } from '../support/capture';
 import { captureWhenVisible } from '../support/captureSteps';
 import type { TestFamily } from '../support/family';
-import { buyReward, openChildTab, selectOption } from '../support/rewards';
+import { buyReward } from '../support/rewards';
 import { captureLoadingAndError, captureOffline, suspendRequests } from '../support/screenStates';
-import { pressButton } from '../support/steps';
+import { openChildTab, pressButton, selectOption } from '../support/steps';
 import { test } from '../support/test';
 
 /** Leaves Mia with 128 stars, a goal, and a purchase in each state. */

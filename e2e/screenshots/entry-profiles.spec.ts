@@ -1,13 +1,14 @@
 import { captureScreen } from '../support/capture';
 import { arrangeCrowdedFamily } from '../support/crowdedFamily';
 import { PARENT } from '../support/family';
-import { openChildTab, requirePurchasePin } from '../support/rewards';
+import { requirePurchasePin } from '../support/rewards';
 import { captureOffline, suspendRequests } from '../support/screenStates';
 import { addSecondParent } from '../support/settingsSteps';
 import {
   enterFiveWrongPins,
   enterPin,
   fillField,
+  openChildTab,
   openParentProfile,
   pressButton,
   selectProfile,

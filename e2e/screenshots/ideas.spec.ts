@@ -1,9 +1,8 @@
 import { captureScreen } from '../support/capture';
 import { captureBusyAndError } from '../support/captureSteps';
 import { openParentPhone } from '../support/parentPhone';
-import { selectOption } from '../support/rewards';
-import { captureOffline } from '../support/screenStates';
-import { pressButton } from '../support/steps';
+import { captureLoadingAndError, captureOffline } from '../support/screenStates';
+import { openParentProfile, openTab, pressButton, selectOption, signIn } from '../support/steps';
 import { test } from '../support/test';
 
 test('Ideas', async ({ family, openPhone, clock }) => {
@@ -20,6 +19,17 @@ test('Ideas', async ({ family, openPhone, clock }) => {
   await page.getByRole('checkbox', { name: 'Pick the movie' }).click();
   await captureBusyAndError(phone, 'ideas-rewards', /^\/tasks/, 'Add 1 task and 1 reward');
   await captureOffline(phone, 'ideas-rewards');
+});
+
+test('Ideas: loading and error', async ({ family: _family, openPhone }) => {
+  const phone = await openPhone();
+  const { page } = phone;
+  await signIn(page);
+  await captureLoadingAndError(phone, 'ideas', /\/today$/, async () => {
+    await openParentProfile(page);
+    await openTab(page, 'Rewards');
+    await pressButton(page, 'Browse ideas');
+  });
 });
 
 test('ideas in the Task Editor', async ({ family: _family, openPhone }) => {

@@ -7,8 +7,7 @@ import { captureWhenVisible } from '../support/captureSteps';
 import { getTaskRow } from '../support/childSteps';
 import { arrangeCrowdedFamily, LONG_TEXTS } from '../support/crowdedFamily';
 import { openParentProfileWithTexts, signInWithTexts } from '../support/localizedSteps';
-import { selectOption } from '../support/rewards';
-import { fillField, openTab, pressButton } from '../support/steps';
+import { fillField, openTab, pressButton, selectOption } from '../support/steps';
 import { test } from '../support/test';
 
 const LANGUAGES = [

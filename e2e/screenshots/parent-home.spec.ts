@@ -5,9 +5,8 @@ import { captureScreen } from '../support/capture';
 import { captureBusyAndError, captureWhenVisible } from '../support/captureSteps';
 import { PROOF_PHOTO_PATH, type TestFamily } from '../support/family';
 import { openParentPhone } from '../support/parentPhone';
-import { selectOption } from '../support/rewards';
 import { captureLoadingAndError, captureOffline, failRequests } from '../support/screenStates';
-import { fillField, openParentProfile, pressButton, signIn } from '../support/steps';
+import { fillField, openParentProfile, openTab, pressButton, selectOption, signIn } from '../support/steps';
 import { expect, test } from '../support/test';
 
 async function submitLateFromGallery(family: TestFamily, instanceId: string, completedAt: string): Promise<void> {
@@ -48,6 +47,14 @@ test('Parent Home: loading, error and empty', async ({ family: _family, openPhon
 
   await pressButton(phone.page, 'Try again');
   await captureWhenVisible(phone.page, 'Add first task', 'parent-home-empty');
+});
+
+test('a family without children', async ({ family, openPhone }) => {
+  await family.api.DELETE('/members/{id}', { params: { path: { id: family.childId } } });
+  const { page } = await openParentPhone(openPhone);
+  await captureWhenVisible(page, 'Add child', 'parent-home-no-children');
+  await openTab(page, 'Stats');
+  await captureWhenVisible(page, 'No children yet', 'stats-no-children');
 });
 
 test('Review Queue: labels, a failed photo and an expired code', async ({ family, clock, openPhone }) => {

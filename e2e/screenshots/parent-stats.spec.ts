@@ -2,9 +2,9 @@ import { captureScreen } from '../support/capture';
 import { captureWhenVisible } from '../support/captureSteps';
 import { getColumnCenter } from '../support/chart';
 import { openParentPhone } from '../support/parentPhone';
-import { buyReward, selectOption } from '../support/rewards';
+import { buyReward } from '../support/rewards';
 import { captureLoadingAndError, captureOffline } from '../support/screenStates';
-import { openTab, pressButton } from '../support/steps';
+import { openTab, pressButton, selectOption } from '../support/steps';
 import { test } from '../support/test';
 
 test('Statistics', async ({ family, clock, openPhone }) => {

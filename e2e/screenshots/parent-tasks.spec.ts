@@ -2,9 +2,8 @@ import { arrangeBusyDay } from '../support/busyDay';
 import { captureScreen } from '../support/capture';
 import { captureBusyAndError, captureWhenVisible } from '../support/captureSteps';
 import { openParentPhone } from '../support/parentPhone';
-import { selectOption } from '../support/rewards';
 import { captureLoadingAndError, captureOffline } from '../support/screenStates';
-import { chooseOption, fillField, openTab, pressButton } from '../support/steps';
+import { chooseOption, fillField, openTab, pressButton, selectOption } from '../support/steps';
 import { test } from '../support/test';
 
 test('Tasks', async ({ family, openPhone }) => {

@@ -2,9 +2,9 @@ import { captureScreen } from '../support/capture';
 import { captureBusyAndError, captureWhenVisible } from '../support/captureSteps';
 import type { TestFamily } from '../support/family';
 import { openParentPhone } from '../support/parentPhone';
-import { buyReward, selectOption } from '../support/rewards';
+import { buyReward } from '../support/rewards';
 import { captureLoadingAndError, captureOffline } from '../support/screenStates';
-import { fillField, openTab, pressButton } from '../support/steps';
+import { fillField, openParentProfile, openTab, pressButton, selectOption, signIn } from '../support/steps';
 import { test } from '../support/test';
 
 /** Adds five rewards, and a purchase in each state. */
@@ -46,6 +46,18 @@ test('Rewards: loading, error and empty', async ({ family: _family, openPhone })
   await captureWhenVisible(page, 'Nothing to hand over', 'rewards-handover-empty');
   await selectOption(page, 'History');
   await captureWhenVisible(page, 'Nothing bought yet', 'rewards-history-empty');
+});
+
+test('purchases: loading and error', async ({ family: _family, openPhone }) => {
+  const phone = await openPhone();
+  const { page } = phone;
+  await signIn(page);
+  await captureLoadingAndError(phone, 'rewards-handover', /^\/purchases/, async () => {
+    await openParentProfile(page);
+    await openTab(page, 'Rewards');
+    await selectOption(page, 'To hand over');
+  });
+  await captureLoadingAndError(phone, 'rewards-history', /^\/purchases/, () => selectOption(page, 'History'));
 });
 
 test('Reward Editor', async ({ family, openPhone }) => {

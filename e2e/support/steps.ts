@@ -14,6 +14,11 @@ export async function openTab(page: Page, title: string): Promise<void> {
   await page.getByRole('tab', { name: title }).click();
 }
 
+/** Selects a segment or a chip. */
+export async function selectOption(page: Page, name: string): Promise<void> {
+  await page.getByRole('radio', { name, exact: true }).click();
+}
+
 export async function enterPin(page: Page, pin = PARENT.pin): Promise<void> {
   for (const digit of pin) await pressButton(page, digit);
 }
@@ -58,6 +63,13 @@ export async function openChildProfile(page: Page, displayName = 'Mia'): Promise
 }
 
 /** From the Profile Picker to Parent Home. */
+/** From Welcome to one of Mia's tabs. */
+export async function openChildTab(page: Page, title: string): Promise<void> {
+  await signIn(page);
+  await openChildProfile(page);
+  await openTab(page, title);
+}
+
 export async function openParentProfile(page: Page, { displayName, pin } = PARENT): Promise<void> {
   await selectProfile(page, displayName);
   await enterPin(page, pin);
