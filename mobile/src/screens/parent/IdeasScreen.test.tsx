@@ -1,4 +1,4 @@
-import { fireEvent, screen, within } from '@testing-library/react-native';
+import { fireEvent, screen, userEvent, within } from '@testing-library/react-native';
 
 import { ParentNavigator } from '../../navigation/ParentNavigator';
 import {
@@ -38,6 +38,19 @@ it("lists the ideas for the child's age first", async () => {
   const titles = await screen.findAllByText(/^(Cook dinner|For other ages|Get dressed)$/);
 
   expect(titles.map(({ props }) => props.children)).toEqual(['Cook dinner', 'For other ages', 'Get dressed']);
+});
+
+it('does not ask for a selection when the ideas fail to load', async () => {
+  apiStub.fail('GET /families/family-1/today', 'timeout');
+  apiStub.respond('GET /rewards', buildPage([]));
+  await renderWithProviders(<ParentNavigator />, { profile: 'parent' });
+  await userEvent.press(await screen.findByRole('tab', { name: 'Rewards' }));
+
+  await pressButton('Browse ideas');
+
+  await screen.findByRole('heading', { name: 'Ideas' });
+  await screen.findByRole('button', { name: 'Try again' });
+  expect(screen.queryByRole('button', { name: 'Pick some ideas' })).toBeNull();
 });
 
 it('says that an idea starts tomorrow only when its due time has passed', async () => {

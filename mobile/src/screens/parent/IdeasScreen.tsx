@@ -79,17 +79,19 @@ export function IdeasScreen({ navigation, route }: ParentScreenProps<'Ideas'>): 
       scrollable={false}
       header={<ScreenHeader title={t('ideas.title')} onClose={navigation.goBack} />}
       footer={
-        <>
-          {creation.isError && summary !== '' && (
-            <Notice tone="error" title={t('ideas.failed')} message={getErrorMessage(creation.error)} />
-          )}
-          <Button
-            label={summary ? t('ideas.add', { summary }) : t('ideas.pick')}
-            disabled={!summary}
-            busy={creation.isPending}
-            onPress={() => creation.mutate(selection.inputs)}
-          />
-        </>
+        todayQuery.data && (
+          <>
+            {creation.isError && summary !== '' && (
+              <Notice tone="error" title={t('ideas.failed')} message={getErrorMessage(creation.error)} />
+            )}
+            <Button
+              label={summary ? t('ideas.add', { summary }) : t('ideas.pick')}
+              disabled={!summary}
+              busy={creation.isPending}
+              onPress={() => creation.mutate(selection.inputs)}
+            />
+          </>
+        )
       }
     >
       <SegmentedControl
