@@ -34,7 +34,7 @@ function Toast({ message, tone }: ToastProps): ReactElement {
         accessible
         role="alert"
         className={cn(
-          'min-h-[62px] w-full max-w-lg flex-row items-center gap-2.5 self-center rounded-button px-4 py-2.5',
+          'min-h-[62px] w-full max-w-content flex-row items-center gap-2.5 self-center rounded-button px-4 py-2.5',
           background,
         )}
       >
