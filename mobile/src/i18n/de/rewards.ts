@@ -7,7 +7,7 @@ export const rewards = {
   addFirst: 'Erste Belohnung anlegen',
   emptyTitle: 'Noch keine Belohnungen',
   emptyMessage: 'Etwas Süßes oder ein Ausflug: Worauf lohnt sich das Sparen?',
-  stockLeft: 'Noch {{count, number}}',
+  stockLeft: '{{count, number}} übrig',
   soldOut: 'Ausverkauft',
   noStockLimit: 'Unbegrenzt',
   needsHandover: 'Mit Übergabe',
