@@ -54,7 +54,7 @@ test('a family without children', async ({ family, openPhone }) => {
   const { page } = await openParentPhone(openPhone);
   await captureWhenVisible(page, 'Add child', 'parent-home-no-children');
   await openTab(page, 'Stats');
-  await captureWhenVisible(page, 'No children yet', 'stats-no-children');
+  await captureWhenVisible(page, 'Add a child to follow their progress here.', 'stats-no-children');
 });
 
 test('Review Queue: labels, a failed photo and an expired code', async ({ family, clock, openPhone }) => {

@@ -4,6 +4,8 @@ export const parentHome = {
   doneRatio: '<ratio>{{doneCount}}/{{totalCount}}</ratio> fertig',
   dayOff: 'Freier Tag',
   toReview: '{{count}} zu prüfen',
+  noChildrenTitle: 'Noch keine Kinder',
+  noChildrenMessage: 'Füge ein Kind hinzu und wähle dann die ersten Aufgaben.',
   addChild: 'Kind hinzufügen',
   newChild: 'Neues Kind',
   saveChild: 'Kind speichern',

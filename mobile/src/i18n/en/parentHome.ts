@@ -4,6 +4,8 @@ export const parentHome = {
   doneRatio: '<ratio>{{doneCount}}/{{totalCount}}</ratio> done',
   dayOff: 'Day off',
   toReview: '{{count}} to review',
+  noChildrenTitle: 'No children yet',
+  noChildrenMessage: 'Add a child, then choose their first tasks.',
   addChild: 'Add child',
   newChild: 'New child',
   saveChild: 'Save child',

@@ -4,6 +4,8 @@ export const parentHome = {
   doneRatio: '<ratio>{{doneCount}}/{{totalCount}}</ratio> hechas',
   dayOff: 'Día libre',
   toReview: '{{count}} en espera',
+  noChildrenTitle: 'Aún no hay niños',
+  noChildrenMessage: 'Añade a un niño y luego elige sus primeras tareas.',
   addChild: 'Añadir niño',
   newChild: 'Nuevo perfil',
   saveChild: 'Guardar perfil',

@@ -9,6 +9,7 @@ import {
   buildInstance,
   buildMe,
   buildPage,
+  buildParent,
   buildToday,
   fillField,
   pressButton,
@@ -249,6 +250,25 @@ describe("a child's card", () => {
     await renderChildren([buildChildToday({ totalCount: 1, instances })]);
 
     expect(await screen.findByText('0/1 done')).toBeOnTheScreen();
+  });
+});
+
+describe('a family without children', () => {
+  beforeEach(async () => {
+    apiStub.respond('GET /families/family-1/today', buildToday({ children: [] }));
+    apiStub.respond('GET /instances', buildPage([]));
+    await renderWithProviders(<ParentNavigator />, { profile: 'parent', me: buildMe({ members: [buildParent()] }) });
+    await screen.findByRole('heading', { name: 'No children yet' });
+  });
+
+  it('is offered to add a child', async () => {
+    await pressButton('Add child');
+
+    expect(await screen.findByRole('heading', { name: 'New child' })).toBeOnTheScreen();
+  });
+
+  it('is not offered to add a task', () => {
+    expect(screen.queryByRole('button', { name: 'Add first task' })).toBeNull();
   });
 });
 

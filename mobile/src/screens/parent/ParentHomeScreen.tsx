@@ -80,7 +80,7 @@ export function ParentHomeScreen({ navigation }: ParentTabProps<'Review'>): Reac
             footer={
               <View className="gap-3">
                 {isQueuePrioritized && shortcuts}
-                {!hasEmptyCell && <AddChildButton />}
+                {today.children.length > 0 && !hasEmptyCell && <AddChildButton />}
               </View>
             }
             header={

@@ -7,6 +7,7 @@ import { invalidateTopics, TOPICS } from '../../../services/queryClient';
 import type { Instance, Today } from '../../../types';
 import { useRefreshControl } from '../../layout';
 import { EmptyState, ErrorState, SectionHeader, SkeletonList } from '../../ui';
+import { NoChildrenState } from '../home/NoChildrenState';
 import { QueryView } from '../QueryView';
 import { NoTasksState } from '../task/NoTasksState';
 import { ApproveAllButton } from './ApproveAllButton';
@@ -46,6 +47,12 @@ export function ReviewQueue({ today, header, footer, onReject }: ReviewQueueProp
     );
   }
 
+  function renderEmptyState(): ReactElement {
+    if (today.children.length === 0) return <NoChildrenState />;
+    if (!hasTasks) return <NoTasksState size="compact" />;
+    return <EmptyState size="compact" art="check" title={t('review.emptyTitle')} message={t('review.emptyMessage')} />;
+  }
+
   function renderFooter(): ReactElement {
     if (queue.isFetchNextPageError) return <ErrorState size="compact" onRetry={queue.fetchNextPage} />;
     return queue.hasNextPage && !queue.isPaused ? <SkeletonList rowCount={1} /> : <>{footer}</>;
@@ -73,18 +80,7 @@ export function ReviewQueue({ today, header, footer, onReject }: ReviewQueueProp
       }
       ListEmptyComponent={
         <QueryView query={queue} size="compact" skeleton={<SkeletonList rowCount={2} />}>
-          {() =>
-            hasTasks ? (
-              <EmptyState
-                size="compact"
-                art="check"
-                title={t('review.emptyTitle')}
-                message={t('review.emptyMessage')}
-              />
-            ) : (
-              <NoTasksState size="compact" />
-            )
-          }
+          {renderEmptyState}
         </QueryView>
       }
       ListFooterComponent={renderFooter()}
