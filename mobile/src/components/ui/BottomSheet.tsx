@@ -70,7 +70,7 @@ function SheetPanel({
             role="dialog"
             aria-modal
             aria-label={title}
-            className="w-full max-w-xl shrink self-center rounded-t-sheet border-t border-border bg-card"
+            className="w-full max-w-content shrink self-center rounded-t-sheet border-t border-border bg-card"
           >
             <GestureDetector gesture={dragGesture}>
               <View collapsable={false} className="pb-3 pl-5 pr-14 pt-6">
