@@ -8,14 +8,14 @@ import { useThemeColors } from '../../theme';
 import type { CardProps } from './Card';
 import { Pressable } from './Pressable';
 
-// x and y are percentages. The specks avoid the left third, where a card's text starts.
+// x and y are percentages. The specks avoid the left third and the center, where one would read as punctuation.
 const specks = [
   { x: 40, y: 3, radius: 1, opacity: 0.6 },
   { x: 41, y: 11, radius: 1.6, opacity: 0.4 },
   { x: 44, y: 7, radius: 1.4, opacity: 0.35 },
-  { x: 45, y: 46, radius: 1, opacity: 0.6 },
-  { x: 48, y: 53, radius: 1.5, opacity: 0.65 },
-  { x: 56, y: 49, radius: 1.6, opacity: 0.3 },
+  { x: 50, y: 22, radius: 1, opacity: 0.6 },
+  { x: 54, y: 29, radius: 1.5, opacity: 0.65 },
+  { x: 69, y: 20, radius: 1.6, opacity: 0.3 },
   { x: 58, y: 15, radius: 1, opacity: 0.4 },
   { x: 64, y: 31, radius: 1.6, opacity: 0.6 },
   { x: 76, y: 9, radius: 1.2, opacity: 0.45 },

@@ -16,7 +16,7 @@ export function FamilyHero(): ReactElement {
   const members = [...children, ...parents];
 
   return (
-    <HeroCard className="gap-3">
+    <HeroCard hasSpecks={false} className="gap-3">
       <View>
         <FittedText variant="heading" numberOfLines={3} className="text-on-hero">
           {name}
