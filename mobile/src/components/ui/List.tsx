@@ -4,6 +4,7 @@ import { View } from 'react-native';
 
 import { useFontScale } from '../../theme';
 import { Card } from './Card';
+import { FittedText } from './FittedText';
 import { Icon, type IconName } from './Icon';
 import { Pressable } from './Pressable';
 import { Text } from './Text';
@@ -51,6 +52,8 @@ export function ListRow({
 }: ListRowProps): ReactElement {
   const fontScale = useFontScale();
   const classes = cn('min-h-[52px] flex-row items-center gap-3 py-1', disabled && 'opacity-40');
+  // FittedText takes the full width, which leaves no room for `value` on the same line.
+  const LabelText = value ? Text : FittedText;
   const content = (
     <>
       {icon && <Icon name={icon} color={destructive ? 'error' : 'muted'} />}
@@ -60,10 +63,10 @@ export function ListRow({
           className="max-w-full grow flex-row flex-wrap items-center justify-between gap-x-3 py-1.5"
           style={{ flexBasis: MIN_LABEL_WIDTH * fontScale }}
         >
-          <View className="max-w-full">
-            <Text variant="label" className={cn(destructive && 'text-error')}>
+          <View className={value ? 'max-w-full' : 'w-full'}>
+            <LabelText variant="label" className={cn(destructive && 'text-error')}>
               {label}
-            </Text>
+            </LabelText>
             {description ? <Text variant="caption">{description}</Text> : null}
           </View>
           {value ? <Text className="max-w-full text-muted">{value}</Text> : null}
