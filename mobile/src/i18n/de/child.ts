@@ -118,6 +118,6 @@ export const child = {
     denied: 'Mitteilungen von Tidystar sind auf diesem Gerät aus. Eltern können sie in den Einstellungen erlauben.',
     childSwitch: 'Erinnerungen für {{name}}',
     description: 'Dieses Gerät klingelt für die Kinder, die hier ihr Profil geöffnet haben.',
-    noChildren: 'Noch kein Kind hat hier sein Profil geöffnet. Danach klingelt dieses Gerät für seine Aufgaben.',
+    noChildren: 'Sobald ein Kind hier sein Profil geöffnet hat, klingelt dieses Gerät für seine Aufgaben.',
   },
 };

@@ -25,7 +25,7 @@ export const settings = {
     purchasePinHint: 'Ein Elternteil sagt zuerst Ja.',
     parents: 'Eltern',
     self: 'Du',
-    selfOwner: 'Du · Verwaltest die Familie',
+    selfOwner: 'Du verwaltest die Familie',
     owner: 'Verwaltet die Familie',
     inviteParent: 'Elternteil einladen',
     remove: 'Entfernen',

@@ -65,7 +65,7 @@ export const settings = {
     validity_one: 'Works for {{count}} more day',
     validity_other: 'Works for {{count}} more days',
     howTo: 'How to join',
-    childSteps: 'Open Tidystar there, tap "Join family with code" and enter it.',
+    childSteps: 'Open Tidystar there, tap “Join family with code” and enter it.',
     parentSteps: 'They do the same and create an account. Then you approve them.',
     regenerate: 'Get a new code',
     regenerateTitle: 'Get a new code?',
@@ -116,7 +116,7 @@ export const settings = {
     title: 'Delete account',
     withFamily: {
       headline: 'Delete your account and your family?',
-      message: "You're the only parent, so {{familyName}} goes too: every child, task, star, medal and photo.",
+      message: "You're the only parent, so this also deletes {{familyName}}: every child, task, star, medal and photo.",
     },
     accountOnly: {
       headline: 'Delete your account?',
