@@ -34,7 +34,10 @@ test("a child's day: empty, loading and error", async ({ family: _family, openPh
   });
 
   await page.getByRole('radio', { name: /12/ }).click();
-  await captureWhenVisible(page, 'Add first task', 'child-day-empty');
+  await page.getByText('Add first task').filter({ visible: true }).waitFor();
+  await pressButton(page, 'Try again');
+  await page.getByText('Star history').scrollIntoViewIfNeeded();
+  await captureWhenVisible(page, 'Tasks completed', 'child-day-empty');
 });
 
 test("a child's day: earlier days and actions", async ({ family, openPhone, clock }) => {
