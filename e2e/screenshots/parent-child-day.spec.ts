@@ -51,7 +51,7 @@ test("a child's day: earlier days and actions", async ({ family, openPhone, cloc
   await openChildDay(page);
 
   await runInstanceAction(page, TITLE, 'Undo approval');
-  await expect(page.getByText("This can't be undone")).toBeVisible();
+  await expect(page.getByText("You can't undo this approval")).toBeVisible();
   await captureScreen(page, 'undo-refused');
   await pressButton(page, 'Close');
 

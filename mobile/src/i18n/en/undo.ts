@@ -17,8 +17,8 @@ export const undo = {
     hint: 'Puts it back on your list to review.',
     done: 'Rejection undone',
   },
-  spent_one: "This can't be undone: {{name}} no longer has the star from this task.",
-  spent_other: "This can't be undone: {{name}} no longer has the {{count}} stars from this task.",
+  spent_one: "You can't undo this approval: {{name}} no longer has the star from this task.",
+  spent_other: "You can't undo this approval: {{name}} no longer has the {{count}} stars from this task.",
   expired: 'An approval can only be undone on the day you gave it.',
   changed: 'This task changed in the meantime. Please take another look.',
 } as const;
