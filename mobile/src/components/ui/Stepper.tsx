@@ -64,7 +64,8 @@ export function Stepper({
         disabled={value <= min}
         onPress={() => changeValue(value - step)}
       />
-      <View className="flex-row items-center">
+      {/* The negative margin offsets the input's blank right side, which centers the star and the number. */}
+      <View className={cn('flex-row items-center', hasStar && '-mr-2')}>
         {hasStar && <Art name="star" size={metrics.star} />}
         <TextInput
           aria-label={label}
