@@ -12,6 +12,7 @@ import { PrizeCard } from './PrizeCard';
 import type { PurchaseFlow } from './usePurchaseFlow';
 
 const MIN_CELL_WIDTH = 150;
+const MAX_COLUMN_COUNT = 3;
 
 export interface ShopSectionProps {
   rewards: Reward[];
@@ -21,15 +22,21 @@ export interface ShopSectionProps {
 }
 
 export function PrizeSkeleton(): ReactElement {
+  const columnCount = useColumnCount(MIN_CELL_WIDTH, MAX_COLUMN_COUNT);
+
   return (
-    <SkeletonGroup className="flex-row flex-wrap">
-      {[0, 1, 2, 3].map((index) => (
-        <Card key={index} className="grow basis-2/5 gap-2.5 p-2.5">
-          <Skeleton className="h-[92px]" />
-          <Skeleton className="h-4 w-3/4" />
-          <Skeleton className="h-4 w-1/3" />
-          <Skeleton className="h-10" />
-        </Card>
+    <SkeletonGroup>
+      {[0, 1].map((rowIndex) => (
+        <View key={rowIndex} className="flex-row gap-3">
+          {Array.from({ length: columnCount }, (_, columnIndex) => (
+            <Card key={columnIndex} className="flex-1 gap-2.5 p-2.5">
+              <Skeleton className="h-[92px]" />
+              <Skeleton className="h-4 w-3/4" />
+              <Skeleton className="h-4 w-1/3" />
+              <Skeleton className="h-10" />
+            </Card>
+          ))}
+        </View>
       ))}
     </SkeletonGroup>
   );
@@ -37,7 +44,7 @@ export function PrizeSkeleton(): ReactElement {
 
 export function PrizeSection({ rewards, goal, purchaseFlow, onRefresh }: ShopSectionProps): ReactElement {
   const { t } = useTranslation();
-  const columnCount = useColumnCount(MIN_CELL_WIDTH, 3);
+  const columnCount = useColumnCount(MIN_CELL_WIDTH, MAX_COLUMN_COUNT);
 
   return (
     <View className="-mx-1.5 flex-1">
