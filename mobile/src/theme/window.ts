@@ -19,10 +19,14 @@ export function useHasLargeText(): boolean {
   return useFontScale() > LARGE_FONT_SCALE;
 }
 
+export function useIsNarrowWindow(): boolean {
+  return useWindowDimensions().width < NARROW_WINDOW_WIDTH;
+}
+
 /** Whether a row has too little width for its text, because the window is narrow or the text is large. */
 export function useIsNarrowLayout(): boolean {
-  const { width } = useWindowDimensions();
-  return useHasLargeText() || width < NARROW_WINDOW_WIDTH;
+  const isNarrowWindow = useIsNarrowWindow();
+  return useHasLargeText() || isNarrowWindow;
 }
 
 /** Whether the window is too short for both the controls and full-size decoration. */

@@ -47,8 +47,12 @@ export function EmptyState({
         {title}
       </FittedText>
       {message ? <Text className="w-full max-w-80 text-center text-muted">{message}</Text> : null}
-      {action && <Button className="mt-4 min-w-52" {...action} />}
-      {children}
+      {action && (
+        <View className="mt-4 min-w-52 max-w-full gap-1">
+          <Button {...action} />
+          {children}
+        </View>
+      )}
     </View>
   );
 }

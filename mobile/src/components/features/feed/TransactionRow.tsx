@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { resolveArtKey, type ArtKey } from '../../../theme';
+import { resolveArtKey, useIsNarrowLayout, type ArtKey } from '../../../theme';
 import type { StarTransaction } from '../../../types';
 import { formatNumber, formatTime } from '../../../utils/format';
 import { FittedText, StarCount, Text } from '../../ui';
@@ -16,6 +16,10 @@ function getTransactionArt({ kind, icon }: StarTransaction): ArtKey {
 export function TransactionRow({ transaction }: { transaction: StarTransaction }): ReactElement {
   const { t } = useTranslation();
   const { kind, title, reason, parentName, amount, balanceAfter, time } = transaction;
+  const isNarrow = useIsNarrowLayout();
+  const balance = (
+    <Text variant="caption">{t('feed.history.balanceAfter', { balance: formatNumber(balanceAfter) })}</Text>
+  );
 
   return (
     <TimelineRow
@@ -25,11 +29,11 @@ export function TransactionRow({ transaction }: { transaction: StarTransaction }
       trailing={
         <>
           <StarCount count={amount} signed />
-          <Text variant="caption" maxFontSizeMultiplier={1.3}>
-            {t('feed.history.balanceAfter', { balance: formatNumber(balanceAfter) })}
-          </Text>
+          {!isNarrow && balance}
         </>
       }
-    />
+    >
+      {isNarrow && balance}
+    </TimelineRow>
   );
 }

@@ -22,7 +22,7 @@ export function CatalogSection(): ReactElement {
       message={t('rewards.emptyMessage')}
       action={{ label: t('rewards.addFirst'), icon: 'add', onPress: () => navigation.navigate('RewardEditor') }}
     >
-      <IdeasButton section="rewards" />
+      <IdeasButton section="rewards" className="self-stretch" />
     </EmptyState>
   );
 

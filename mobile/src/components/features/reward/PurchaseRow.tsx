@@ -31,7 +31,7 @@ export function PurchaseRow({ purchase, childName, stateLabel, action }: Purchas
       trailing={<StarCount count={purchase.cost} />}
     >
       {stateLabel && (
-        <View className="mt-1 flex-row flex-wrap items-center gap-x-3">
+        <View className="mt-1 flex-row flex-wrap items-center gap-x-3 gap-y-1">
           <Badge label={stateLabel} className="self-center" {...stateBadges[purchase.state]} />
           {action}
         </View>

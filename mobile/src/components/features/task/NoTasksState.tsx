@@ -23,7 +23,7 @@ export function NoTasksState({ size, childId }: NoTasksStateProps): ReactElement
       message={t('tasks.emptyMessage')}
       action={{ label: t('tasks.addFirst'), icon: 'add', onPress: () => navigation.navigate('TaskEditor') }}
     >
-      <IdeasButton section="tasks" childId={childId} />
+      <IdeasButton section="tasks" childId={childId} className="self-stretch" />
     </EmptyState>
   );
 }

@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { useIsNarrowLayout } from '../../../theme';
+import { useIsNarrowWindow } from '../../../theme';
 import { formatWeekdayIndex } from '../../../utils/format';
 import { toggleItem } from '../../../utils/lists';
 import { Pressable, Text } from '../../ui';
@@ -19,7 +19,7 @@ interface WeekdayCheckboxesProps {
 /** The row extends into the screen margin, so that seven 44-point targets fit at 320 points. */
 export function WeekdayCheckboxes({ value, onChange }: WeekdayCheckboxesProps): ReactElement {
   const { t } = useTranslation();
-  const isNarrow = useIsNarrowLayout();
+  const isNarrow = useIsNarrowWindow();
 
   return (
     <View role="group" aria-label={t('tasks.editor.days')} className={cn('flex-row', isNarrow ? '-mx-2.5' : '-mx-1')}>
