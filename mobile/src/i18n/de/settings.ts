@@ -81,7 +81,7 @@ export const settings = {
     search: 'Stadt oder Land suchen',
     searchPlaceholder: 'Stadt oder Land',
     emptyTitle: 'Kein Treffer',
-    emptyMessage: 'Versuch eine große Stadt in der Nähe oder dein Land auf Englisch.',
+    emptyMessage: 'Versuch eine große Stadt in der Nähe oder dein Land.',
     confirmTitle: 'Zur Zeitzone {{city}} wechseln?',
     confirmMessage: 'Aufgaben und Erinnerungen folgen dann für die ganze Familie dieser Uhrzeit.',
     confirm: 'Zeitzone wechseln',

@@ -80,7 +80,7 @@ export const settings = {
     search: 'Busca una ciudad o un país',
     searchPlaceholder: 'Ciudad o país',
     emptyTitle: 'Sin resultados',
-    emptyMessage: 'Prueba con una ciudad grande cercana, o con tu país en inglés.',
+    emptyMessage: 'Prueba con una ciudad grande cercana, o con tu país.',
     confirmTitle: '¿Cambiar a la hora de {{city}}?',
     confirmMessage: 'Las tareas y los recordatorios de toda la familia seguirán esta hora.',
     confirm: 'Cambiar zona horaria',
