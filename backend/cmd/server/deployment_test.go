@@ -32,7 +32,7 @@ const (
 
 // deployment runs the production binary on an empty database and the real services.
 type deployment struct {
-	// api lends its clients and database. Its handler is route.
+	// api provides the clients and the database. Its handler is route.
 	api        *apitest.Server
 	route      *route
 	binaryPath string

@@ -25,8 +25,8 @@ type variant struct {
 	isForbidden bool
 }
 
-// oddValues are tried in every field, whatever its type.
-var oddValues = []any{
+// edgeCaseValues are tried in every field, whatever its type.
+var edgeCaseValues = []any{
 	nil, true, -1, 1.5, json.Number("1e400"), json.Number("9223372036854775808"), "", "a\x00b", "'%_\\ 🌟",
 	"0000-00-00", "9999-12-31", "0001-01-01T00:00:00Z", strings.Repeat("x", 5000), []any{nil}, apitest.Object{},
 }
@@ -69,7 +69,7 @@ func listVariants(path string, schema *openapi3.Schema, valid any) []variant {
 		schema = schema.AllOf[0].Value
 	}
 	var variants []variant
-	for _, value := range oddValues {
+	for _, value := range edgeCaseValues {
 		variants = append(variants, variant{path: path, value: value})
 	}
 	for _, value := range listOutOfRangeValues(schema) {

@@ -44,9 +44,14 @@ func TestUnmatchedRequestAddsNoClientInputToLabels(t *testing.T) {
 	assert.Contains(t, actual, `tidystar_http_requests_total{method="unmatched",route="unmatched",status="404"} 1`)
 }
 
-func TestPoolAndSocketsAreReported(t *testing.T) {
+func TestPoolSizeIsReported(t *testing.T) {
 	actual := scrapeAfterRequest(t, http.MethodGet, "/tasks/42")
 
 	assert.Contains(t, actual, `go_sql_max_open_connections{db_name="tidystar"} 20`)
+}
+
+func TestOpenSocketCountIsReported(t *testing.T) {
+	actual := scrapeAfterRequest(t, http.MethodGet, "/tasks/42")
+
 	assert.Contains(t, actual, "tidystar_open_sockets 3")
 }

@@ -28,13 +28,13 @@ var (
 	yellow = color.RGBA{R: 255, G: 255, A: 255}
 )
 
-func process(t *testing.T, upload []byte) ([]byte, error) {
+func processUpload(t *testing.T, upload []byte) ([]byte, error) {
 	return photo.NewProcessor().Process(t.Context(), bytes.NewReader(upload))
 }
 
 func processToImage(t *testing.T, upload []byte) image.Image {
 	t.Helper()
-	output, err := process(t, upload)
+	output, err := processUpload(t, upload)
 	require.NoError(t, err)
 	decoded, err := jpeg.Decode(bytes.NewReader(output))
 	require.NoError(t, err)

@@ -53,7 +53,7 @@ func TestProcessRemovesGPSTags(t *testing.T) {
 	upload := insertEXIF(encodeJPEG(t, drawQuadrants(64, 32)), buildEXIF(6))
 	require.Contains(t, listTagNames(t, upload), "GPSLatitudeRef")
 
-	actual, err := process(t, upload)
+	actual, err := processUpload(t, upload)
 
 	require.NoError(t, err)
 	assert.Empty(t, listTagNames(t, actual))
@@ -110,7 +110,7 @@ func TestProcessFitsThePhotoIn1600Pixels(t *testing.T) {
 }
 
 func TestProcessAcceptsAFileAtTheSizeLimit(t *testing.T) {
-	_, err := process(t, padToLength(encodeJPEG(t, drawQuadrants(64, 32)), photo.MaxUploadBytes))
+	_, err := processUpload(t, padToLength(encodeJPEG(t, drawQuadrants(64, 32)), photo.MaxUploadBytes))
 
 	assert.NoError(t, err)
 }
@@ -138,7 +138,7 @@ func TestProcessRefusesInvalidUploads(t *testing.T) {
 	}
 	for _, testCase := range testCases {
 		t.Run(testCase.name, func(t *testing.T) {
-			_, err := process(t, testCase.upload)
+			_, err := processUpload(t, testCase.upload)
 
 			assert.ErrorIs(t, err, testCase.expected)
 		})
@@ -166,8 +166,8 @@ func TestProcessLeavesNoTemporaryFile(t *testing.T) {
 	temporaryDirectory := t.TempDir()
 	t.Setenv("TMPDIR", temporaryDirectory)
 
-	_, acceptedErr := process(t, readFixture(t, "progressive.jpg"))
-	_, refusedErr := process(t, []byte("not an image"))
+	_, acceptedErr := processUpload(t, readFixture(t, "progressive.jpg"))
+	_, refusedErr := processUpload(t, []byte("not an image"))
 
 	require.NoError(t, acceptedErr)
 	require.Error(t, refusedErr)

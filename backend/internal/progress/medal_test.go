@@ -72,7 +72,7 @@ func TestStreakMedalIsKeptAndNotEarnedAgain(t *testing.T) {
 	server := apitest.NewServer(t)
 	family := server.CreateFamily()
 
-	playDays(server, family, complete, complete, complete, broken, complete, complete, complete, broken)
+	simulateDays(server, family, complete, complete, complete, broken, complete, complete, complete, broken)
 
 	assert.Equal(t, []string{"streak_3", "tasks_1"}, listFeedMedals(family))
 	assert.Contains(t, family.ListEarnedMedals(family.ChildID), "streak_3")
@@ -82,7 +82,7 @@ func TestMedalEarnedByATaskDeletionIsAnnounced(t *testing.T) {
 	t.Parallel()
 	server := apitest.NewServer(t)
 	family := server.CreateFamily()
-	playDays(server, family, complete, complete)
+	simulateDays(server, family, complete, complete)
 	task := family.CreateTask(nil)
 	family.Complete(createOneOff(family).ID)
 

@@ -31,8 +31,8 @@ func createOneOff(family *apitest.Family) openapi.Instance {
 	return family.CreateInstance(apitest.Object{"repeat": "none"})
 }
 
-// playDays gives Mia one day of each status, closing each, and returns the instance of each day.
-func playDays(server *apitest.Server, family *apitest.Family, statuses ...dayStatus) []openapi.Instance {
+// simulateDays gives Mia one day of each status, closing each, and returns the instance of each day.
+func simulateDays(server *apitest.Server, family *apitest.Family, statuses ...dayStatus) []openapi.Instance {
 	instances := make([]openapi.Instance, len(statuses))
 	for index, status := range statuses {
 		switch status {
@@ -67,7 +67,7 @@ func TestStreaksFollowTheStatusOfTheDays(t *testing.T) {
 			server := apitest.NewServer(t)
 			family := server.CreateFamily()
 
-			playDays(server, family, testCase.statuses...)
+			simulateDays(server, family, testCase.statuses...)
 
 			assert.Equal(t, testCase.expected, getStreaks(family))
 		})
@@ -78,7 +78,7 @@ func TestTodayCountsOnceAllOfItIsApproved(t *testing.T) {
 	t.Parallel()
 	server := apitest.NewServer(t)
 	family := server.CreateFamily()
-	playDays(server, family, complete, complete)
+	simulateDays(server, family, complete, complete)
 	first, second := createOneOff(family), createOneOff(family)
 
 	family.Complete(first.ID)
@@ -91,7 +91,7 @@ func TestSlowApprovalJoinsTheRunsAroundIt(t *testing.T) {
 	t.Parallel()
 	server := apitest.NewServer(t)
 	family := server.CreateFamily()
-	instances := playDays(server, family, complete, undecided, complete)
+	instances := simulateDays(server, family, complete, undecided, complete)
 
 	family.Approve(instances[1].ID)
 
@@ -102,7 +102,7 @@ func TestSlowApprovalBeforeABrokenDayExtendsOnlyTheLongestStreak(t *testing.T) {
 	t.Parallel()
 	server := apitest.NewServer(t)
 	family := server.CreateFamily()
-	instances := playDays(server, family, complete, undecided, complete, broken, complete)
+	instances := simulateDays(server, family, complete, undecided, complete, broken, complete)
 
 	family.Approve(instances[1].ID)
 
@@ -113,7 +113,7 @@ func TestRejectionBreaksItsDayOnlyWhenResubmissionEnds(t *testing.T) {
 	t.Parallel()
 	server := apitest.NewServer(t)
 	family := server.CreateFamily()
-	instances := playDays(server, family, complete, complete, undecided, complete)
+	instances := simulateDays(server, family, complete, complete, undecided, complete)
 
 	family.Reject(instances[2].ID, "")
 	assert.Equal(t, streaks{2, 2}, getStreaks(family))
@@ -125,7 +125,7 @@ func TestLateSubmissionRestoresTheStreak(t *testing.T) {
 	t.Parallel()
 	server := apitest.NewServer(t)
 	family := server.CreateFamily()
-	missed := playDays(server, family, complete, broken)[1]
+	missed := simulateDays(server, family, complete, broken)[1]
 	require.Equal(t, streaks{0, 1}, getStreaks(family))
 
 	submission := apitest.Object{"completedAt": "2027-03-02T23:40:00-05:00"}

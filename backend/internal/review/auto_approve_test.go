@@ -10,13 +10,13 @@ import (
 	"tidystar/backend/internal/openapi"
 )
 
-var automatic = apitest.Object{"autoApprove": true}
+var autoApproveTask = apitest.Object{"autoApprove": true}
 
 func TestAutomaticApprovalPaysOnSubmission(t *testing.T) {
 	t.Parallel()
 	family := apitest.NewServer(t).CreateFamily()
 
-	instance := family.Submit(family.CreateInstance(automatic).ID)
+	instance := family.Submit(family.CreateInstance(autoApproveTask).ID)
 
 	assert.Equal(t, openapi.InstanceStateApproved, instance.State)
 	assert.Nil(t, instance.ReviewedBy)
@@ -29,7 +29,7 @@ func TestAutomaticApprovalAnnouncesNoPendingReview(t *testing.T) {
 	t.Parallel()
 	server := apitest.NewServer(t)
 	family := server.CreateFamily()
-	instance := family.CreateInstance(automatic)
+	instance := family.CreateInstance(autoApproveTask)
 
 	var actual []string
 	for _, event := range server.CaptureEvents(func() { family.Submit(instance.ID) }) {
@@ -53,7 +53,7 @@ func TestLateSubmissionIsNotApprovedAutomatically(t *testing.T) {
 	t.Parallel()
 	server := apitest.NewServer(t)
 	family := server.CreateFamily()
-	instance := family.CreateInstance(automatic)
+	instance := family.CreateInstance(autoApproveTask)
 	server.AdvanceDays(1)
 
 	response := family.Child().Post("/instances/"+instance.ID+"/submit", apitest.Object{"completedAt": apitest.StartTime})
@@ -64,7 +64,7 @@ func TestLateSubmissionIsNotApprovedAutomatically(t *testing.T) {
 func TestSubmissionAfterAnUndoneApprovalIsNotApprovedAutomatically(t *testing.T) {
 	t.Parallel()
 	family := apitest.NewServer(t).CreateFamily()
-	instance := family.Submit(family.CreateInstance(automatic).ID)
+	instance := family.Submit(family.CreateInstance(autoApproveTask).ID)
 	family.UndoReview(instance.ID).RequireSuccess()
 	family.Withdraw(instance.ID).RequireSuccess()
 
@@ -75,7 +75,7 @@ func TestResubmissionAfterARejectionIsNotApprovedAutomatically(t *testing.T) {
 	t.Parallel()
 	server := apitest.NewServer(t)
 	family := server.CreateFamily()
-	instance := family.CreateInstance(automatic)
+	instance := family.CreateInstance(autoApproveTask)
 	server.AdvanceDays(1)
 	family.Child().Post("/instances/"+instance.ID+"/submit", apitest.Object{"completedAt": apitest.StartTime}).RequireSuccess()
 	family.Reject(instance.ID, "")

@@ -11,12 +11,12 @@ import (
 	"tidystar/backend/internal/realtime"
 )
 
-func submit(family *apitest.Family, instanceID string, body any) *apitest.Response {
+func submitInstance(family *apitest.Family, instanceID string, body any) *apitest.Response {
 	return family.Child().Post("/instances/"+instanceID+"/submit", body)
 }
 
 func submitQueued(family *apitest.Family, instanceID, completedAt string) *apitest.Response {
-	return submit(family, instanceID, apitest.Object{"completedAt": completedAt})
+	return submitInstance(family, instanceID, apitest.Object{"completedAt": completedAt})
 }
 
 func requireRefusal(response *apitest.Response) {
@@ -52,7 +52,7 @@ func TestPendingOrApprovedInstanceCannotBeSubmitted(t *testing.T) {
 	t.Parallel()
 	family := apitest.NewServer(t).CreateFamily()
 
-	requireRefusal(submit(family, family.Submit(family.CreateInstance(nil).ID).ID, nil))
+	requireRefusal(submitInstance(family, family.Submit(family.CreateInstance(nil).ID).ID, nil))
 	requireRefusal(submitQueued(family, family.Complete(family.CreateInstance(nil).ID).ID, "2027-03-01T07:00:00-05:00"))
 }
 
@@ -69,11 +69,11 @@ func TestOneOffCanBeDoneEarlyFromItsStartDate(t *testing.T) {
 	server := apitest.NewServer(t)
 	family := server.CreateFamily()
 	instance := family.CreateInstance(apitest.Object{"repeat": "none", "startDate": "2027-03-02", "deadlineDate": "2027-03-20"})
-	requireRefusal(submit(family, instance.ID, nil))
+	requireRefusal(submitInstance(family, instance.ID, nil))
 
 	server.AdvanceDays(1)
 
-	submit(family, instance.ID, nil).RequireSuccess()
+	submitInstance(family, instance.ID, nil).RequireSuccess()
 }
 
 func TestResubmissionClearsTheRejection(t *testing.T) {
@@ -98,10 +98,10 @@ func TestRejectionOnTuesdayCanBeResubmittedUntilTuesdayCloses(t *testing.T) {
 	family.Reject(second.ID, "")
 
 	server.SetTime("2027-03-02T23:59:59-05:00")
-	submit(family, first.ID, nil).RequireSuccess()
+	submitInstance(family, first.ID, nil).RequireSuccess()
 
 	server.SetTime("2027-03-03T00:00:00-05:00")
-	requireRefusal(submit(family, second.ID, nil))
+	requireRefusal(submitInstance(family, second.ID, nil))
 	assert.Equal(t, openapi.InstanceStateRejected, family.GetInstance(second.ID).State)
 }
 
@@ -114,7 +114,7 @@ func TestEarlyRejectionCanBeResubmittedUntilTheInstancesOwnDate(t *testing.T) {
 
 	server.AdvanceDays(4)
 
-	submit(family, instance.ID, nil).RequireSuccess()
+	submitInstance(family, instance.ID, nil).RequireSuccess()
 }
 
 func TestSubmissionDoneOfflineBeforeMidnightIsAcceptedAsSentLate(t *testing.T) {
@@ -138,7 +138,7 @@ func TestMissedInstanceNeedsACompletedAtInsideItsDay(t *testing.T) {
 	instance := family.CreateInstance(nil)
 	server.AdvanceDays(1)
 
-	requireRefusal(submit(family, instance.ID, nil))
+	requireRefusal(submitInstance(family, instance.ID, nil))
 	requireRefusal(submitQueued(family, instance.ID, "2027-02-28T23:59:59-05:00"))
 	requireRefusal(submitQueued(family, instance.ID, "2027-03-02T00:00:00-05:00"))
 }

@@ -11,8 +11,8 @@ import (
 	"tidystar/backend/internal/realtime"
 )
 
-// createShop returns a family in which Mia has 30 stars, and the reward of apitest.NewRewardInput.
-func createShop(server *apitest.Server, overrides apitest.Object) (*apitest.Family, openapi.Reward) {
+// createFamilyWithReward returns a family in which Mia has 30 stars, and the reward of apitest.NewRewardInput.
+func createFamilyWithReward(server *apitest.Server, overrides apitest.Object) (*apitest.Family, openapi.Reward) {
 	family := server.CreateFamily()
 	family.GrantBonus(30)
 	return family, family.CreateReward(overrides)
@@ -24,7 +24,7 @@ func listPurchases(client *apitest.Client, query string) []openapi.Purchase {
 
 func TestPurchaseChargesStarsButNotXP(t *testing.T) {
 	t.Parallel()
-	family, reward := createShop(apitest.NewServer(t), nil)
+	family, reward := createFamilyWithReward(apitest.NewServer(t), nil)
 
 	family.Buy(reward)
 
@@ -34,7 +34,7 @@ func TestPurchaseChargesStarsButNotXP(t *testing.T) {
 
 func TestPurchaseAppearsInTheFeed(t *testing.T) {
 	t.Parallel()
-	family, reward := createShop(apitest.NewServer(t), nil)
+	family, reward := createFamilyWithReward(apitest.NewServer(t), nil)
 
 	family.Buy(reward)
 
@@ -50,7 +50,7 @@ func TestRefusedPurchaseChangesNothing(t *testing.T) {
 		openapi.ErrorCodePriceChanged:        {25, 1, 20},
 	}
 	for code, testCase := range testCases {
-		family, reward := createShop(server, apitest.Object{"cost": testCase.cost, "stock": testCase.stock})
+		family, reward := createFamilyWithReward(server, apitest.Object{"cost": testCase.cost, "stock": testCase.stock})
 		input := family.NewPurchaseInput(reward)
 		input["expectedCost"] = testCase.expectedCost
 
@@ -64,7 +64,7 @@ func TestRefusedPurchaseChangesNothing(t *testing.T) {
 
 func TestPurchasePinRequiresAParentToken(t *testing.T) {
 	t.Parallel()
-	family, reward := createShop(apitest.NewServer(t), nil)
+	family, reward := createFamilyWithReward(apitest.NewServer(t), nil)
 	member := apitest.Object{"displayName": "Mia", "avatar": "fox", "purchasePinRequired": true}
 	family.Parent().Put("/members/"+family.ChildID, member).RequireSuccess()
 
@@ -75,14 +75,14 @@ func TestPurchasePinRequiresAParentToken(t *testing.T) {
 
 func TestPurchaseWithoutHandoverIsDeliveredAtOnce(t *testing.T) {
 	t.Parallel()
-	family, reward := createShop(apitest.NewServer(t), nil)
+	family, reward := createFamilyWithReward(apitest.NewServer(t), nil)
 
 	assert.Equal(t, openapi.PurchaseStateDelivered, family.Buy(reward).State)
 }
 
 func TestPurchaseWithHandoverIsOwedUntilDelivered(t *testing.T) {
 	t.Parallel()
-	family, reward := createShop(apitest.NewServer(t), apitest.Object{"handover": true})
+	family, reward := createFamilyWithReward(apitest.NewServer(t), apitest.Object{"handover": true})
 	purchase := family.Buy(reward)
 	assert.Equal(t, []openapi.Purchase{purchase}, listPurchases(family.Parent(), "state=bought"))
 
@@ -96,7 +96,7 @@ func TestParentsAreNotifiedOnlyOfAPurchaseToHandOver(t *testing.T) {
 	t.Parallel()
 	server := apitest.NewServer(t)
 	for _, handover := range []bool{false, true} {
-		family, reward := createShop(server, apitest.Object{"handover": handover})
+		family, reward := createFamilyWithReward(server, apitest.Object{"handover": handover})
 		expected := []realtime.Event{{FamilyID: family.ID, Type: "stars"}, {FamilyID: family.ID, Type: "rewards"}}
 		if handover {
 			expected = append(expected, realtime.Event{FamilyID: family.ID, Type: "purchase_to_deliver", ParentsOnly: true})
@@ -108,7 +108,7 @@ func TestParentsAreNotifiedOnlyOfAPurchaseToHandOver(t *testing.T) {
 
 func TestRefundReturnsThePricePaidButNoXP(t *testing.T) {
 	t.Parallel()
-	family, reward := createShop(apitest.NewServer(t), nil)
+	family, reward := createFamilyWithReward(apitest.NewServer(t), nil)
 	purchase := family.Buy(reward)
 	editReward(family, reward.ID, apitest.Object{"cost": 99})
 
@@ -120,7 +120,7 @@ func TestRefundReturnsThePricePaidButNoXP(t *testing.T) {
 
 func TestPurchaseTakesOneUnitOfStock(t *testing.T) {
 	t.Parallel()
-	family, reward := createShop(apitest.NewServer(t), apitest.Object{"stock": 3})
+	family, reward := createFamilyWithReward(apitest.NewServer(t), apitest.Object{"stock": 3})
 
 	family.Buy(reward)
 
@@ -129,7 +129,7 @@ func TestPurchaseTakesOneUnitOfStock(t *testing.T) {
 
 func TestRefundRestoresOneUnitOfStock(t *testing.T) {
 	t.Parallel()
-	family, reward := createShop(apitest.NewServer(t), apitest.Object{"stock": 3})
+	family, reward := createFamilyWithReward(apitest.NewServer(t), apitest.Object{"stock": 3})
 	purchase := family.Buy(reward)
 
 	family.Refund(purchase.ID)
@@ -139,7 +139,7 @@ func TestRefundRestoresOneUnitOfStock(t *testing.T) {
 
 func TestRefundNamesItsParent(t *testing.T) {
 	t.Parallel()
-	family, reward := createShop(apitest.NewServer(t), nil)
+	family, reward := createFamilyWithReward(apitest.NewServer(t), nil)
 	expected := family.Buy(reward)
 
 	refunded := family.Refund(expected.ID)
@@ -152,7 +152,7 @@ func TestRefundNamesItsParent(t *testing.T) {
 
 func TestPurchaseOfADeletedRewardCanBeRefunded(t *testing.T) {
 	t.Parallel()
-	family, reward := createShop(apitest.NewServer(t), nil)
+	family, reward := createFamilyWithReward(apitest.NewServer(t), nil)
 	purchase := family.Buy(reward)
 	family.Parent().Delete("/rewards/" + reward.ID).RequireSuccess()
 
@@ -163,7 +163,7 @@ func TestPurchaseOfADeletedRewardCanBeRefunded(t *testing.T) {
 
 func TestRefundedPurchaseCannotBeDelivered(t *testing.T) {
 	t.Parallel()
-	family, reward := createShop(apitest.NewServer(t), apitest.Object{"handover": true})
+	family, reward := createFamilyWithReward(apitest.NewServer(t), apitest.Object{"handover": true})
 	purchase := family.Refund(family.Buy(reward).ID)
 
 	family.Parent().Post("/purchases/"+purchase.ID+"/deliver", nil).RequireProblem(http.StatusConflict, openapi.ErrorCodeInvalidState)
@@ -171,7 +171,7 @@ func TestRefundedPurchaseCannotBeDelivered(t *testing.T) {
 
 func TestLimitedDeviceListsNoPurchaseOfASibling(t *testing.T) {
 	t.Parallel()
-	family, reward := createShop(apitest.NewServer(t), nil)
+	family, reward := createFamilyWithReward(apitest.NewServer(t), nil)
 	family.Buy(reward)
 
 	assert.Empty(t, listPurchases(family.AddChildDevice(family.AddChild("Leo")), ""))
@@ -179,7 +179,7 @@ func TestLimitedDeviceListsNoPurchaseOfASibling(t *testing.T) {
 
 func TestPurchasesArePagedNewestFirst(t *testing.T) {
 	t.Parallel()
-	family, reward := createShop(apitest.NewServer(t), apitest.Object{"cost": 1})
+	family, reward := createFamilyWithReward(apitest.NewServer(t), apitest.Object{"cost": 1})
 	first, second, third := family.Buy(reward), family.Buy(reward), family.Buy(reward)
 
 	page := apitest.Decode[openapi.PurchaseList](family.Child().Get("/purchases?limit=2"))
