@@ -1,7 +1,6 @@
 package review_test
 
 import (
-	"net/http"
 	"testing"
 
 	"github.com/stretchr/testify/assert"
@@ -17,10 +16,6 @@ func submitInstance(family *apitest.Family, instanceID string, body any) *apites
 
 func submitQueued(family *apitest.Family, instanceID, completedAt string) *apitest.Response {
 	return submitInstance(family, instanceID, apitest.Object{"completedAt": completedAt})
-}
-
-func requireRefusal(response *apitest.Response) {
-	response.RequireProblem(http.StatusConflict, openapi.ErrorCodeInvalidState)
 }
 
 func TestOverdueInstanceCountsForTheLocalDate(t *testing.T) {
@@ -52,8 +47,8 @@ func TestPendingOrApprovedInstanceCannotBeSubmitted(t *testing.T) {
 	t.Parallel()
 	family := apitest.NewServer(t).CreateFamily()
 
-	requireRefusal(submitInstance(family, family.Submit(family.CreateInstance(nil).ID).ID, nil))
-	requireRefusal(submitQueued(family, family.Complete(family.CreateInstance(nil).ID).ID, "2027-03-01T07:00:00-05:00"))
+	requireInvalidState(submitInstance(family, family.Submit(family.CreateInstance(nil).ID).ID, nil))
+	requireInvalidState(submitQueued(family, family.Complete(family.CreateInstance(nil).ID).ID, "2027-03-01T07:00:00-05:00"))
 }
 
 func TestFutureInstanceOfARepeatingTaskCannotBeSubmitted(t *testing.T) {
@@ -61,7 +56,7 @@ func TestFutureInstanceOfARepeatingTaskCannotBeSubmitted(t *testing.T) {
 	family := apitest.NewServer(t).CreateFamily()
 	tomorrow := family.CreateInstance(apitest.Object{"startDate": "2027-03-02"})
 
-	requireRefusal(submitQueued(family, tomorrow.ID, "2027-03-02T12:00:00-05:00"))
+	requireInvalidState(submitQueued(family, tomorrow.ID, "2027-03-02T12:00:00-05:00"))
 }
 
 func TestOneOffCanBeDoneEarlyFromItsStartDate(t *testing.T) {
@@ -69,7 +64,7 @@ func TestOneOffCanBeDoneEarlyFromItsStartDate(t *testing.T) {
 	server := apitest.NewServer(t)
 	family := server.CreateFamily()
 	instance := family.CreateInstance(apitest.Object{"repeat": "none", "startDate": "2027-03-02", "deadlineDate": "2027-03-20"})
-	requireRefusal(submitInstance(family, instance.ID, nil))
+	requireInvalidState(submitInstance(family, instance.ID, nil))
 
 	server.AdvanceDays(1)
 
@@ -101,7 +96,7 @@ func TestRejectionOnTuesdayCanBeResubmittedUntilTuesdayCloses(t *testing.T) {
 	submitInstance(family, first.ID, nil).RequireSuccess()
 
 	server.SetTime("2027-03-03T00:00:00-05:00")
-	requireRefusal(submitInstance(family, second.ID, nil))
+	requireInvalidState(submitInstance(family, second.ID, nil))
 	assert.Equal(t, openapi.InstanceStateRejected, family.GetInstance(second.ID).State)
 }
 
@@ -138,9 +133,9 @@ func TestMissedInstanceNeedsACompletedAtInsideItsDay(t *testing.T) {
 	instance := family.CreateInstance(nil)
 	server.AdvanceDays(1)
 
-	requireRefusal(submitInstance(family, instance.ID, nil))
-	requireRefusal(submitQueued(family, instance.ID, "2027-02-28T23:59:59-05:00"))
-	requireRefusal(submitQueued(family, instance.ID, "2027-03-02T00:00:00-05:00"))
+	requireInvalidState(submitInstance(family, instance.ID, nil))
+	requireInvalidState(submitQueued(family, instance.ID, "2027-02-28T23:59:59-05:00"))
+	requireInvalidState(submitQueued(family, instance.ID, "2027-03-02T00:00:00-05:00"))
 }
 
 func TestQueuedSubmissionMayBeSevenDaysOld(t *testing.T) {
@@ -150,7 +145,7 @@ func TestQueuedSubmissionMayBeSevenDaysOld(t *testing.T) {
 	instance := family.CreateInstance(nil)
 	server.SetTime("2027-03-08T12:00:00-05:00")
 
-	requireRefusal(submitQueued(family, instance.ID, "2027-03-01T11:59:59-05:00"))
+	requireInvalidState(submitQueued(family, instance.ID, "2027-03-01T11:59:59-05:00"))
 	submitQueued(family, instance.ID, "2027-03-01T12:00:00-05:00").RequireSuccess()
 }
 
@@ -161,7 +156,7 @@ func TestLateResubmissionMustFollowTheRejection(t *testing.T) {
 	instance := family.Reject(family.Submit(family.CreateInstance(nil).ID).ID, "")
 	server.AdvanceDays(1)
 
-	requireRefusal(submitQueued(family, instance.ID, "2027-03-01T07:59:00-05:00"))
+	requireInvalidState(submitQueued(family, instance.ID, "2027-03-01T07:59:00-05:00"))
 	submitQueued(family, instance.ID, "2027-03-01T08:01:00-05:00").RequireSuccess()
 }
 
@@ -202,5 +197,5 @@ func TestLateOneOffIsRefusedOnceItsRescheduledInstanceIsSubmitted(t *testing.T) 
 	missedID, replacementID := rescheduleMissedOneOff(server, family)
 	family.Submit(replacementID)
 
-	requireRefusal(submitQueued(family, missedID, "2027-03-01T20:00:00-05:00"))
+	requireInvalidState(submitQueued(family, missedID, "2027-03-01T20:00:00-05:00"))
 }

@@ -18,10 +18,6 @@ func listOfferedRewards(client *apitest.Client, query string) []openapi.Reward {
 	return apitest.Decode[openapi.RewardList](client.Get("/rewards?" + query)).Items
 }
 
-func putReward(family *apitest.Family, rewardID string, overrides apitest.Object) {
-	family.Parent().Put("/rewards/"+rewardID, apitest.NewRewardInput(overrides)).RequireSuccess()
-}
-
 func TestListForAChildLeavesOutTheRewardsOfSiblings(t *testing.T) {
 	t.Parallel()
 	family := apitest.NewServer(t).CreateFamily()
@@ -99,7 +95,7 @@ func TestEditClearsTheGoalOfOnlyTheChildWhoIsNoLongerChosen(t *testing.T) {
 		family.Child().Put("/members/"+childID+"/goal", apitest.Object{"rewardId": reward.ID}).RequireSuccess()
 	}
 
-	putReward(family, reward.ID, offerTo(siblingID))
+	editReward(family, reward.ID, offerTo(siblingID))
 
 	assert.Nil(t, apitest.Decode[openapi.Goal](family.Child().Get("/members/"+family.ChildID+"/goal")).RewardID)
 	assert.NotNil(t, apitest.Decode[openapi.Goal](family.Child().Get("/members/"+siblingID+"/goal")).RewardID)
@@ -110,7 +106,7 @@ func TestEditThatOmitsChildIDsKeepsThem(t *testing.T) {
 	family := apitest.NewServer(t).CreateFamily()
 	reward := family.CreateReward(offerTo(family.ChildID))
 
-	putReward(family, reward.ID, nil)
+	editReward(family, reward.ID, nil)
 
 	assert.Equal(t, &[]string{family.ChildID}, listOfferedRewards(family.Parent(), "")[0].ChildIds)
 }
@@ -120,7 +116,7 @@ func TestEmptyChildIDsOfferTheRewardToEveryChild(t *testing.T) {
 	family := apitest.NewServer(t).CreateFamily()
 	reward := family.CreateReward(offerTo(family.ChildID))
 
-	putReward(family, reward.ID, offerTo())
+	editReward(family, reward.ID, offerTo())
 
 	assert.Len(t, listOfferedRewards(family.Child(), "childId="+family.AddChild("Leo")), 1)
 }
@@ -168,7 +164,7 @@ func TestDeletingTheOnlyChosenChildKeepsASiblingsPurchaseButNotTheOffer(t *testi
 	reward := family.CreateReward(nil)
 	family.GrantBonus(20)
 	family.Buy(reward)
-	putReward(family, reward.ID, offerTo(siblingID))
+	editReward(family, reward.ID, offerTo(siblingID))
 
 	family.Parent().Delete("/members/" + siblingID).RequireSuccess()
 
