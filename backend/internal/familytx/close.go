@@ -101,7 +101,8 @@ func (r *Runner) closeBatch(ctx context.Context, familyIDs []string) (model.Fami
 
 		familiesByDay := map[familyDay]model.Families{}
 		for _, family := range families {
-			if day := (familyDay{family.Timezone, family.OpenDate}); family.HasDayEnded(tx.Now) {
+			if family.HasDayEnded(tx.Now) {
+				day := familyDay{family.Timezone, family.OpenDate}
 				familiesByDay[day] = append(familiesByDay[day], family)
 			}
 		}

@@ -128,11 +128,14 @@ func saveDays(db *gorm.DB, today calendar.Date, days []childDay) ([]string, erro
 		"dates":     database.ToArray("date", dates),
 		"statuses":  database.ToArray("text", statuses),
 	}).Error
+	if err != nil {
+		return nil, err
+	}
 
 	childIDs = slices.Compact(slices.Sorted(slices.Values(childIDs)))
 	firstIndex := slices.IndexFunc(days, func(day childDay) bool { return day.ShiftsOrdinals })
-	if err != nil || firstIndex == -1 {
-		return childIDs, err
+	if firstIndex == -1 {
+		return childIDs, nil
 	}
 	return childIDs, db.Exec(renumberStatement, map[string]any{
 		"child_ids":  database.ToArray("text", childIDs),

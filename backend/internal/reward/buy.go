@@ -70,7 +70,8 @@ func (s *Service) CreatePurchase(ctx context.Context, input openapi.PurchaseInpu
 }
 
 func findOffer(tx *familytx.Tx, caller *access.Caller, input openapi.PurchaseInput) (offer, error) {
-	query := database.SelectColumns(selectActiveRewards(tx.DB.Table("rewards"), tx.Family.ID), "rewards.*, members.purchase_pin_required").
+	rewards := selectActiveRewards(tx.DB.Table("rewards"), tx.Family.ID)
+	query := database.SelectColumns(rewards, "rewards.*, members.purchase_pin_required").
 		Joins("JOIN members ON members.family_id = rewards.family_id AND members.role = 'child'").
 		Where("rewards.id = ? AND members.id = ?", input.RewardID, input.ChildID)
 	return database.TakeRow[offer](caller.FilterVisibleChildren(query, "members.id"))
